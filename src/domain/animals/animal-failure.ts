@@ -1,0 +1,15 @@
+import type { PartialDate } from '../dates/partial-date';
+
+export type AnimalFailure =
+  | { readonly code: 'deathBeforeBirth'; readonly birthDate: PartialDate }
+  | { readonly code: 'ownParent'; readonly childName: string }
+  | { readonly code: 'sameSireAndDam'; readonly parentName: string }
+  | {
+      readonly code: 'parentageCycle' | 'femaleSire' | 'maleDam' | 'parentSpeciesDiffers' | 'parentTreeDiffers';
+      readonly parentName: string;
+      readonly childName: string;
+    }
+  | { readonly code: 'bornBeforeParent'; readonly parentName: string; readonly parentBirthDate: PartialDate }
+  | { readonly code: 'bornAfterOffspring'; readonly childName: string; readonly childBirthDate: PartialDate }
+  | { readonly code: 'pairedAsSire' | 'pairedAsDam'; readonly animalName: string }
+  | { readonly code: 'mateSpeciesDiffers'; readonly animalName: string; readonly mateName: string };

@@ -1,0 +1,5 @@
+export type CommonFailure =
+  | { readonly code: 'required' | 'invalidValue' | 'invalidDate' | 'incompleteDate' | 'dateInFuture' }
+  | { readonly code: 'tooLong'; readonly maxLength: number }
+  | { readonly code: 'outOfRange'; readonly minimum: number; readonly maximum: number }
+  | { readonly code: 'recordNotFound' | 'storageFull' | 'printTimeout' | 'databaseTooNew' };

@@ -1,0 +1,43 @@
+import type { AnimalFailure } from '../animals/animal-failure';
+import type { LimitFailure } from '../premium/limits';
+import type { CommonFailure } from './common-failure';
+
+/** An expected failure. Its `code` selects a translated message, and its other properties fill that message. */
+export type Failure = CommonFailure | AnimalFailure | LimitFailure;
+
+/** A failure that the form shows beside the input named `field`, a dot-separated path into the form's values. */
+export interface FieldIssue {
+  readonly field: string;
+  readonly failure: Failure;
+}
+
+export class FailureError extends Error {
+  readonly failure: Failure;
+
+  constructor(failure: Failure, options?: ErrorOptions) {
+    super(`Expected failure: ${JSON.stringify(failure)}`, options);
+    this.name = 'FailureError';
+    this.failure = failure;
+  }
+}
+
+/** Rejected input. `failure` is that of the first issue. */
+export class ValidationError extends FailureError {
+  readonly issues: readonly FieldIssue[];
+
+  constructor(firstIssue: FieldIssue, ...otherIssues: FieldIssue[]) {
+    super(firstIssue.failure);
+    this.name = 'ValidationError';
+    this.issues = [firstIssue, ...otherIssues];
+  }
+}
+
+export function assertNoIssues([firstIssue, ...otherIssues]: readonly FieldIssue[]): void {
+  if (firstIssue) throw new ValidationError(firstIssue, ...otherIssues);
+}
+
+/** Returns `record`, or throws the `recordNotFound` failure if it has been deleted. */
+export function requireRecord<RecordType>(record: RecordType | null | undefined): RecordType {
+  if (record === null || record === undefined) throw new FailureError({ code: 'recordNotFound' });
+  return record;
+}

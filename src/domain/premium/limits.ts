@@ -1,0 +1,14 @@
+/** The most records of each kind that the free tier can hold, across all trees. */
+export const FREE_TIER_LIMITS = { animals: 6, trees: 1, activePlans: 1, journalNotes: 0 } as const;
+
+export type LimitKind = keyof typeof FREE_TIER_LIMITS;
+
+export interface LimitFailure {
+  readonly code: 'limitReached';
+  readonly limitKind: LimitKind;
+}
+
+/** Returns how many more records of `limitKind` can be created: Infinity with premium. */
+export function getRemainingAllowance(limitKind: LimitKind, existingCount: number, isPremium: boolean): number {
+  return isPremium ? Infinity : Math.max(FREE_TIER_LIMITS[limitKind] - existingCount, 0);
+}
