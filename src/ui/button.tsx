@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Icon, type IconComponent } from './icon';
+import { Text } from './text';
+import { radii, sizes, spacing, toneColorNames, type ColorName } from './tokens';
+import { Touchable } from './touchable';
+import { useColors } from './use-colors';
+
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
+
+const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  secondary: toneColorNames.primary,
+  plain: { foreground: 'primary' },
+  danger: toneColorNames.danger,
+};
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconComponent;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  isDisabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  isDisabled = false,
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const { foreground, background } = VARIANT_COLORS[variant];
+  return (
+    <Touchable
+      aria-busy={isBusy}
+      isDisabled={isDisabled || isBusy}
+      onPress={onPress}
+      style={[
+        styles.button,
+        background ? { backgroundColor: colors[background] } : styles.plain,
+        isBusy && styles.busy,
+      ]}
+    >
+      {isBusy ? <ActivityIndicator aria-hidden color={colors[foreground]} /> : null}
+      {icon && !isBusy ? <Icon icon={icon} size={20} color={foreground} /> : null}
+      <Text variant={background ? 'bodyStrong' : 'bodyMedium'} color={foreground} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+    borderCurve: 'continuous',
+  },
+  plain: { minHeight: sizes.touchTarget },
+  busy: { opacity: 0.8 },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

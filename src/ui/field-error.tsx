@@ -1,0 +1,31 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { spacing, typography } from './tokens';
+
+interface FieldErrorProps {
+  message?: string;
+}
+
+export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  if (!message) return null;
+  return (
+    <View accessible role="alert" aria-live="polite" style={styles.error}>
+      <View style={styles.icon}>
+        <Icon icon={CircleAlert} size={16} color="danger" />
+      </View>
+      <Text variant="caption" color="danger" style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: 'row', gap: spacing.sm },
+  icon: { height: typography.caption.lineHeight, justifyContent: 'center' },
+  message: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { BaseInput, type InputProps } from './base-input';
+import { FieldError } from './field-error';
+import { Text } from './text';
+import { sizes, spacing } from './tokens';
+import { useInputFocus } from './use-input-focus';
+import { useIsLargeText } from './use-is-large-text';
+
+export interface InputRowProps extends InputProps {
+  label: string;
+  errorMessage?: string;
+  /** An `IconButton` or a unit, after the input. */
+  trailing?: ReactNode;
+}
+
+export function InputRow({ label, errorMessage, trailing, ...inputProps }: InputRowProps): ReactElement {
+  const isStacked = useIsLargeText();
+  const { isFocused, focusInput, focusProps } = useInputFocus(inputProps);
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={focusInput}
+      style={[styles.container, Boolean(errorMessage) && styles.withError]}
+    >
+      <View style={styles.row}>
+        <View style={[styles.field, !isStacked && styles.row]}>
+          <Text
+            aria-hidden
+            color={isFocused ? 'primary' : 'textMuted'}
+            style={isStacked ? styles.stackedLabel : styles.inlineLabel}
+          >
+            {label}
+          </Text>
+          <BaseInput
+            aria-label={label}
+            accessibilityHint={errorMessage}
+            color={errorMessage ? 'danger' : 'text'}
+            style={[styles.input, !isStacked && styles.inlineInput]}
+            {...inputProps}
+            {...focusProps}
+          />
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+      <FieldError message={errorMessage} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.lg },
+  withError: { paddingBottom: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  field: { flex: 1 },
+  inlineLabel: { maxWidth: '60%', paddingVertical: spacing.sm, paddingEnd: spacing.md },
+  stackedLabel: { paddingTop: spacing.md },
+  input: { minHeight: sizes.row },
+  inlineInput: { flex: 1, textAlign: 'right' },
+  trailing: { minWidth: sizes.touchTarget, alignItems: 'center', marginEnd: -spacing.md },
+});

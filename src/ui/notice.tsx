@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconComponent } from './icon';
+import { Text } from './text';
+import { radii, spacing, toneColorNames, type Tone } from './tokens';
+import { useColors } from './use-colors';
+
+interface NoticeProps {
+  tone?: Tone;
+  icon?: IconComponent;
+  title?: string;
+  message: string;
+  /** Actions below the message. */
+  children?: ReactNode;
+}
+
+export function Notice({ tone = 'neutral', icon, title, message, children }: NoticeProps): ReactElement {
+  const colors = useColors();
+  const { foreground, background } = toneColorNames[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.summary}>
+        {icon ? <Icon icon={icon} color={foreground} /> : null}
+        <View style={styles.texts}>
+          {title ? (
+            <Text variant="bodyStrong" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="caption">{message}</Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card, borderCurve: 'continuous' },
+  summary: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, justifyContent: 'center', gap: spacing.xs },
+});

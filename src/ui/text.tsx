@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { typography, type ColorName, type TextVariant } from './tokens';
+import { useColors } from './use-colors';
+
+/** Font scale limit for display text and for navigation bars, which cannot wrap onto more rows. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function Text({ variant = 'body', color = 'text', style, ...textProps }: TextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'display' ? MAX_HEADER_FONT_SCALE : undefined}
+      style={[typography[variant], { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
+}
