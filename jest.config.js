@@ -18,10 +18,8 @@ const sharedProjectOptions = {
 };
 
 function createTransform(platform) {
-  const transformer = [
-    '<rootDir>/test/babel-transformer.js',
-    { caller: { name: 'metro', bundler: 'metro', platform } },
-  ];
+  const [, babelOptions] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
+  const transformer = ['<rootDir>/test/babel-transformer.js', babelOptions];
   return { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer };
 }
 
