@@ -1,9 +1,10 @@
+import type { IsoDate } from '../dates/iso-date';
 import type { PartialDate } from '../dates/partial-date';
 
 export type AnimalFailure =
   | { readonly code: 'deathBeforeBirth'; readonly birthDate: PartialDate }
   | { readonly code: 'ownParent'; readonly childName: string }
-  | { readonly code: 'sameSireAndDam'; readonly parentName: string }
+  | { readonly code: 'sameSireAndDam' | 'pairedAsSire' | 'pairedAsDam'; readonly parentName: string }
   | {
       readonly code: 'parentageCycle' | 'femaleSire' | 'maleDam' | 'parentSpeciesDiffers' | 'parentTreeDiffers';
       readonly parentName: string;
@@ -11,5 +12,5 @@ export type AnimalFailure =
     }
   | { readonly code: 'bornBeforeParent'; readonly parentName: string; readonly parentBirthDate: PartialDate }
   | { readonly code: 'bornAfterOffspring'; readonly childName: string; readonly childBirthDate: PartialDate }
-  | { readonly code: 'pairedAsSire' | 'pairedAsDam'; readonly animalName: string }
-  | { readonly code: 'mateSpeciesDiffers'; readonly animalName: string; readonly mateName: string };
+  | { readonly code: 'bornAfterPairing'; readonly parentName: string; readonly pairingDate: IsoDate }
+  | { readonly code: 'mateSpeciesDiffers'; readonly parentName: string; readonly mateName: string };

@@ -8,7 +8,7 @@ export interface LimitFailure {
   readonly limitKind: LimitKind;
 }
 
-/** Returns how many more records of `limitKind` can be created: Infinity with premium. */
-export function getRemainingAllowance(limitKind: LimitKind, existingCount: number, isPremium: boolean): number {
-  return isPremium ? Infinity : Math.max(FREE_TIER_LIMITS[limitKind] - existingCount, 0);
+/** Returns how many more records of `limitKind` the free tier can create. */
+export function getFreeAllowance(limitKind: LimitKind, existingCount: number): number {
+  return Math.max(FREE_TIER_LIMITS[limitKind] - existingCount, 0);
 }

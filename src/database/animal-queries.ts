@@ -1,0 +1,32 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+
+import type { Animal } from '../domain/animals/animal';
+import { toSearchKey, toSortKey } from '../domain/text/search-key';
+import type { DatabaseSession } from '../services/database';
+import { animals } from './schema';
+
+const { searchKey: _searchKey, sortKey: _sortKey, ...animalColumns } = getTableColumns(animals);
+
+/** Adds the computed search and sort keys. Every write of a searchable column goes through this function. */
+export function toAnimalRow(animal: Animal): typeof animals.$inferSelect {
+  const searchableText = [animal.name, animal.registrationNo, animal.breed, animal.color].join(' ');
+  return { ...animal, searchKey: toSearchKey(searchableText), sortKey: toSortKey(animal.name) };
+}
+
+export function selectAnimal(session: DatabaseSession, animalId: string): Promise<Animal | undefined> {
+  return session.select(animalColumns).from(animals).where(eq(animals.id, animalId)).get();
+}
+
+export async function insertAnimal(transaction: DatabaseSession, animal: Animal): Promise<void> {
+  await transaction.insert(animals).values(toAnimalRow(animal));
+}
+
+export async function updateAnimal(transaction: DatabaseSession, animal: Animal): Promise<void> {
+  const { id, ...columns } = toAnimalRow(animal);
+  await transaction.update(animals).set(columns).where(eq(animals.id, id));
+}
+
+/** Foreign keys delete the animal's photo rows, sale, tags and values, and clear every reference to it. */
+export async function deleteAnimalRow(transaction: DatabaseSession, animalId: string): Promise<void> {
+  await transaction.delete(animals).where(eq(animals.id, animalId));
+}

@@ -1,0 +1,25 @@
+import { updateSettings } from '../../database/settings-queries';
+import { insertTree } from '../../database/tree-queries';
+import type { Tree, TreeFields } from '../../domain/trees/tree';
+import { parseTreeFields } from '../../domain/trees/tree-input';
+import type { DatabaseSession } from '../../services/database';
+import type { Services } from '../../services/services';
+import { getTimestamp } from '../current-time';
+import { assertAllowance } from '../premium/allowance';
+
+/** Inserts a tree and makes it active. The first tree also completes onboarding. */
+export async function writeNewTree(services: Services, transaction: DatabaseSession, input: TreeFields): Promise<Tree> {
+  await assertAllowance(services, transaction, 'trees');
+  const tree = {
+    ...parseTreeFields(input),
+    id: services.cryptography.generateUuid(),
+    createdAt: getTimestamp(services),
+  };
+  await insertTree(transaction, tree);
+  await updateSettings(transaction, { activeTreeId: tree.id, hasCompletedOnboarding: true });
+  return tree;
+}
+
+export function createTree(services: Services, input: TreeFields): Promise<Tree> {
+  return services.database.runTransaction((transaction) => writeNewTree(services, transaction, input));
+}
