@@ -1,0 +1,22 @@
+import type { AnimalSummary } from '../domain/animals/animal';
+import { getAge } from '../domain/dates/age';
+import type { IsoDate } from '../domain/dates/iso-date';
+import type { Localizer } from './localizer';
+
+/** Joins the parts that have text with a middle dot. */
+export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns "Deceased", the age of a living animal, or null if its age is unknown. */
+export function describeAge(
+  { t }: Localizer,
+  { birthDate, isDeceased }: Pick<AnimalSummary, 'birthDate' | 'isDeceased'>,
+  today: IsoDate,
+): string | null {
+  if (isDeceased) return t('animals.field.isDeceased');
+  const age = birthDate ? getAge(birthDate, today) : null;
+  if (!age) return null;
+  const ageText = t(`common.age.${age.unit}`, { count: age.count });
+  return age.isApproximate ? t('common.age.approximate', { age: ageText }) : ageText;
+}

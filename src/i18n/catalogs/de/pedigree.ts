@@ -1,0 +1,3 @@
+import type * as english from '../en/pedigree';
+
+export const pedigree: typeof english.pedigree = {};

@@ -1,0 +1,3 @@
+import type * as english from '../en/certificate';
+
+export const certificate: typeof english.certificate = {};

@@ -1,0 +1,3 @@
+import type * as english from '../en/settings';
+
+export const settings: typeof english.settings = {};

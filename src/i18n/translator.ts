@@ -1,0 +1,52 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+
+import type { PartialDate } from '../domain/dates/partial-date';
+import type { Language } from '../domain/settings/settings';
+import { de } from './catalogs/de/catalog';
+import { en, type Catalog } from './catalogs/en/catalog';
+import { es } from './catalogs/es/catalog';
+import { fr } from './catalogs/fr/catalog';
+import { it } from './catalogs/it/catalog';
+import { nl } from './catalogs/nl/catalog';
+import { pt } from './catalogs/pt/catalog';
+
+export const CATALOGS: Record<Language, Catalog> = { en, de, fr, es, it, pt, nl };
+
+type WithoutPluralSuffix<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
+
+type KeyPath<Node> = {
+  [Key in keyof Node & string]: Node[Key] extends string ? WithoutPluralSuffix<Key> : `${Key}.${KeyPath<Node[Key]>}`;
+}[keyof Node & string];
+
+/** The dot-separated path of a message in the English catalog. */
+export type MessageKey = KeyPath<Catalog>;
+
+/** A `count` parameter selects the plural form. */
+export type Translate = (key: MessageKey, parameters?: Readonly<Record<string, string | number>>) => string;
+
+/** The formats that a message names in a placeholder: `{{count, number}}` and `{{birthDate, date}}`. */
+interface PlaceholderFormatters {
+  readonly formatNumber: (value: number) => string;
+  readonly formatDate: (date: PartialDate) => string;
+}
+
+export function createTranslator(language: Language, { formatNumber, formatDate }: PlaceholderFormatters): Translate {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: language,
+    resources: { [language]: { translation: CATALOGS[language] } },
+    initAsync: false,
+    // Messages are plain text. The code that builds HTML escapes them.
+    interpolation: { escapeValue: false },
+  });
+  i18n.services.formatter?.add('number', (value: number) => formatNumber(value));
+  i18n.services.formatter?.add('date', (date: PartialDate) => formatDate(date));
+
+  return (key, parameters) => {
+    const count = parameters?.count;
+    return i18n.t(key, { replace: parameters, count: typeof count === 'number' ? count : undefined });
+  };
+}
