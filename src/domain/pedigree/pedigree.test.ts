@@ -1,0 +1,53 @@
+import { countAncestorPositions, countOccurrences, findNextEmptySlot, getEmptySlot } from './pedigree';
+
+function buildPedigree(idsByPosition) {
+  const entries = Object.entries(idsByPosition).map(([position, id]) => [Number(position), { id }]);
+  return { generationCount: 3, animalsByPosition: new Map(entries) };
+}
+
+describe('getEmptySlot', () => {
+  const pedigree = buildPedigree({ 1: 'clover', 2: 'barley' });
+
+  test('returns the child of an unknown parent', () => {
+    expect(getEmptySlot(pedigree, 5)).toEqual({ position: 5, child: { id: 'barley' } });
+  });
+
+  test('returns null for a filled position', () => {
+    expect(getEmptySlot(pedigree, 2)).toBeNull();
+  });
+
+  test('returns null for the parent of an unknown animal', () => {
+    expect(getEmptySlot(pedigree, 6)).toBeNull();
+  });
+});
+
+describe('findNextEmptySlot', () => {
+  test('finishes a column before the next one', () => {
+    expect(findNextEmptySlot(buildPedigree({ 1: 'clover', 2: 'barley' }), 2).position).toBe(3);
+  });
+
+  test('skips filled positions', () => {
+    expect(findNextEmptySlot(buildPedigree({ 1: 'clover', 2: 'barley', 3: 'hazel', 4: 'oakley' }), 2).position).toBe(5);
+  });
+
+  test('skips the parents of an unknown animal', () => {
+    expect(findNextEmptySlot(buildPedigree({ 1: 'clover', 3: 'hazel' }), 3).position).toBe(6);
+  });
+
+  test('returns null after the last generation', () => {
+    expect(findNextEmptySlot(buildPedigree({ 1: 'clover', 3: 'hazel', 7: 'fern', 15: 'ivy' }), 15)).toBeNull();
+  });
+});
+
+test('countOccurrences counts each position of a repeated ancestor', () => {
+  const pedigree = buildPedigree({ 1: 'clover', 2: 'barley', 3: 'hazel', 4: 'oakley', 6: 'oakley' });
+
+  expect(countOccurrences(pedigree, 'oakley')).toBe(2);
+});
+
+test('countAncestorPositions excludes the animal itself', () => {
+  expect(countAncestorPositions(buildPedigree({ 1: 'clover', 2: 'barley' }))).toEqual({
+    knownCount: 1,
+    totalCount: 14,
+  });
+});

@@ -1,0 +1,37 @@
+import type { AnimalSummary } from '../animals/animal';
+import { getChildPosition, listPositions, ROOT_POSITION, type PedigreePosition } from './pedigree-positions';
+
+export interface Pedigree {
+  readonly generationCount: number;
+  /** An unknown ancestor's position is absent. */
+  readonly animalsByPosition: ReadonlyMap<PedigreePosition, AnimalSummary>;
+}
+
+/** The position of a known animal's unknown parent. No other position can be filled. */
+export interface EmptySlot {
+  readonly position: PedigreePosition;
+  readonly child: AnimalSummary;
+}
+
+/** Returns null if `position` is filled or its child is unknown. */
+export function getEmptySlot({ animalsByPosition }: Pedigree, position: PedigreePosition): EmptySlot | null {
+  const child = animalsByPosition.get(getChildPosition(position));
+  return child && !animalsByPosition.has(position) ? { position, child } : null;
+}
+
+/** Returns the first empty slot after `currentPosition` in reading order: column by column, top to bottom. */
+export function findNextEmptySlot(pedigree: Pedigree, currentPosition: PedigreePosition): EmptySlot | null {
+  const laterPositions = listPositions(pedigree.generationCount).filter((position) => position > currentPosition);
+  return laterPositions.map((position) => getEmptySlot(pedigree, position)).find((slot) => slot !== null) ?? null;
+}
+
+/** Returns how many positions `animalId` fills. */
+export function countOccurrences({ animalsByPosition }: Pedigree, animalId: string): number {
+  return [...animalsByPosition.values()].filter(({ id }) => id === animalId).length;
+}
+
+export function countAncestorPositions(pedigree: Pedigree): { knownCount: number; totalCount: number } {
+  const positions = listPositions(pedigree.generationCount).filter((position) => position !== ROOT_POSITION);
+  const knownPositions = positions.filter((position) => pedigree.animalsByPosition.has(position));
+  return { knownCount: knownPositions.length, totalCount: positions.length };
+}
