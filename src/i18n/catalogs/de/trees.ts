@@ -1,3 +1,42 @@
 import type * as english from '../en/trees';
 
-export const trees: typeof english.trees = {};
+export const trees: typeof english.trees = {
+  add: 'Stammbaum hinzufügen',
+  active: 'Aktiv',
+  treeCount_one: '{{count, number}} Stammbaum',
+  treeCount_other: '{{count, number}} Stammbäume',
+  animalCount_one: '{{count, number}} Tier',
+  animalCount_other: '{{count, number}} Tiere',
+  openHint: 'Zeigt die Tiere in diesem Stammbaum',
+  switcherTitle: 'Deine Stammbäume',
+  empty: {
+    title: 'Noch keine Stammbäume',
+    message: 'Ein Stammbaum enthält die Tiere einer Linie oder Tierart mit all ihren Vorfahren.',
+  },
+  upgrade: {
+    title: 'Mehr als eine Linie?',
+    message: 'Mit Premium bekommt jede Linie oder Tierart ihren eigenen Stammbaum.',
+  },
+  form: {
+    title: 'Neuer Stammbaum',
+    name: 'Name des Stammbaums',
+    namePlaceholder: 'Rasse oder Linie',
+    species: 'Welche Tiere hältst du?',
+    moreSpecies: 'Weitere',
+    speciesRequired: 'Wähle eine Tierart. Weitere kannst du später hinzufügen.',
+  },
+  rename: {
+    action: 'Umbenennen',
+    label: '{{name}} umbenennen',
+    title: 'Umbenennen',
+  },
+  delete: {
+    label: '{{name}} löschen',
+    title: 'Stammbaum löschen',
+    warningTitle: 'Das lässt sich nicht rückgängig machen',
+    warning_one: 'Auch {{count, number}} Tier wird gelöscht, mit allen Fotos, Zuchtplänen und Würfen.',
+    warning_other: 'Auch {{count, number}} Tiere werden gelöscht, mit allen Fotos, Zuchtplänen und Würfen.',
+    warningWithoutAnimals: 'Dieser Stammbaum enthält keine Tiere. Vorhandene Zuchtpläne und Würfe werden mitgelöscht.',
+    instruction: 'Gib zur Bestätigung „{{name}}“ ein.',
+  },
+};

@@ -1,1 +1,6 @@
-export const onboarding = {};
+export const onboarding = {
+  title: 'Your first pedigree',
+  subtitle: 'No account. Everything stays on this phone.',
+  changeLanguage: 'Language: {{language}}',
+  createTree: 'Create first tree',
+};

@@ -1,1 +1,27 @@
-export const settings = {};
+export const settings = {
+  premium: {
+    activeTitle: 'Premium is active',
+    activeMessage: 'Unlimited animals, trees and breeding plans',
+    freeTitle: 'Free version',
+    freeMessage: '{{animalCount, number}} of {{limit, number}} animals. Get more with Premium.',
+  },
+  formatsTitle: 'Language and formats',
+  language: 'Language',
+  dateFormat: {
+    title: 'Date format',
+    device: 'Same as this phone',
+    dayMonthYear: 'Day, month, year',
+    monthDayYear: 'Month, day, year',
+    yearMonthDay: 'Year, month, day',
+  },
+  weightUnit: 'Weight unit',
+  pedigreesTitle: 'Pedigrees and certificates',
+  defaultGenerations: 'Default generations',
+  breederProfile: 'Breeder profile',
+  breederProfileHint: 'Your name and address on certificates',
+  about: {
+    title: 'About',
+    version: 'Version',
+    privacy: 'No account, no ads and no tracking.',
+  },
+};

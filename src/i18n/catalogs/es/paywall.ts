@@ -1,3 +1,61 @@
 import type * as english from '../en/paywall';
 
-export const paywall: typeof english.paywall = {};
+export const paywall: typeof english.paywall = {
+  premium: 'Premium',
+  title: 'Espacio para todo el linaje',
+  limit: {
+    animals: 'Has llegado al límite gratuito de {{limit, number}} animales.',
+    trees: 'La versión gratuita permite {{limit, number}} árbol.',
+    activePlans: 'La versión gratuita permite {{limit, number}} plan de cría a la vez.',
+    journalNotes: 'Las notas del diario están bloqueadas en la versión gratuita.',
+  },
+  subtitle: 'Premium elimina los límites.',
+  benefit: {
+    animals: {
+      title: 'Animales ilimitados',
+      description: 'Cada camada y cada antepasado',
+    },
+    trees: {
+      title: 'Varios árboles',
+      description: 'Uno por cada línea o especie',
+    },
+    journal: {
+      title: 'Diario de cría completo',
+      description: 'Planes sin límite, con notas',
+    },
+  },
+  ownership: 'Tus registros son tuyos, con o sin Premium.',
+  buy: 'Comprar Premium',
+  restore: 'Restaurar compras',
+  active: {
+    title: 'Ya tienes Premium',
+    message: 'Gracias. Ya no hay límites.',
+    continue: 'Continuar',
+  },
+  result: {
+    pending: {
+      title: 'Pago pendiente',
+      message: 'Cuando se complete, toca «Restaurar compras». No hace falta pagar de nuevo.',
+    },
+    cancelled: {
+      title: 'Compra cancelada',
+      message: 'No ha cambiado nada. Puedes comprar Premium cuando quieras.',
+    },
+    refused: {
+      title: 'Pago rechazado',
+      message: 'Revisa tus datos o prueba otro método de pago.',
+    },
+    refunded: {
+      title: 'Esta compra se reembolsó',
+      message: 'Vuelven a aplicarse los límites gratuitos. Puedes seguir viendo y editando todos tus registros.',
+    },
+    notFound: {
+      title: 'No se encontró ninguna compra',
+      message: 'Si acabas de pagar, vuelve a intentarlo en unos minutos.',
+    },
+    unreachable: {
+      title: 'Tienda no disponible, inténtalo más tarde',
+      message: 'Para comprar y restaurar hace falta conexión. Todo lo demás funciona sin ella.',
+    },
+  },
+};

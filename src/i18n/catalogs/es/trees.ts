@@ -1,3 +1,43 @@
 import type * as english from '../en/trees';
 
-export const trees: typeof english.trees = {};
+export const trees: typeof english.trees = {
+  add: 'Añadir árbol',
+  active: 'Activo',
+  treeCount_one: '{{count, number}} árbol',
+  treeCount_other: '{{count, number}} árboles',
+  animalCount_one: '{{count, number}} animal',
+  animalCount_other: '{{count, number}} animales',
+  openHint: 'Muestra los animales de este árbol',
+  switcherTitle: 'Tus árboles',
+  empty: {
+    title: 'Aún no hay árboles',
+    message: 'Un árbol reúne los animales de una línea o especie, con todos sus antepasados.',
+  },
+  upgrade: {
+    title: '¿Más de una línea?',
+    message: 'Con Premium, cada línea o especie tiene su propio árbol.',
+  },
+  form: {
+    title: 'Nuevo árbol',
+    name: 'Nombre del árbol',
+    namePlaceholder: 'Tu raza o línea',
+    species: '¿Qué animales tienes?',
+    moreSpecies: 'Más',
+    speciesRequired: 'Elige una especie. Podrás añadir otras más adelante.',
+  },
+  rename: {
+    action: 'Renombrar',
+    label: 'Renombrar {{name}}',
+    title: 'Renombrar árbol',
+  },
+  delete: {
+    label: 'Eliminar {{name}}',
+    title: 'Eliminar árbol',
+    warningTitle: 'Esto no se puede deshacer',
+    warning_one: 'También se eliminará {{count, number}} animal, con todas las fotos, planes de cría y camadas.',
+    warning_other:
+      'También se eliminarán sus {{count, number}} animales, con todas las fotos, planes de cría y camadas.',
+    warningWithoutAnimals: 'Este árbol no tiene animales. Si tiene planes de cría o camadas, también se eliminarán.',
+    instruction: 'Para confirmar, escribe «{{name}}».',
+  },
+};

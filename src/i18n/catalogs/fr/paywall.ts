@@ -1,3 +1,62 @@
 import type * as english from '../en/paywall';
 
-export const paywall: typeof english.paywall = {};
+export const paywall: typeof english.paywall = {
+  premium: 'Premium',
+  title: 'De la place pour toute la lignée',
+  limit: {
+    animals: 'Vous avez atteint la limite gratuite de {{limit, number}} animaux.',
+    trees: 'La version gratuite permet {{limit, number}} arbre.',
+    activePlans: 'La version gratuite suit {{limit, number}} projet d’élevage à la fois.',
+    journalNotes: 'Les notes du journal sont verrouillées dans la version gratuite.',
+  },
+  subtitle: 'Premium lève les limites.',
+  benefit: {
+    animals: {
+      title: 'Animaux illimités',
+      description: 'Chaque portée et chaque ancêtre',
+    },
+    trees: {
+      title: 'Plusieurs arbres',
+      description: 'Un par lignée ou par espèce',
+    },
+    journal: {
+      title: 'Journal d’élevage complet',
+      description: 'Des projets sans limite, avec notes',
+    },
+  },
+  ownership: 'Vos données restent à vous, avec ou sans Premium.',
+  buy: 'Acheter Premium',
+  restore: 'Restaurer les achats',
+  active: {
+    title: 'Premium est activé',
+    message: 'Merci. Toutes les limites sont levées.',
+    continue: 'Continuer',
+  },
+  result: {
+    pending: {
+      title: 'Paiement en attente',
+      message: 'Une fois le paiement validé, touchez « Restaurer les achats ». Inutile de payer à nouveau.',
+    },
+    cancelled: {
+      title: 'Achat annulé',
+      message: 'Rien n’a changé. Vous pouvez acheter Premium à tout moment.',
+    },
+    refused: {
+      title: 'Paiement refusé',
+      message: 'Vérifiez vos informations ou essayez un autre moyen de paiement.',
+    },
+    refunded: {
+      title: 'Cet achat a été remboursé',
+      message:
+        'Les limites gratuites s’appliquent à nouveau. Vous pouvez toujours consulter et modifier toutes vos données.',
+    },
+    notFound: {
+      title: 'Aucun achat trouvé',
+      message: 'Si vous venez de payer, réessayez dans quelques minutes.',
+    },
+    unreachable: {
+      title: 'Boutique injoignable, réessayez plus tard',
+      message: 'L’achat et la restauration nécessitent une connexion. Tout le reste fonctionne hors ligne.',
+    },
+  },
+};

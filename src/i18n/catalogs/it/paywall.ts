@@ -1,3 +1,61 @@
 import type * as english from '../en/paywall';
 
-export const paywall: typeof english.paywall = {};
+export const paywall: typeof english.paywall = {
+  premium: 'Premium',
+  title: 'Spazio per tutta la linea di sangue',
+  limit: {
+    animals: 'Hai raggiunto il limite gratuito di {{limit, number}} animali.',
+    trees: 'La versione gratuita consente {{limit, number}} albero.',
+    activePlans: 'La versione gratuita segue {{limit, number}} piano di accoppiamento alla volta.',
+    journalNotes: 'Le note del diario sono bloccate nella versione gratuita.',
+  },
+  subtitle: 'Premium elimina i limiti.',
+  benefit: {
+    animals: {
+      title: 'Animali illimitati',
+      description: 'Ogni cucciolata e ogni antenato',
+    },
+    trees: {
+      title: 'Più alberi',
+      description: 'Uno per ogni linea o specie',
+    },
+    journal: {
+      title: 'Diario di allevamento completo',
+      description: 'Piani senza limiti, con note',
+    },
+  },
+  ownership: 'I tuoi dati restano tuoi, con o senza Premium.',
+  buy: 'Acquista Premium',
+  restore: 'Ripristina acquisti',
+  active: {
+    title: 'Premium è attivo',
+    message: 'Grazie. Non ci sono più limiti.',
+    continue: 'Continua',
+  },
+  result: {
+    pending: {
+      title: 'Pagamento in sospeso',
+      message: 'Quando sarà completato, tocca «Ripristina acquisti». Non serve pagare di nuovo.',
+    },
+    cancelled: {
+      title: 'Acquisto annullato',
+      message: 'Non è cambiato nulla. Puoi acquistare Premium quando vuoi.',
+    },
+    refused: {
+      title: 'Pagamento rifiutato',
+      message: 'Controlla i tuoi dati o prova un altro metodo di pagamento.',
+    },
+    refunded: {
+      title: 'Questo acquisto è stato rimborsato',
+      message: 'Valgono di nuovo i limiti gratuiti. Puoi ancora consultare e modificare tutti i tuoi dati.',
+    },
+    notFound: {
+      title: 'Nessun acquisto trovato',
+      message: 'Se hai appena pagato, riprova tra qualche minuto.',
+    },
+    unreachable: {
+      title: 'Store non raggiungibile, riprova più tardi',
+      message: 'Per acquistare e ripristinare serve una connessione. Tutto il resto funziona offline.',
+    },
+  },
+};

@@ -1,3 +1,45 @@
 import type * as english from '../en/trees';
 
-export const trees: typeof english.trees = {};
+export const trees: typeof english.trees = {
+  add: 'Aggiungi albero',
+  active: 'Attivo',
+  treeCount_one: '{{count, number}} albero',
+  treeCount_other: '{{count, number}} alberi',
+  animalCount_one: '{{count, number}} animale',
+  animalCount_other: '{{count, number}} animali',
+  openHint: 'Mostra gli animali di questo albero',
+  switcherTitle: 'I tuoi alberi',
+  empty: {
+    title: 'Ancora nessun albero',
+    message: 'Un albero raccoglie gli animali di una linea o di una specie, con tutti i loro antenati.',
+  },
+  upgrade: {
+    title: 'Più di una linea?',
+    message: 'Con Premium ogni linea o specie ha il suo albero.',
+  },
+  form: {
+    title: 'Nuovo albero',
+    name: 'Nome dell’albero',
+    namePlaceholder: 'Razza o linea',
+    species: 'Quali animali allevi?',
+    moreSpecies: 'Altre',
+    speciesRequired: 'Scegli una specie. Potrai aggiungerne altre in seguito.',
+  },
+  rename: {
+    action: 'Rinomina',
+    label: 'Rinomina {{name}}',
+    title: 'Rinomina albero',
+  },
+  delete: {
+    label: 'Elimina {{name}}',
+    title: 'Elimina albero',
+    warningTitle: 'L’operazione è irreversibile',
+    warning_one:
+      'Verrà eliminato anche {{count, number}} animale, con tutte le foto, i piani di accoppiamento e le cucciolate.',
+    warning_other:
+      'Verranno eliminati anche i suoi {{count, number}} animali, con tutte le foto, i piani di accoppiamento e le cucciolate.',
+    warningWithoutAnimals:
+      'Questo albero non contiene animali. Verranno eliminati anche eventuali piani di accoppiamento e cucciolate.',
+    instruction: 'Per confermare, scrivi «{{name}}».',
+  },
+};

@@ -1,3 +1,42 @@
 import type * as english from '../en/trees';
 
-export const trees: typeof english.trees = {};
+export const trees: typeof english.trees = {
+  add: 'Stamboom toevoegen',
+  active: 'Actief',
+  treeCount_one: '{{count, number}} stamboom',
+  treeCount_other: '{{count, number}} stambomen',
+  animalCount_one: '{{count, number}} dier',
+  animalCount_other: '{{count, number}} dieren',
+  openHint: 'Toont de dieren in deze stamboom',
+  switcherTitle: 'Je stambomen',
+  empty: {
+    title: 'Nog geen stambomen',
+    message: 'Een stamboom bevat de dieren van één lijn of diersoort, met al hun voorouders.',
+  },
+  upgrade: {
+    title: 'Meer dan één lijn?',
+    message: 'Met Premium krijgt elke lijn of diersoort een eigen stamboom.',
+  },
+  form: {
+    title: 'Nieuwe stamboom',
+    name: 'Naam van de stamboom',
+    namePlaceholder: 'Je ras of lijn',
+    species: 'Welke dieren houd je?',
+    moreSpecies: 'Meer',
+    speciesRequired: 'Kies een diersoort. Je kunt later andere toevoegen.',
+  },
+  rename: {
+    action: 'Hernoemen',
+    label: '{{name}} hernoemen',
+    title: 'Stamboom hernoemen',
+  },
+  delete: {
+    label: '{{name}} verwijderen',
+    title: 'Stamboom verwijderen',
+    warningTitle: 'Dit kun je niet ongedaan maken',
+    warning_one: 'Ook {{count, number}} dier wordt verwijderd, met alle foto’s, fokplannen en nesten.',
+    warning_other: 'Ook de {{count, number}} dieren worden verwijderd, met alle foto’s, fokplannen en nesten.',
+    warningWithoutAnimals: 'Deze stamboom bevat geen dieren. Eventuele fokplannen en nesten worden ook verwijderd.',
+    instruction: 'Typ ‘{{name}}’ om te bevestigen.',
+  },
+};

@@ -1,3 +1,29 @@
 import type * as english from '../en/settings';
 
-export const settings: typeof english.settings = {};
+export const settings: typeof english.settings = {
+  premium: {
+    activeTitle: 'O Premium está ativo',
+    activeMessage: 'Animais, árvores e planos de acasalamento ilimitados',
+    freeTitle: 'Versão gratuita',
+    freeMessage: '{{animalCount, number}} de {{limit, number}} animais. Mais com o Premium.',
+  },
+  formatsTitle: 'Idioma e formatos',
+  language: 'Idioma',
+  dateFormat: {
+    title: 'Formato de data',
+    device: 'Igual ao deste celular',
+    dayMonthYear: 'Dia, mês, ano',
+    monthDayYear: 'Mês, dia, ano',
+    yearMonthDay: 'Ano, mês, dia',
+  },
+  weightUnit: 'Unidade de peso',
+  pedigreesTitle: 'Pedigrees e certificados',
+  defaultGenerations: 'Gerações padrão',
+  breederProfile: 'Perfil do criador',
+  breederProfileHint: 'Seu nome e endereço nos certificados',
+  about: {
+    title: 'Sobre',
+    version: 'Versão',
+    privacy: 'Sem conta, sem anúncios e sem rastreamento.',
+  },
+};

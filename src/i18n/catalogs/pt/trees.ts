@@ -1,3 +1,45 @@
 import type * as english from '../en/trees';
 
-export const trees: typeof english.trees = {};
+export const trees: typeof english.trees = {
+  add: 'Adicionar árvore',
+  active: 'Ativa',
+  treeCount_one: '{{count, number}} árvore',
+  treeCount_other: '{{count, number}} árvores',
+  animalCount_one: '{{count, number}} animal',
+  animalCount_other: '{{count, number}} animais',
+  openHint: 'Mostra os animais desta árvore',
+  switcherTitle: 'Suas árvores',
+  empty: {
+    title: 'Nenhuma árvore ainda',
+    message: 'Uma árvore reúne os animais de uma linhagem ou espécie, com todos os seus ancestrais.',
+  },
+  upgrade: {
+    title: 'Mais de uma linhagem?',
+    message: 'Com o Premium, cada linhagem ou espécie tem sua própria árvore.',
+  },
+  form: {
+    title: 'Nova árvore',
+    name: 'Nome da árvore',
+    namePlaceholder: 'Raça ou linhagem',
+    species: 'Que animais você cria?',
+    moreSpecies: 'Mais',
+    speciesRequired: 'Escolha uma espécie. Você pode adicionar outras depois.',
+  },
+  rename: {
+    action: 'Renomear',
+    label: 'Renomear {{name}}',
+    title: 'Renomear árvore',
+  },
+  delete: {
+    label: 'Excluir {{name}}',
+    title: 'Excluir árvore',
+    warningTitle: 'Isso não pode ser desfeito',
+    warning_one:
+      '{{count, number}} animal também será excluído, com todas as fotos, planos de acasalamento e ninhadas.',
+    warning_other:
+      'Os {{count, number}} animais também serão excluídos, com todas as fotos, planos de acasalamento e ninhadas.',
+    warningWithoutAnimals:
+      'Esta árvore não tem animais. Se houver planos de acasalamento ou ninhadas, também serão excluídos.',
+    instruction: 'Para confirmar, digite “{{name}}”.',
+  },
+};
