@@ -1,0 +1,67 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { FakePurchaseService } from '../../dev/fake-purchase-service';
+import { createDatabase } from '../../src/database/create-database';
+import type { Services } from '../../src/services/services';
+import { FakeAppEnvironment } from './fake-app-environment';
+import { FakeClock } from './fake-clock';
+import { createFakeDatePicker, type DatePickerController } from './fake-date-picker';
+import { FakeDialogs } from './fake-dialogs';
+import { FakeDocumentPicker } from './fake-document-picker';
+import { createInMemoryDeviceStateStore } from './in-memory-device-state-store';
+import { createNodeCryptography } from './node-cryptography';
+import { NodeFileStore } from './node-file-store';
+import { NodeSqliteDriver } from './node-sqlite-driver';
+import { RecordingHaptics } from './recording-haptics';
+import { RecordingPdfPrinter } from './recording-pdf-printer';
+import { RecordingShareSheet } from './recording-share-sheet';
+
+/** `Services` with the members that tests use to control and inspect them. */
+export interface TestServices extends Services {
+  readonly appEnvironment: FakeAppEnvironment;
+  readonly clock: FakeClock;
+  readonly datePickerController: DatePickerController;
+  readonly dialogs: FakeDialogs;
+  readonly documentPicker: FakeDocumentPicker;
+  readonly fileStore: NodeFileStore;
+  readonly haptics: RecordingHaptics;
+  readonly pdfPrinter: RecordingPdfPrinter;
+  readonly purchaseService: FakePurchaseService;
+  readonly shareSheet: RecordingShareSheet;
+  readonly sqliteDriver: NodeSqliteDriver;
+}
+
+const createdServices: TestServices[] = [];
+
+/** Returns the services of a new installation, with its files in a temporary directory. The database is not yet open. */
+export function createTestServices(): TestServices {
+  const fileStore = new NodeFileStore(mkdtempSync(join(tmpdir(), 'pedigree-test-')));
+  const services: TestServices = {
+    ...createFakeDatePicker(),
+    appEnvironment: new FakeAppEnvironment(),
+    clock: new FakeClock(),
+    cryptography: createNodeCryptography(),
+    database: createDatabase(),
+    deviceStateStore: createInMemoryDeviceStateStore(),
+    dialogs: new FakeDialogs(),
+    documentPicker: new FakeDocumentPicker(fileStore),
+    fileStore,
+    haptics: new RecordingHaptics(),
+    pdfPrinter: new RecordingPdfPrinter(fileStore),
+    purchaseService: new FakePurchaseService(),
+    shareSheet: new RecordingShareSheet(fileStore),
+    sqliteDriver: new NodeSqliteDriver(fileStore),
+  };
+  createdServices.push(services);
+  return services;
+}
+
+/** Closes the connections and deletes the files of every `createTestServices` result so far. */
+export function disposeTestServices(): void {
+  for (const { sqliteDriver, fileStore } of createdServices.splice(0)) {
+    sqliteDriver.closeAllConnections();
+    rmSync(fileStore.rootDirectory, { recursive: true, force: true });
+  }
+}
