@@ -1,0 +1,14 @@
+import type { PrintableDocument } from '../../../src/services/pdf-printer';
+import type { SharedFileType } from '../../../src/services/share-sheet';
+
+/** What the app last printed and shared. Browser tests read it from `window.previewOutput`. */
+export interface PreviewOutput {
+  lastDocument: PrintableDocument | null;
+  lastSharedFile: { readonly fileName: string; readonly fileType: SharedFileType; readonly bytes: Uint8Array } | null;
+}
+
+declare global {
+  interface Window {
+    previewOutput: PreviewOutput;
+  }
+}
