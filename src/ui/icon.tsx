@@ -26,7 +26,7 @@ export function Icon({ icon: Glyph, size = 22, color = 'text' }: IconProps): Rea
   const colors = useColors();
   return (
     <View aria-hidden>
-      <Glyph size={size} color={colors[color]} strokeWidth={size > LARGE_ICON_SIZE ? 1.5 : 1.9} />
+      <Glyph size={size} color={colors[color]} strokeWidth={size > LARGE_ICON_SIZE ? 1.5 : 1.8} />
     </View>
   );
 }
