@@ -1,0 +1,42 @@
+import type pictures from '../pictures.json';
+
+/** The first picture of an animal is its primary photo. */
+export const PICTURE_NAMES_BY_ANIMAL_KEY: Readonly<Record<string, readonly (keyof typeof pictures)[]>> = {
+  acorn: ['lop-orange'],
+  ash: ['lop-blue'],
+  barley: ['lop-black-tortoise-resting'],
+  clover: ['lop-black-tortoise', 'lop-black-tortoise-basket', 'lop-black-tortoise-resting'],
+  damson: ['lop-blue-tortoise-basket'],
+  fennel: ['lop-broken-tortoise'],
+  hazel: ['lop-blue-tortoise'],
+  juniper: ['lop-broken-black'],
+  mallow: ['lop-broken-blue'],
+  moss: ['lop-black'],
+  nutmeg: ['lop-orange'],
+  oakley: ['lop-black-tortoise-basket'],
+  pearl: ['lop-white'],
+  quince: ['lop-broken-orange'],
+  rowan: ['lop-broken-orange'],
+  sloe: ['lop-broken-black'],
+  snowdrop: ['lop-white'],
+  teasel: ['lop-chestnut'],
+  willow: ['lop-sable-point'],
+
+  aria: ['spaniel-blenheim'],
+  hugo: ['spaniel-blenheim-flipped'],
+  jazz: ['spaniel-tricolour'],
+  otto: ['spaniel-black-and-tan'],
+  rose: ['spaniel-blenheim'],
+  ruby: ['spaniel-ruby'],
+  sera: ['spaniel-tricolour'],
+  toby: ['spaniel-blenheim-flipped'],
+
+  cleo: ['python-normal'],
+  domino: ['python-pied'],
+  dune: ['python-pastel'],
+  kofi: ['python-normal'],
+  luna: ['python-albino'],
+  mango: ['python-banana'],
+  pixel: ['python-pied'],
+  sahara: ['python-pastel'],
+};

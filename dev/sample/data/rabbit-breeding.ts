@@ -1,0 +1,63 @@
+import type { SampleBreeding } from '../sample-tree';
+
+export const RABBIT_BREEDING: SampleBreeding = {
+  gestationDays: 31,
+  milestones: [
+    ['pregnancy-check', 'Pregnancy check', 'mating', 12],
+    ['nest-box', 'Nest box in', 'mating', 28],
+    ['nest-box-out', 'Nest box out', 'birth', 18],
+    ['weaning', 'Wean', 'birth', 56],
+  ],
+  plans: [
+    ['plan-overdue', 'rowan', 'hazel', 'pregnant', '2026-12-07'],
+    ['plan-pregnant', 'rowan', 'clover', 'pregnant', '2026-12-14'],
+    ['plan-mated', 'ash', 'juniper', 'mated', '2027-01-03'],
+    ['plan-planned', 'barley', 'willow', 'planned'],
+    ['plan-delivered', 'rowan', 'clover', 'delivered', '2026-09-01'],
+    ['plan-delivered-first', 'rowan', 'clover', 'delivered', '2026-04-17'],
+    ['plan-delivered-mallow', 'moss', 'mallow', 'delivered', '2026-10-16'],
+    ['plan-failed', 'teasel', 'willow', 'failed', '2026-08-09'],
+    ['plan-cancelled', 'moss', 'hazel', 'cancelled'],
+  ],
+  journalNotes: [
+    ['plan-pregnant', '2027-01-06', 'Eating well. Started carrying hay around.'],
+    ['plan-overdue', '2026-12-19', 'Felt at least three kits.'],
+    ['plan-overdue', '2027-01-07', 'Pulling fur this evening. She went to day 33 last time.'],
+    ['plan-delivered', '2026-09-13', 'Palpated: three or four kits.'],
+    ['plan-delivered', '2026-10-02', 'Kindled before dawn, all in the nest box.'],
+    ['plan-failed', '2026-08-23', 'Nothing felt at day 14. Probably the heat; try again with Barley.'],
+    ['plan-cancelled', '2026-11-30', 'Both are by Oakley. Using Rowan instead.'],
+  ],
+  litters: [
+    { key: 'litter-hazel', sireKey: 'barley', damKey: 'hazel', birthDate: '2025-03-14', bornCount: 2, aliveCount: 1 },
+    {
+      key: 'litter-clover-first',
+      planKey: 'plan-delivered-first',
+      sireKey: 'rowan',
+      damKey: 'clover',
+      birthDate: '2026-05-18',
+      bornCount: 2,
+      aliveCount: 2,
+    },
+    {
+      key: 'litter-clover',
+      planKey: 'plan-delivered',
+      sireKey: 'rowan',
+      damKey: 'clover',
+      birthDate: '2026-10-02',
+      bornCount: 4,
+      aliveCount: 3,
+      notes: 'One stillborn. The other three were warm and well fed by the evening.',
+    },
+    {
+      key: 'litter-mallow',
+      planKey: 'plan-delivered-mallow',
+      sireKey: 'moss',
+      damKey: 'mallow',
+      birthDate: '2026-11-17',
+      bornCount: 4,
+      aliveCount: 4,
+      notes: 'The small black kit has no name yet.',
+    },
+  ],
+};
