@@ -20,3 +20,12 @@ export function describeAge(
   const ageText = t(`common.age.${age.unit}`, { count: age.count });
   return age.isApproximate ? t('common.age.approximate', { age: ageText }) : ageText;
 }
+
+/** Returns the details that distinguish animals with the same name. */
+export function describeIdentity({ formatDate }: Localizer, animal: AnimalSummary): string {
+  return joinDetails([
+    animal.registrationNo,
+    animal.birthDate && formatDate(animal.birthDate),
+    animal.color ?? animal.breed,
+  ]);
+}

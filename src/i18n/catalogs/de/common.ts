@@ -61,6 +61,13 @@ export const common: typeof english.common = {
     years_other: '{{count, number}} Jahre',
     approximate: 'etwa {{age}}',
   },
+  loading: 'Wird geladen',
+  moreActions: 'Weitere Aktionen',
+  noTree: {
+    title: 'Noch kein Stammbaum',
+    message: 'Tiere, Zuchtpläne und Würfe gehören zu einem Stammbaum.',
+    action: 'Zu den Stammbäumen',
+  },
 };
 
 export const commonFailures: typeof english.commonFailures = {

@@ -59,6 +59,13 @@ export const common = {
     years_other: '{{count, number}} years',
     approximate: 'about {{age}}',
   },
+  loading: 'Loading',
+  moreActions: 'More actions',
+  noTree: {
+    title: 'No tree yet',
+    message: 'Animals, plans and litters are kept in a tree.',
+    action: 'Go to Trees',
+  },
 };
 
 export const commonFailures = {

@@ -61,6 +61,13 @@ export const common: typeof english.common = {
     years_other: '{{count, number}} años',
     approximate: 'aprox. {{age}}',
   },
+  loading: 'Cargando',
+  moreActions: 'Más acciones',
+  noTree: {
+    title: 'Aún no hay ningún árbol',
+    message: 'Los animales, planes y camadas se guardan en un árbol.',
+    action: 'Ir a Árboles',
+  },
 };
 
 export const commonFailures: typeof english.commonFailures = {

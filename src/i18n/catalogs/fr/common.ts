@@ -61,6 +61,13 @@ export const common: typeof english.common = {
     years_other: '{{count, number}} ans',
     approximate: 'environ {{age}}',
   },
+  loading: 'Chargement',
+  moreActions: 'Autres actions',
+  noTree: {
+    title: 'Pas encore d’arbre',
+    message: 'Les animaux, projets et portées sont rangés dans un arbre.',
+    action: 'Aller aux arbres',
+  },
 };
 
 export const commonFailures: typeof english.commonFailures = {

@@ -61,6 +61,13 @@ export const common: typeof english.common = {
     years_other: '{{count, number}} anni',
     approximate: 'circa {{age}}',
   },
+  loading: 'Caricamento',
+  moreActions: 'Altre azioni',
+  noTree: {
+    title: 'Ancora nessun albero',
+    message: 'Animali, piani e cucciolate si trovano in un albero.',
+    action: 'Vai agli alberi',
+  },
 };
 
 export const commonFailures: typeof english.commonFailures = {

@@ -61,6 +61,13 @@ export const common: typeof english.common = {
     years_other: '{{count, number}} jaar',
     approximate: 'ongeveer {{age}}',
   },
+  loading: 'Laden',
+  moreActions: 'Meer acties',
+  noTree: {
+    title: 'Nog geen stamboom',
+    message: 'Dieren, fokplannen en nesten horen bij een stamboom.',
+    action: 'Naar Stambomen',
+  },
 };
 
 export const commonFailures: typeof english.commonFailures = {

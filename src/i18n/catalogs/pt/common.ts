@@ -61,6 +61,13 @@ export const common: typeof english.common = {
     years_other: '{{count, number}} anos',
     approximate: 'cerca de {{age}}',
   },
+  loading: 'Carregando',
+  moreActions: 'Mais ações',
+  noTree: {
+    title: 'Ainda não há árvore',
+    message: 'Animais, planos e ninhadas ficam em uma árvore.',
+    action: 'Ir para Árvores',
+  },
 };
 
 export const commonFailures: typeof english.commonFailures = {

@@ -1,0 +1,1 @@
+export { AnimalEditScreen as default } from '../../screens/animals/animal-edit-screen';

@@ -1,0 +1,1 @@
+export { AnimalListScreen as default } from '../../screens/animals/animal-list-screen';

@@ -1,0 +1,1 @@
+export { AnimalDetailScreen as default } from '../../screens/animals/animal-detail-screen';

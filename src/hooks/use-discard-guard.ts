@@ -1,0 +1,35 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { useDialogs } from './use-dialogs';
+import { useLocalizer } from './use-localizer';
+
+/**
+ * While `hasChanges` is true, asks before the route closes by Cancel, a swipe or Android's back button.
+ * Returns a function that disables the guard, to be called once the changes are saved.
+ */
+export function useDiscardGuard(hasChanges: boolean): () => void {
+  const { t } = useLocalizer();
+  const navigation = useNavigation();
+  const { confirmDestruction } = useDialogs();
+  const isDisabledRef = useRef(false);
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isDisabledRef.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    confirmDestruction({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      onConfirm: () => navigation.dispatch(data.action),
+    });
+  });
+
+  return () => {
+    isDisabledRef.current = true;
+  };
+}

@@ -1,0 +1,78 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { FormDateRow } from '../../components/forms/form-date-row';
+import { FormScreen } from '../../components/forms/form-screen';
+import { FormSpeciesRow } from '../../components/forms/form-species-row';
+import { FormTextField, FormTextRow, nextFieldProps } from '../../components/forms/form-text-input';
+import type { AnimalFields } from '../../domain/animals/animal';
+import { useEditForm } from '../../hooks/use-edit-form';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { saveAnimal } from '../../operations/animals/save-animal';
+import { RowGroup } from '../../ui/row-group';
+import { Section } from '../../ui/section';
+import { ParentFields } from './parent-fields';
+import { SexField } from './sex-field';
+import { StatusFields } from './status-fields';
+
+interface AnimalFormProps {
+  /** Null for a new animal. */
+  animalId: string | null;
+  initialFields: AnimalFields;
+}
+
+export function AnimalForm({ animalId, initialFields }: AnimalFormProps): ReactElement {
+  const { t } = useLocalizer();
+  const router = useRouter();
+  const isNew = animalId === null;
+  const { form, submitForm, isSaving } = useEditForm({
+    defaultValues: initialFields,
+    save: (services, fields) => saveAnimal(services, animalId, fields),
+    onSaved: () => router.back(),
+  });
+
+  return (
+    <FormScreen
+      title={t(isNew ? 'animals.edit.newTitle' : 'animals.edit.editTitle')}
+      onSave={submitForm}
+      isSaving={isSaving}
+    >
+      <FormTextField
+        {...nextFieldProps}
+        form={form}
+        name="name"
+        label={t('animals.field.name')}
+        variant="name"
+        autoFocus={isNew}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <SexField form={form} />
+      <RowGroup>
+        <FormSpeciesRow form={form} name="speciesId" />
+        <FormTextRow form={form} name="breed" label={t('animals.field.breed')} autoCapitalize="words" />
+        <FormDateRow form={form} name="birthDate" label={t('animals.field.birthDate')} />
+      </RowGroup>
+      <ParentFields form={form} animalId={animalId} />
+      <Section title={t('animals.edit.moreDetails')}>
+        <RowGroup>
+          <FormTextRow form={form} name="color" label={t('animals.field.color')} />
+          <FormTextRow
+            form={form}
+            name="registrationNo"
+            label={t('animals.field.registrationNo')}
+            autoCapitalize="characters"
+          />
+        </RowGroup>
+      </Section>
+      <StatusFields form={form} />
+      <FormTextField
+        form={form}
+        name="notes"
+        label={t('animals.field.notes')}
+        variant="multiline"
+        placeholder={t('animals.edit.notesPlaceholder')}
+      />
+    </FormScreen>
+  );
+}

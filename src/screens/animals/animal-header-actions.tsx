@@ -1,0 +1,38 @@
+import { useRouter } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { ActionSheet, type SheetAction } from '../../components/action-sheet';
+import type { AnimalSummary } from '../../domain/animals/animal';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { useSheet } from '../../hooks/use-sheet';
+import { HeaderButton } from '../../ui/header-button';
+import { IconButton } from '../../ui/icon-button';
+import { useAnimalDeletion } from './use-animal-deletion';
+
+export function AnimalHeaderActions({ animal }: { animal: AnimalSummary }): ReactElement {
+  const { t } = useLocalizer();
+  const router = useRouter();
+  const { openSheet } = useSheet();
+  const requestDeletion = useAnimalDeletion(animal);
+
+  const menuActions: SheetAction[] = [
+    { label: t('animals.deletion.action'), icon: Trash, isDestructive: true, onPress: requestDeletion },
+  ];
+
+  return (
+    <>
+      <HeaderButton
+        label={t('common.edit')}
+        isProminent
+        onPress={() => router.navigate({ pathname: '/animal-edit', params: { animalId: animal.id } })}
+      />
+      <IconButton
+        icon={Ellipsis}
+        label={t('common.moreActions')}
+        onPress={() => openSheet(<ActionSheet title={animal.name} actions={menuActions} />, 'fitted')}
+      />
+    </>
+  );
+}

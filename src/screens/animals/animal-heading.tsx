@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AnimalAvatar } from '../../components/animal-avatar';
+import { SexIcon } from '../../components/sex-icon';
+import { TagLabels } from '../../components/tag-labels';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { useToday } from '../../hooks/use-today';
+import { describeAge, joinDetails } from '../../i18n/animal-text';
+import { getSpeciesName } from '../../i18n/species-name';
+import type { AnimalDetail } from '../../operations/animals/get-animal-detail';
+import { Badge } from '../../ui/badge';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+
+/** Longer names are set in the smaller title style. */
+const MAX_DISPLAY_NAME_LENGTH = 12;
+
+export function AnimalHeading({ animal }: { animal: AnimalDetail }): ReactElement {
+  const localizer = useLocalizer();
+  const today = useToday();
+  return (
+    <View style={styles.heading}>
+      <AnimalAvatar animal={animal} size={96} />
+      <View style={styles.text}>
+        <View style={styles.nameRow}>
+          <Text
+            role="heading"
+            variant={animal.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+            style={styles.name}
+          >
+            {animal.name}
+          </Text>
+          <SexIcon sex={animal.sex} size={22} />
+        </View>
+        <Text color="textMuted">
+          {joinDetails([
+            animal.breed ?? getSpeciesName(localizer, animal.species),
+            describeAge(localizer, animal, today),
+          ])}
+        </Text>
+        <TagLabels tags={animal.tags} />
+        <View style={styles.badges}>
+          {animal.isExternal ? <Badge tone="neutral" label={localizer.t('animals.field.isExternal')} /> : null}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1, gap: spacing.xs },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flexShrink: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

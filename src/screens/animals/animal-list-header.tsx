@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { FREE_TIER_LIMITS } from '../../domain/premium/limits';
+import type { TreeSummary } from '../../domain/trees/tree';
+import { useAppState } from '../../hooks/use-app-state';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { joinDetails } from '../../i18n/animal-text';
+import { IconButton } from '../../ui/icon-button';
+import { LargeHeader } from '../../ui/large-header';
+
+interface AnimalListHeaderProps {
+  tree: TreeSummary;
+  onAddAnimal: () => void;
+}
+
+export function AnimalListHeader({ tree, onAddAnimal }: AnimalListHeaderProps): ReactElement {
+  const { t } = useLocalizer();
+  const router = useRouter();
+  const { trees, isPremium } = useAppState();
+  const usedCount = trees.reduce((sum, { animalCount }) => sum + animalCount, 0);
+  const subtitle =
+    isPremium || usedCount > FREE_TIER_LIMITS.animals
+      ? joinDetails([
+          t('animals.count', { count: tree.animalCount }),
+          tree.livingCount < tree.animalCount && t('animals.list.livingCount', { count: tree.livingCount }),
+        ])
+      : t('animals.list.freeUsage', { usedCount, limit: FREE_TIER_LIMITS.animals });
+
+  return (
+    <LargeHeader
+      title={tree.name}
+      subtitle={subtitle}
+      titleAccessibilityHint={t('animals.list.switchTree')}
+      onTitlePress={() => router.navigate('/trees')}
+      trailing={<IconButton icon={Plus} variant="filled" label={t('animals.list.add')} onPress={onAddAnimal} />}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { AnimalRow } from '../../components/animal-row';
+import { QueryContent } from '../../components/query-content';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { useOperationQuery } from '../../hooks/use-operation-query';
+import { joinDetails } from '../../i18n/animal-text';
+import { listOffspring } from '../../operations/animals/list-offspring';
+import { Button } from '../../ui/button';
+import { RowGroup } from '../../ui/row-group';
+import { Section } from '../../ui/section';
+
+const ROWS_PER_STEP = 20;
+
+export function OffspringSection({ parentId }: { parentId: string }): ReactElement {
+  const { t, formatNumber } = useLocalizer();
+  const router = useRouter();
+  const [rowLimit, setRowLimit] = useState(ROWS_PER_STEP);
+  const query = useOperationQuery(
+    ['offspring', parentId, rowLimit],
+    (services) => listOffspring(services, parentId, rowLimit),
+    { keepsPreviousData: true },
+  );
+
+  return (
+    <QueryContent query={query}>
+      {({ animals, totalCount }) =>
+        totalCount > 0 && (
+          <Section title={joinDetails([t('animals.detail.offspring'), formatNumber(totalCount)])}>
+            <RowGroup>
+              {animals.map((animal) => (
+                <AnimalRow
+                  key={animal.id}
+                  animal={animal}
+                  avatarSize={40}
+                  onPress={() => router.navigate(`/animal/${animal.id}`)}
+                />
+              ))}
+              {animals.length < totalCount ? (
+                <Button
+                  variant="plain"
+                  label={t('animals.detail.showMoreOffspring')}
+                  onPress={() => setRowLimit(rowLimit + ROWS_PER_STEP)}
+                />
+              ) : null}
+            </RowGroup>
+          </Section>
+        )
+      }
+    </QueryContent>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+
+import { FormParentRow } from '../../components/forms/form-parent-row';
+import type { AnimalFields } from '../../domain/animals/animal';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { RowGroup } from '../../ui/row-group';
+import { Section } from '../../ui/section';
+
+interface ParentFieldsProps {
+  form: UseFormReturn<AnimalFields>;
+  animalId: string | null;
+}
+
+export function ParentFields({ form, animalId }: ParentFieldsProps): ReactElement {
+  const { t } = useLocalizer();
+  const [treeId, speciesId] = useWatch({ control: form.control, name: ['treeId', 'speciesId'] });
+  const child = { id: animalId ?? undefined, treeId, speciesId };
+  return (
+    <Section title={t('animals.parents')}>
+      <RowGroup>
+        <FormParentRow form={form} name="sireId" role="sire" child={child} />
+        <FormParentRow form={form} name="damId" role="dam" child={child} />
+      </RowGroup>
+    </Section>
+  );
+}

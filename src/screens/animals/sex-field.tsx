@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import { FieldFrame } from '../../components/forms/field-frame';
+import { useFormField } from '../../components/forms/use-form-field';
+import { SEXES, type AnimalFields, type Sex } from '../../domain/animals/animal';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { SegmentedControl } from '../../ui/segmented-control';
+
+export function SexField({ form }: { form: UseFormReturn<AnimalFields> }): ReactElement {
+  const { t } = useLocalizer();
+  const { value, setValue, errorMessage, setFocusTarget } = useFormField<AnimalFields, Sex>({ form, name: 'sex' });
+  const options = SEXES.map((sex) => ({ value: sex, label: t(`animals.sex.${sex}`) }));
+  return (
+    <FieldFrame ref={setFocusTarget} errorMessage={errorMessage}>
+      <SegmentedControl label={t('animals.field.sex')} options={options} value={value} onChange={setValue} />
+    </FieldFrame>
+  );
+}

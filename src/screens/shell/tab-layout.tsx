@@ -1,0 +1,48 @@
+import { Redirect } from 'expo-router';
+import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import Network from 'lucide-react-native/icons/network';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSettings } from '../../hooks/use-app-state';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { Icon, type IconComponent } from '../../ui/icon';
+import { fontFamilies } from '../../ui/tokens';
+import { useColors } from '../../ui/use-colors';
+
+const TAB_BAR_HEIGHT = 56;
+
+function createTabOptions(title: string, icon: IconComponent): BottomTabNavigationOptions {
+  return {
+    title,
+    // The default label on iOS is in English.
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => <Icon icon={icon} size={24} color={focused ? 'primary' : 'textMuted'} />,
+  };
+}
+
+export function TabLayout(): ReactElement {
+  const { t } = useLocalizer();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const { hasCompletedOnboarding } = useSettings();
+  if (!hasCompletedOnboarding) return <Redirect href="/onboarding" />;
+
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelStyle: { fontFamily: fontFamilies.medium, fontWeight: 'normal', fontSize: 11, lineHeight: 16 },
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tabs.Screen name="index" options={createTabOptions(t('common.tabs.animals'), PawPrint)} />
+      <Tabs.Screen name="trees" options={createTabOptions(t('common.tabs.trees'), Network)} />
+      <Tabs.Screen name="settings" options={createTabOptions(t('common.tabs.settings'), Settings)} />
+    </Tabs>
+  );
+}
