@@ -8,8 +8,11 @@ import type { Dialogs } from './dialogs';
 import type { DocumentPicker } from './document-picker';
 import type { FileStore } from './file-store';
 import type { Haptics } from './haptics';
+import type { ImageProcessor } from './image-processor';
 import type { PdfPrinter } from './pdf-printer';
+import type { PhotoPicker } from './photo-picker';
 import type { PurchaseService } from './purchase-service';
+import type { ReminderScheduler } from './reminder-scheduler';
 import type { ShareSheet } from './share-sheet';
 import type { SqliteDriver } from './sqlite-driver';
 
@@ -24,7 +27,10 @@ export interface PlatformServices {
   readonly documentPicker: DocumentPicker;
   readonly fileStore: FileStore;
   readonly haptics: Haptics;
+  readonly imageProcessor: ImageProcessor;
   readonly pdfPrinter: PdfPrinter;
+  readonly photoPicker: PhotoPicker;
+  readonly reminderScheduler: ReminderScheduler;
   readonly shareSheet: ShareSheet;
   readonly sqliteDriver: SqliteDriver;
 }

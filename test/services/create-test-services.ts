@@ -10,6 +10,8 @@ import { FakeClock } from './fake-clock';
 import { createFakeDatePicker, type DatePickerController } from './fake-date-picker';
 import { FakeDialogs } from './fake-dialogs';
 import { FakeDocumentPicker } from './fake-document-picker';
+import { FakePhotoPicker } from './fake-photo-picker';
+import { FakeReminderScheduler } from './fake-reminder-scheduler';
 import { createInMemoryDeviceStateStore } from './in-memory-device-state-store';
 import { createNodeCryptography } from './node-cryptography';
 import { NodeFileStore } from './node-file-store';
@@ -17,6 +19,7 @@ import { NodeSqliteDriver } from './node-sqlite-driver';
 import { RecordingHaptics } from './recording-haptics';
 import { RecordingPdfPrinter } from './recording-pdf-printer';
 import { RecordingShareSheet } from './recording-share-sheet';
+import { createSharpImageProcessor } from './sharp-image-processor';
 
 /** `Services` with the members that tests use to control and inspect them. */
 export interface TestServices extends Services {
@@ -28,7 +31,9 @@ export interface TestServices extends Services {
   readonly fileStore: NodeFileStore;
   readonly haptics: RecordingHaptics;
   readonly pdfPrinter: RecordingPdfPrinter;
+  readonly photoPicker: FakePhotoPicker;
   readonly purchaseService: FakePurchaseService;
+  readonly reminderScheduler: FakeReminderScheduler;
   readonly shareSheet: RecordingShareSheet;
   readonly sqliteDriver: NodeSqliteDriver;
 }
@@ -38,10 +43,11 @@ const createdServices: TestServices[] = [];
 /** Returns the services of a new installation, with its files in a temporary directory. The database is not yet open. */
 export function createTestServices(): TestServices {
   const fileStore = new NodeFileStore(mkdtempSync(join(tmpdir(), 'pedigree-test-')));
+  const clock = new FakeClock();
   const services: TestServices = {
     ...createFakeDatePicker(),
     appEnvironment: new FakeAppEnvironment(),
-    clock: new FakeClock(),
+    clock,
     cryptography: createNodeCryptography(),
     database: createDatabase(),
     deviceStateStore: createInMemoryDeviceStateStore(),
@@ -49,8 +55,11 @@ export function createTestServices(): TestServices {
     documentPicker: new FakeDocumentPicker(fileStore),
     fileStore,
     haptics: new RecordingHaptics(),
+    imageProcessor: createSharpImageProcessor(fileStore),
     pdfPrinter: new RecordingPdfPrinter(fileStore),
+    photoPicker: new FakePhotoPicker(fileStore),
     purchaseService: new FakePurchaseService(),
+    reminderScheduler: new FakeReminderScheduler(clock),
     shareSheet: new RecordingShareSheet(fileStore),
     sqliteDriver: new NodeSqliteDriver(fileStore),
   };

@@ -15,7 +15,10 @@ export class NodeFileStore implements FileStore {
     this.rootDirectory = rootDirectory;
   }
 
-  getAbsolutePath = (path: StoragePath): string => join(this.rootDirectory, path);
+  getAbsolutePath = (path: StoragePath): string => {
+    if (path.split('/').includes('..')) throw new Error(`path must not contain a ".." segment: ${path}`);
+    return join(this.rootDirectory, path);
+  };
 
   getUri = (path: StoragePath): string => pathToFileURL(this.getAbsolutePath(path)).href;
 

@@ -57,5 +57,9 @@ export async function createSqlJsDriver(fileStore: FileStore): Promise<SqliteDri
     };
   }
 
-  return { openConnection, writeSnapshot: fileStore.copyFile };
+  return {
+    openConnection,
+    writeSnapshot: async (sourcePath, destinationPath) =>
+      fileStore.writeBytes(destinationPath, await fileStore.readBytes(sourcePath)),
+  };
 }

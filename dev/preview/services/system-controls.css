@@ -87,7 +87,8 @@
 .alert button:active {
   background: var(--pressed);
 }
-.alert .cancel {
+.alert .default:last-child,
+.alert form:not(:has(.default:last-child)) .cancel {
   font-weight: 600;
 }
 .alert .destructive {
