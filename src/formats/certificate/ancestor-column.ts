@@ -1,0 +1,97 @@
+import { SEX_BY_PARENT_ROLE, type ParentRole } from '../../domain/animals/animal';
+import { insetFrame, type BoxElement, type Frame, type PageElement } from '../../domain/documents/page-layout';
+import type { Localizer } from '../../i18n/localizer';
+import type { Density } from '../layout/density';
+import type { LayOutContent } from '../layout/lay-out-row';
+import { layOutParagraphs, stackParagraphs, type Paragraph } from '../layout/paragraphs';
+import { describeAncestor, type Generation } from './ancestor-text';
+import type { Certificate, CertificateAnimal } from './certificate';
+import { COLORS_BY_SEX, PRINT_COLORS } from './certificate-colors';
+import { layOutPortrait, MINIMUM_PORTRAIT_SIZE } from './portrait';
+
+const VERTICAL_PADDINGS: Record<Generation, number> = { 1: 8, 2: 5, 3: 2.5, 4: 1, 5: 0 };
+const PARENT_PORTRAIT_SIZE = 56;
+const SIDE_PORTRAIT_SIZE = 34;
+
+interface AncestorCell {
+  readonly animal: CertificateAnimal | undefined;
+  readonly role: ParentRole;
+  readonly speciesName: string;
+  readonly paragraphs: readonly Paragraph[];
+}
+
+type LayOutCell = (cell: AncestorCell, frame: Frame, density: Density) => PageElement[] | null;
+
+function layOutTextOnly(cell: AncestorCell, frame: Frame, density: Density): PageElement[] | null {
+  return layOutParagraphs(cell.paragraphs, frame, density);
+}
+
+function layOutPortraitAboveText(cell: AncestorCell, frame: Frame, density: Density): PageElement[] | null {
+  if (!cell.animal) return layOutTextOnly(cell, frame, density);
+  const text = stackParagraphs(cell.paragraphs, frame.width, density);
+  const gap = 2 + 6 * density.spacingScale;
+  const size = Math.min(PARENT_PORTRAIT_SIZE, frame.width, frame.height - gap - text.height);
+  if (size < Math.max(MINIMUM_PORTRAIT_SIZE, PARENT_PORTRAIT_SIZE * density.spacingScale)) return null;
+  const top = frame.top + (frame.height - size - gap - text.height) / 2;
+  return [
+    ...layOutPortrait(cell.animal, cell.speciesName, { left: frame.left, top, width: size, height: size }),
+    ...text.positionLines({ left: frame.left, top: top + size + gap }),
+  ];
+}
+
+/** The portrait shrinks with the spacing, and is omitted at the densities where the text needs the whole cell. */
+function layOutPortraitBesideText(cell: AncestorCell, frame: Frame, density: Density): PageElement[] | null {
+  if (!cell.animal || density.spacingScale === 0) return layOutTextOnly(cell, frame, density);
+  const size = Math.max(MINIMUM_PORTRAIT_SIZE, SIDE_PORTRAIT_SIZE * density.spacingScale);
+  const indent = size * 1.2;
+  const text = layOutTextOnly(cell, { ...frame, left: frame.left + indent, width: frame.width - indent }, density);
+  const portraitFrame = { left: frame.left, top: frame.top + (frame.height - size) / 2, width: size, height: size };
+  return text && [...layOutPortrait(cell.animal, cell.speciesName, portraitFrame), ...text];
+}
+
+/** Parents always have a portrait. Generations 2 and 3 have portraits if any animal in the column has a photo. */
+function selectCellLayout(generation: Generation, cells: readonly AncestorCell[]): LayOutCell {
+  if (generation === 1) return layOutPortraitAboveText;
+  const hasPortraits = generation <= 3 && cells.some((cell) => cell.animal?.photoDataUri !== undefined);
+  return hasPortraits ? layOutPortraitBesideText : layOutTextOnly;
+}
+
+function createCellBox({ animal, role }: AncestorCell, frame: Frame): BoxElement {
+  return {
+    kind: 'box',
+    frame,
+    fillColor: animal && COLORS_BY_SEX[SEX_BY_PARENT_ROLE[role]].cellFill,
+    border: { color: PRINT_COLORS.border, width: 0.75, isDashed: !animal },
+    cornerRadius: Math.min(5, frame.height / 5),
+  };
+}
+
+/** One generation as equal cells, `gap` apart, so that each cell spans those of its sire and dam. */
+export function createAncestorColumn(
+  { ancestorsByPosition, speciesName }: Certificate,
+  generation: Generation,
+  gap: number,
+  localizer: Localizer,
+): LayOutContent {
+  const firstPosition = 2 ** generation;
+  const cells = Array.from({ length: firstPosition }, (_, index): AncestorCell => {
+    const animal = ancestorsByPosition.get(firstPosition + index);
+    const role = index % 2 === 0 ? 'sire' : 'dam';
+    return { animal, role, speciesName, paragraphs: describeAncestor(animal, generation, role, localizer) };
+  });
+  const layOutCell = selectCellLayout(generation, cells);
+
+  return ({ left, top, width, height }, density) => {
+    const rowPitch = (height + gap) / cells.length;
+    const horizontalPadding = 2.5 + 5.5 * density.spacingScale;
+    const verticalPadding = VERTICAL_PADDINGS[generation] * density.spacingScale;
+    const elements: PageElement[] = [];
+    for (const [index, cell] of cells.entries()) {
+      const frame = { left, top: top + index * rowPitch, width, height: rowPitch - gap };
+      const content = layOutCell(cell, insetFrame(frame, horizontalPadding, verticalPadding), density);
+      if (!content) return null;
+      elements.push(createCellBox(cell, frame), ...content);
+    }
+    return elements;
+  };
+}
