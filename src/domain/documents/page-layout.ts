@@ -1,6 +1,7 @@
 import type { PaperSize } from '../settings/settings';
 
-/** All lengths in this module are in points, measured from the page's top left corner. */
+// Lengths are in points unless stated otherwise, and positions are relative to the page's top left corner.
+
 export interface Size {
   readonly width: number;
   readonly height: number;
@@ -13,8 +14,13 @@ export interface Frame extends Size {
 
 export type Typeface = 'serifSemiBold' | 'sansRegular' | 'sansSemiBold';
 
-export interface TextStyle {
+export interface Font {
   readonly typeface: Typeface;
+  /** In em. */
+  readonly letterSpacing?: number;
+}
+
+export interface TextStyle extends Font {
   readonly fontSize: number;
   readonly color: string;
   readonly textAlign?: 'left' | 'center' | 'right';

@@ -1,8 +1,9 @@
 import { SEX_BY_PARENT_ROLE, type ParentRole } from '../../domain/animals/animal';
-import { insetFrame, type BoxElement, type Frame, type PageElement } from '../../domain/documents/page-layout';
+import { insetFrame, type BoxElement, type Frame } from '../../domain/documents/page-layout';
+import { getParentRole } from '../../domain/pedigree/pedigree-positions';
 import type { Localizer } from '../../i18n/localizer';
 import type { Density } from '../layout/density';
-import type { LayOutContent } from '../layout/lay-out-row';
+import type { CreateElements, LayOutContent } from '../layout/lay-out-row';
 import { layOutParagraphs, stackParagraphs, type Paragraph } from '../layout/paragraphs';
 import { describeAncestor, type Generation } from './ancestor-text';
 import type { Certificate, CertificateAnimal } from './certificate';
@@ -20,33 +21,36 @@ interface AncestorCell {
   readonly paragraphs: readonly Paragraph[];
 }
 
-type LayOutCell = (cell: AncestorCell, frame: Frame, density: Density) => PageElement[] | null;
+type LayOutCell = (cell: AncestorCell, frame: Frame, density: Density) => CreateElements | null;
 
-function layOutTextOnly(cell: AncestorCell, frame: Frame, density: Density): PageElement[] | null {
+function layOutTextOnly(cell: AncestorCell, frame: Frame, density: Density): CreateElements | null {
   return layOutParagraphs(cell.paragraphs, frame, density);
 }
 
-function layOutPortraitAboveText(cell: AncestorCell, frame: Frame, density: Density): PageElement[] | null {
-  if (!cell.animal) return layOutTextOnly(cell, frame, density);
+function layOutPortraitAboveText(cell: AncestorCell, frame: Frame, density: Density): CreateElements | null {
+  const { animal, speciesName } = cell;
+  if (!animal) return layOutTextOnly(cell, frame, density);
   const text = stackParagraphs(cell.paragraphs, frame.width, density);
   const gap = 2 + 6 * density.spacingScale;
   const size = Math.min(PARENT_PORTRAIT_SIZE, frame.width, frame.height - gap - text.height);
   if (size < Math.max(MINIMUM_PORTRAIT_SIZE, PARENT_PORTRAIT_SIZE * density.spacingScale)) return null;
   const top = frame.top + (frame.height - size - gap - text.height) / 2;
-  return [
-    ...layOutPortrait(cell.animal, cell.speciesName, { left: frame.left, top, width: size, height: size }),
+  return () => [
+    ...layOutPortrait(animal, speciesName, { left: frame.left, top, width: size, height: size }),
     ...text.positionLines({ left: frame.left, top: top + size + gap }),
   ];
 }
 
-/** The portrait shrinks with the spacing, and is omitted at the densities where the text needs the whole cell. */
-function layOutPortraitBesideText(cell: AncestorCell, frame: Frame, density: Density): PageElement[] | null {
-  if (!cell.animal || density.spacingScale === 0) return layOutTextOnly(cell, frame, density);
+/** The portrait shrinks with the spacing, and is omitted at the tightest density. */
+function layOutPortraitBesideText(cell: AncestorCell, frame: Frame, density: Density): CreateElements | null {
+  const { animal, speciesName } = cell;
+  if (!animal || density.spacingScale === 0) return layOutTextOnly(cell, frame, density);
   const size = Math.max(MINIMUM_PORTRAIT_SIZE, SIDE_PORTRAIT_SIZE * density.spacingScale);
   const indent = size * 1.2;
-  const text = layOutTextOnly(cell, { ...frame, left: frame.left + indent, width: frame.width - indent }, density);
+  const createText = layOutTextOnly(cell, { ...frame, left: frame.left + indent, width: frame.width - indent }, density);
   const portraitFrame = { left: frame.left, top: frame.top + (frame.height - size) / 2, width: size, height: size };
-  return text && [...layOutPortrait(cell.animal, cell.speciesName, portraitFrame), ...text];
+  if (!createText) return null;
+  return () => [...layOutPortrait(animal, speciesName, portraitFrame), ...createText()];
 }
 
 /** Parents always have a portrait. Generations 2 and 3 have portraits if any animal in the column has a photo. */
@@ -76,7 +80,7 @@ export function createAncestorColumn(
   const firstPosition = 2 ** generation;
   const cells = Array.from({ length: firstPosition }, (_, index): AncestorCell => {
     const animal = ancestorsByPosition.get(firstPosition + index);
-    const role = index % 2 === 0 ? 'sire' : 'dam';
+    const role = getParentRole(firstPosition + index);
     return { animal, role, speciesName, paragraphs: describeAncestor(animal, generation, role, localizer) };
   });
   const layOutCell = selectCellLayout(generation, cells);
@@ -85,13 +89,13 @@ export function createAncestorColumn(
     const rowPitch = (height + gap) / cells.length;
     const horizontalPadding = 2.5 + 5.5 * density.spacingScale;
     const verticalPadding = VERTICAL_PADDINGS[generation] * density.spacingScale;
-    const elements: PageElement[] = [];
+    const cellLayouts: CreateElements[] = [];
     for (const [index, cell] of cells.entries()) {
       const frame = { left, top: top + index * rowPitch, width, height: rowPitch - gap };
-      const content = layOutCell(cell, insetFrame(frame, horizontalPadding, verticalPadding), density);
-      if (!content) return null;
-      elements.push(createCellBox(cell, frame), ...content);
+      const createContent = layOutCell(cell, insetFrame(frame, horizontalPadding, verticalPadding), density);
+      if (!createContent) return null;
+      cellLayouts.push(() => [createCellBox(cell, frame), ...createContent()]);
     }
-    return elements;
+    return () => cellLayouts.flatMap((createElements) => createElements());
   };
 }

@@ -16,7 +16,7 @@ const FONT_SIZES: Record<Generation, { readonly name: number; readonly detail: n
   5: { name: 7.5, detail: 6.75 },
 };
 
-const RELATION_STYLE: TextStyle = { typeface: 'sansSemiBold', fontSize: 6.5, color: PRINT_COLORS.textMuted };
+const RELATION_STYLE: TextStyle = { typeface: 'sansSemiBold', fontSize: 6.5, letterSpacing: 0.06, color: PRINT_COLORS.textMuted };
 
 function getDetailStyle(generation: Generation): TextStyle {
   return { typeface: 'sansRegular', fontSize: FONT_SIZES[generation].detail, color: PRINT_COLORS.textMuted };
@@ -24,7 +24,7 @@ function getDetailStyle(generation: Generation): TextStyle {
 
 function getRelationLabel(generation: Generation, role: ParentRole, { t }: Localizer): string | null {
   if (generation > 2) return null;
-  return t(`certificate.${generation === 1 ? 'parents' : 'grandparents'}.${role}`).toUpperCase();
+  return t(generation === 1 ? `animals.role.${role}` : `certificate.grandparents.${role}`).toUpperCase();
 }
 
 /** Detail falls with depth: every field through generation 3, name and registration number in 4, the name in 5. */
@@ -32,7 +32,7 @@ function describeAnimal(
   animal: CertificateAnimal,
   generation: Generation,
   role: ParentRole,
-  { t, formatDate }: Localizer,
+  { t }: Localizer,
 ): Paragraph[] {
   const { name, breed, color, registrationNo, birthDate, deathDate, extraFacts = [] } = animal;
   const nameParagraph = createParagraph([name], {
@@ -49,8 +49,8 @@ function describeAnimal(
   const sex = SEX_BY_PARENT_ROLE[role];
   const details = [
     registration,
-    birthDate && t('certificate.ancestor.born', { date: formatDate(birthDate) }),
-    deathDate && t('certificate.ancestor.died', { date: formatDate(deathDate) }),
+    birthDate && t('certificate.ancestor.born', { birthDate }),
+    deathDate && t('certificate.ancestor.died', { deathDate }),
     ...extraFacts.map(({ label, value }) => `${label} ${value}`),
   ];
   return [
@@ -68,5 +68,5 @@ export function describeAncestor(
 ): Paragraph[] {
   const relation = createParagraph([getRelationLabel(generation, role, localizer)], RELATION_STYLE);
   if (animal) return [relation, ...describeAnimal(animal, generation, role, localizer)];
-  return [relation, createParagraph([localizer.t('certificate.ancestor.unknown')], getDetailStyle(generation))];
+  return [relation, createParagraph([localizer.t('common.unknown')], getDetailStyle(generation))];
 }

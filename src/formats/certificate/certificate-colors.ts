@@ -1,8 +1,8 @@
 import type { Sex } from '../../domain/animals/animal';
-import { LIGHT_COLORS } from '../../ui/tokens';
+import { lightColors } from '../../ui/tokens';
 
 /** Paper is white whatever the app's colour scheme. */
-export const PRINT_COLORS = LIGHT_COLORS;
+export const PRINT_COLORS = lightColors;
 
 /** 45% opacity as a hexadecimal alpha channel. */
 const CELL_ALPHA = '73';

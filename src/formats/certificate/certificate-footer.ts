@@ -19,7 +19,8 @@ function createStatement({ isPlannedLitter }: Certificate, { t }: Localizer): La
   ];
   return ({ left, top, width, height }, density) => {
     const text = stackParagraphs(paragraphs, width, density);
-    return text.height > height ? null : text.positionLines({ left, top: top + height - text.height });
+    if (text.height > height) return null;
+    return () => text.positionLines({ left, top: top + height - text.height });
   };
 }
 
@@ -28,8 +29,9 @@ function createSignatureLine(caption: string): LayOutContent {
   const paragraphs = [createParagraph([caption], CAPTION_STYLE)];
   return (frame, density) => {
     const top = frame.top + frame.height - CAPTION_HEIGHT;
-    const text = layOutParagraphs(paragraphs, { ...frame, top: top + 1, height: CAPTION_HEIGHT }, density);
-    return text && [{ kind: 'box', frame: { ...frame, top, height: 0.75 }, fillColor: PRINT_COLORS.textMuted }, ...text];
+    const createText = layOutParagraphs(paragraphs, { ...frame, top: top + 1, height: CAPTION_HEIGHT }, density);
+    if (!createText) return null;
+    return () => [{ kind: 'box', frame: { ...frame, top, height: 0.75 }, fillColor: PRINT_COLORS.textMuted }, ...createText()];
   };
 }
 

@@ -8,7 +8,7 @@ import { PRINT_COLORS } from './certificate-colors';
 const BLOCK_GAP = 16;
 const LOGO_GAP = 8;
 
-const HEADING_STYLE: TextStyle = { typeface: 'sansSemiBold', fontSize: 8.5, color: PRINT_COLORS.primary };
+const HEADING_STYLE: TextStyle = { typeface: 'sansSemiBold', fontSize: 8.5, letterSpacing: 0.12, color: PRINT_COLORS.primary };
 const NAME_STYLE: TextStyle = { typeface: 'serifSemiBold', fontSize: 24, color: PRINT_COLORS.text };
 const KENNEL_STYLE: TextStyle = { ...NAME_STYLE, fontSize: 13, textAlign: 'right' };
 const CONTACT_STYLE: TextStyle = {
@@ -37,8 +37,9 @@ function createBreederDetails(breeder: CertificateBreeder): LayOutContent {
     if (!logoDataUri) return layOutParagraphs(paragraphs, frame, density);
     const logoSize = frame.height;
     const logoFrame = { ...frame, left: frame.left + frame.width - logoSize, width: logoSize };
-    const text = layOutParagraphs(paragraphs, { ...frame, width: frame.width - logoSize - LOGO_GAP }, density);
-    return text && [...text, { kind: 'image', frame: logoFrame, dataUri: logoDataUri, contentFit: 'contain' }];
+    const createText = layOutParagraphs(paragraphs, { ...frame, width: frame.width - logoSize - LOGO_GAP }, density);
+    if (!createText) return null;
+    return () => [...createText(), { kind: 'image', frame: logoFrame, dataUri: logoDataUri, contentFit: 'contain' }];
   };
 }
 

@@ -36,7 +36,7 @@ interface PageSpacing {
 const PAGE_SPACINGS: Record<GenerationCount, PageSpacing> = {
   3: { horizontalMargin: 40, verticalMargin: 35, headerGap: 8, footerHeight: 42, columnGap: 7, rowGap: 4.5 },
   4: { horizontalMargin: 36, verticalMargin: 32, headerGap: 6, footerHeight: 36, columnGap: 5, rowGap: 3 },
-  5: { horizontalMargin: 30, verticalMargin: 27, headerGap: 2, footerHeight: 32, columnGap: 3, rowGap: 1.5 },
+  5: { horizontalMargin: 30, verticalMargin: 29, headerGap: 3, footerHeight: 30, columnGap: 3, rowGap: 1.5 },
 };
 
 function layOutBorder(page: Frame): PageElement[] {

@@ -1,11 +1,13 @@
 import type { AnimalFields } from '../../domain/animals/animal';
-import type { BreederProfile, GenerationCount } from '../../domain/settings/settings';
+import type { PedigreePosition } from '../../domain/pedigree/pedigree-positions';
+import type { BreederProfileFields } from '../../domain/settings/breeder-profile-input';
+import type { GenerationCount } from '../../domain/settings/settings';
 
 /**
  * The number of `extraFacts` that fit for every animal on every paper size and generation count, beside 80-character
  * names, if each has a label and a value of 12 characters. Longer facts fit beside shorter names.
  */
-export const MAXIMUM_EXTRA_FACT_COUNT = 4;
+export const MAX_EXTRA_FACT_COUNT = 4;
 
 /** Translated and formatted for printing. */
 export interface CertificateFact {
@@ -19,19 +21,19 @@ type PrintedField = 'name' | 'sex' | 'breed' | 'color' | 'birthDate' | 'deathDat
 export interface CertificateAnimal extends Pick<AnimalFields, PrintedField> {
   /** Printed through generation 3. Without it, the species initials are printed. */
   readonly photoDataUri?: string;
-  /** Printed through generation 3. The subject has room for one more than `MAXIMUM_EXTRA_FACT_COUNT`. */
+  /** Printed through generation 3. The subject has room for one more than `MAX_EXTRA_FACT_COUNT`. */
   readonly extraFacts?: readonly CertificateFact[];
 }
 
-export interface CertificateBreeder extends Omit<BreederProfile, 'logoFileName'> {
+export interface CertificateBreeder extends BreederProfileFields {
   readonly logoDataUri?: string;
 }
 
 /** The content of one page. */
 export interface Certificate {
   readonly subject: CertificateAnimal;
-  /** Keyed by Ahnentafel position, from 2. A position without an entry prints as unknown. */
-  readonly ancestorsByPosition: ReadonlyMap<number, CertificateAnimal>;
+  /** A position without an entry prints as unknown. */
+  readonly ancestorsByPosition: ReadonlyMap<PedigreePosition, CertificateAnimal>;
   readonly generationCount: GenerationCount;
   /** In the document's language. */
   readonly speciesName: string;

@@ -1,10 +1,10 @@
 import type { Frame, PageElement } from '../../domain/documents/page-layout';
+import { TILE_RADIUS_RATIO } from '../../ui/tokens';
 import { MINIMUM_FONT_SIZE } from '../layout/density';
 import { measureText } from '../layout/measure-text';
 import type { CertificateAnimal } from './certificate';
 import { COLORS_BY_SEX } from './certificate-colors';
 
-const CORNER_RADIUS_RATIO = 0.28;
 const FONT_SIZE_RATIO = 0.34;
 
 export const MINIMUM_PORTRAIT_SIZE = Math.ceil(MINIMUM_FONT_SIZE / FONT_SIZE_RATIO);
@@ -19,7 +19,7 @@ export function getSpeciesInitials(speciesName: string): string {
 
 /** Fills the square `frame` with the animal's photo, or with the species initials if it has none. */
 export function layOutPortrait(animal: CertificateAnimal, speciesName: string, frame: Frame): PageElement[] {
-  const cornerRadius = frame.width * CORNER_RADIUS_RATIO;
+  const cornerRadius = frame.width * TILE_RADIUS_RATIO;
   if (animal.photoDataUri) {
     return [{ kind: 'image', frame, dataUri: animal.photoDataUri, contentFit: 'cover', cornerRadius }];
   }
@@ -32,7 +32,7 @@ export function layOutPortrait(animal: CertificateAnimal, speciesName: string, f
       kind: 'text',
       frame,
       text,
-      textWidth: measureText(text, 'serifSemiBold') * fontSize,
+      textWidth: measureText(text, { typeface: 'serifSemiBold' }) * fontSize,
       style: { typeface: 'serifSemiBold', fontSize, color: foreground, textAlign: 'center' },
     },
   ];

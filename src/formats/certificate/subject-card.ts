@@ -25,13 +25,13 @@ interface FactRow {
 function listSubjectFacts(certificate: Certificate, { t, formatDate }: Localizer): CertificateFact[] {
   const { subject, speciesName, isPlannedLitter } = certificate;
   const facts = [
-    { label: t('certificate.facts.species'), value: speciesName },
-    { label: t('certificate.facts.breed'), value: subject.breed },
-    { label: t('certificate.facts.sex'), value: isPlannedLitter ? null : t(`certificate.sexes.${subject.sex}`) },
-    { label: t('certificate.facts.born'), value: subject.birthDate && formatDate(subject.birthDate) },
-    { label: t('certificate.facts.died'), value: subject.deathDate && formatDate(subject.deathDate) },
-    { label: t('certificate.facts.color'), value: subject.color },
-    { label: t('certificate.facts.registrationNo'), value: subject.registrationNo },
+    { label: t('animals.field.species'), value: speciesName },
+    { label: t('animals.field.breed'), value: subject.breed },
+    { label: t('animals.field.sex'), value: isPlannedLitter ? null : t(`animals.sex.${subject.sex}`) },
+    { label: t('animals.field.birthDate'), value: subject.birthDate && formatDate(subject.birthDate) },
+    { label: t('animals.field.deathDate'), value: subject.deathDate && formatDate(subject.deathDate) },
+    { label: t('animals.field.color'), value: subject.color },
+    { label: t('animals.field.registrationNo'), value: subject.registrationNo },
     ...(subject.extraFacts ?? []),
   ];
   return facts.flatMap(({ label, value }) => (value ? [{ label, value }] : []));
@@ -41,7 +41,7 @@ function createFactRow({ label, value }: CertificateFact): FactRow {
   return {
     label: createParagraph([label], LABEL_STYLE),
     value: createParagraph([value], VALUE_STYLE),
-    singleLineWidth: measureText(label, LABEL_STYLE.typeface) + LABEL_GAP_EM + measureText(value, VALUE_STYLE.typeface),
+    singleLineWidth: measureText(label, LABEL_STYLE) + LABEL_GAP_EM + measureText(value, VALUE_STYLE),
   };
 }
 
@@ -83,7 +83,7 @@ export function createSubjectCard(certificate: Certificate, localizer: Localizer
 
     const top = content.top + (content.height - size - heightBelowPortrait) / 2;
     const portraitFrame = { left: content.left + (content.width - size) / 2, top, width: size, height: size };
-    return [
+    return () => [
       { kind: 'box', frame, border: BORDER, cornerRadius: 5 },
       ...layOutPortrait(certificate.subject, certificate.speciesName, portraitFrame),
       ...layOutFactTable(rows, { ...content, top: top + size + padding }, density).elements,

@@ -1,8 +1,11 @@
 import type { Frame, PageElement } from '../../domain/documents/page-layout';
 import { DENSITIES, type Density } from './density';
 
+/** Deferred, because the search for a width discards all layouts but the last. */
+export type CreateElements = () => PageElement[];
+
 /** Returns null if the content does not fit `frame` at `density`. Content that fits also fits any wider frame. */
-export type LayOutContent = (frame: Frame, density: Density) => PageElement[] | null;
+export type LayOutContent = (frame: Frame, density: Density) => CreateElements | null;
 
 export interface Block {
   /** The preferred width, relative to that of the other blocks in the row. */
@@ -21,11 +24,15 @@ function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): 
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
-/** Returns the least width at which `block` fits, by binary search, or Infinity if even `row.width` is too little. */
-function findMinimumWidth({ preferredWidth, layOutContent }: SizedBlock, row: Frame, density: Density): number {
-  const canFit = (width: number): boolean => layOutContent({ ...row, width }, density) !== null;
-  let lowerBound = preferredWidth * density.minimumWidthRatio;
-  let upperBound = row.width;
+function getDeficit({ preferredWidth, width }: SizedBlock): number {
+  return Math.max(preferredWidth - width, 0);
+}
+
+/** Returns the least width at which `block` fits, from `block.width` to `spareWidth` more, or Infinity. */
+function findMinimumWidth(block: SizedBlock, spareWidth: number, row: Frame, density: Density): number {
+  const canFit = (width: number): boolean => block.layOutContent({ ...row, width }, density) !== null;
+  let lowerBound = block.width;
+  let upperBound = block.width + spareWidth;
   if (canFit(lowerBound)) return lowerBound;
   if (!canFit(upperBound)) return Infinity;
   while (upperBound - lowerBound > WIDTH_PRECISION) {
@@ -38,10 +45,15 @@ function findMinimumWidth({ preferredWidth, layOutContent }: SizedBlock, row: Fr
 
 /** Gives each block its minimum width, then shares the spare width among those that are narrower than preferred. */
 function allocateWidths(blocks: readonly SizedBlock[], row: Frame, density: Density): SizedBlock[] | null {
-  const minimalBlocks = blocks.map((block) => ({ ...block, width: findMinimumWidth(block, row, density) }));
-  const spareWidth = sumBy(minimalBlocks, ({ preferredWidth, width }) => preferredWidth - width);
-  if (spareWidth <= 0) return null;
-  const getDeficit = ({ preferredWidth, width }: SizedBlock): number => Math.max(preferredWidth - width, 0);
+  const minimalBlocks = blocks.map((block) => ({ ...block, width: block.preferredWidth * density.minimumWidthRatio }));
+  let spareWidth = sumBy(minimalBlocks, getDeficit);
+  // The last block of a pedigree has the lowest cells, so it is the first to rule a density out.
+  for (const block of [...minimalBlocks].reverse()) {
+    const minimumWidth = findMinimumWidth(block, spareWidth, row, density);
+    spareWidth -= minimumWidth - block.width;
+    block.width = minimumWidth;
+    if (spareWidth < 0) return null;
+  }
   const spareRatio = spareWidth / sumBy(minimalBlocks, getDeficit);
   return minimalBlocks.map((block) => ({ ...block, width: block.width + getDeficit(block) * spareRatio }));
 }
@@ -72,11 +84,11 @@ export function layOutRow(blocks: readonly Block[], row: Frame, gap: number): Pa
   let left = row.left;
   for (const { preferredWidth, width, layOutContent } of sizedBlocks) {
     const frame = { ...row, left, width };
-    const blockElements = findAtBestDensity((density) =>
+    const createElements = findAtBestDensity((density) =>
       width >= preferredWidth * density.minimumWidthRatio ? layOutContent(frame, density) : null,
     );
-    if (!blockElements) return null;
-    elements.push(...blockElements);
+    if (!createElements) return null;
+    elements.push(...createElements());
     left += width + gap;
   }
   return elements;

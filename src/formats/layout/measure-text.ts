@@ -1,4 +1,4 @@
-import type { Typeface } from '../../domain/documents/page-layout';
+import type { Font, Typeface } from '../../domain/documents/page-layout';
 
 function indexWidths(groups: readonly (readonly [number, string])[]): ReadonlyMap<string, number> {
   return new Map(groups.flatMap(([width, characters]) => Array.from(characters, (character) => [character, width])));
@@ -81,10 +81,7 @@ export function hasFullWidthCharacter(text: string): boolean {
   return FULL_WIDTH_PATTERN.test(text);
 }
 
-function measureCharacter(character: string, typeface: Typeface): number {
-  const widths = CHARACTER_WIDTHS[typeface];
-  const listedWidth = widths.get(character);
-  if (listedWidth !== undefined) return listedWidth;
+function estimateWidth(character: string, widths: ReadonlyMap<string, number>): number {
   if (hasFullWidthCharacter(character)) return FULL_WIDTH_EM;
   if (EMOJI_PATTERN.test(character)) return EMOJI_WIDTH_EM;
   const unaccentedCharacter = character.normalize('NFD').charAt(0);
@@ -92,8 +89,9 @@ function measureCharacter(character: string, typeface: Typeface): number {
 }
 
 /** Returns an upper bound of the width of `text` in em, with kerning and ligatures off. */
-export function measureText(text: string, typeface: Typeface): number {
+export function measureText(text: string, { typeface, letterSpacing = 0 }: Font): number {
+  const widths = CHARACTER_WIDTHS[typeface];
   let width = 0;
-  for (const character of text) width += measureCharacter(character, typeface);
+  for (const character of text) width += (widths.get(character) ?? estimateWidth(character, widths)) + letterSpacing;
   return width;
 }

@@ -1,8 +1,11 @@
-import type { Typeface } from '../../domain/documents/page-layout';
+import type { Font } from '../../domain/documents/page-layout';
 import { hasFullWidthCharacter, measureText } from './measure-text';
 
 const PHRASE_SEPARATOR = ' · ';
 const CHARACTER_WITH_MARKS_PATTERN = /.\p{M}*/gu;
+
+/** A longer run of characters is a code or an address rather than a word, and a line may break anywhere in it. */
+const MAX_WORD_LENGTH = 20;
 
 export interface MeasuredText {
   readonly text: string;
@@ -10,58 +13,62 @@ export interface MeasuredText {
   readonly width: number;
 }
 
-/** A phrase, a word or a character. `separator` precedes it, except at the start of a line. */
+/** Text that stays on one line: a word, or one character of text that can break anywhere. */
 export interface TextSegment extends MeasuredText {
+  /** Precedes the segment, except at the start of a line. */
   readonly separator: MeasuredText;
-  /** True if a line may break inside the segment even though the segment would fit on the next line. */
-  readonly isBreakable: boolean;
-  /** Returns the words of a phrase or the characters of a word. A character has none. */
-  readonly getParts?: () => readonly TextSegment[];
 }
 
-type SplitText = (text: string, separator: string, typeface: Typeface) => TextSegment[];
-
-function createSegment(text: string, separator: string, typeface: Typeface, splitText?: SplitText): TextSegment {
-  let parts: TextSegment[] | undefined;
-  return {
-    text,
-    width: measureText(text, typeface),
-    separator: { text: separator, width: measureText(separator, typeface) },
-    isBreakable: hasFullWidthCharacter(text),
-    getParts: splitText && ((): TextSegment[] => (parts ??= splitText(text, separator, typeface))),
-  };
+/** Text that stays on one line unless it is wider than a line. */
+export interface Phrase extends TextSegment {
+  readonly segments: readonly TextSegment[];
 }
 
-function splitWord(word: string, separator: string, typeface: Typeface): TextSegment[] {
-  const characters = word.match(CHARACTER_WITH_MARKS_PATTERN) ?? [];
-  return characters.map((character, index) => createSegment(character, index === 0 ? separator : '', typeface));
+function createMeasuredText(text: string, font: Font): MeasuredText {
+  return { text, width: measureText(text, font) };
 }
 
-function splitPhrase(phrase: string, separator: string, typeface: Typeface): TextSegment[] {
-  return phrase.split(' ').map((word, index) => createSegment(word, index === 0 ? separator : ' ', typeface, splitWord));
+function splitWord(word: string): string[] {
+  const canBreakAnywhere = word.length > MAX_WORD_LENGTH || hasFullWidthCharacter(word);
+  return canBreakAnywhere ? (word.match(CHARACTER_WITH_MARKS_PATTERN) ?? []) : [word];
 }
 
-/** Measures `phrases` once, so that `wrapText` can try many widths. Phrases on one line are joined by a middle dot. */
-export function segmentPhrases(phrases: readonly string[], typeface: Typeface): TextSegment[] {
-  return phrases.map((phrase) => createSegment(phrase.replace(/\s+/g, ' '), PHRASE_SEPARATOR, typeface, splitPhrase));
-}
-
-/** Breaks `segments` into lines of at most `maximumWidth` em: between phrases, else between words, else in a word. */
-export function wrapText(segments: readonly TextSegment[], maximumWidth: number): MeasuredText[] {
-  const lines: { text: string; width: number }[] = [];
-
-  function appendSegment({ text, width, separator, isBreakable, getParts }: TextSegment): void {
-    const line = lines[lines.length - 1];
-    if (line && line.width + separator.width + width <= maximumWidth) {
-      line.text += separator.text + text;
-      line.width += separator.width + width;
-    } else if (getParts && (isBreakable || width > maximumWidth)) {
-      getParts().forEach(appendSegment);
-    } else {
-      lines.push({ text, width });
+/** Measures `text` once, so that `wrapPhrases` can try many widths. */
+export function createPhrase(text: string, font: Font): Phrase {
+  const separator = createMeasuredText(PHRASE_SEPARATOR, font);
+  const space = createMeasuredText(' ', font);
+  const words = text.split(/\s+/);
+  const segments: TextSegment[] = [];
+  let width = -separator.width;
+  for (const word of words) {
+    let nextSeparator = segments.length === 0 ? separator : space;
+    for (const part of splitWord(word)) {
+      const segment = { text: part, width: measureText(part, font), separator: nextSeparator };
+      segments.push(segment);
+      width += nextSeparator.width + segment.width;
+      nextSeparator = { text: '', width: 0 };
     }
   }
+  return { text: words.join(' '), width, separator, segments };
+}
 
-  segments.forEach(appendSegment);
+/**
+ * Fills lines of `maximumWidth` em, joining the phrases on a line with a middle dot.
+ * A word that is wider than `maximumWidth` makes its line wider too.
+ */
+export function wrapPhrases(phrases: readonly Phrase[], maximumWidth: number): MeasuredText[] {
+  const lines: MeasuredText[] = [];
+  let line: { text: string; width: number } | undefined;
+  for (const phrase of phrases) {
+    for (const { text, width, separator } of phrase.width > maximumWidth ? phrase.segments : [phrase]) {
+      if (line && line.width + separator.width + width <= maximumWidth) {
+        line.text += separator.text + text;
+        line.width += separator.width + width;
+      } else {
+        line = { text, width };
+        lines.push(line);
+      }
+    }
+  }
   return lines;
 }

@@ -7,14 +7,24 @@ import type {
   SexSymbol,
   TextElement,
 } from '../../domain/documents/page-layout';
+import type { Language } from '../../domain/settings/settings';
+import type { DocumentFonts, PrintableDocument } from '../../services/pdf-printer';
 import { SEX_SYMBOL_WIDTH_EM } from '../layout/paragraphs';
+import { buildHtmlDocument } from './html-document';
 import { buildHtml, type SafeHtml } from './safe-html';
+
+export interface PagedDocument {
+  readonly title: string;
+  readonly language: Language;
+  /** All of one size. */
+  readonly pages: readonly [PageLayout, ...PageLayout[]];
+}
 
 /** WebKit appends a blank page to content that is exactly as tall as the paper. */
 const PAGE_HEIGHT_TOLERANCE = 8;
 
 /** Kerning and automatic spacing between scripts are off because `measureText` does not count them. */
-export const PAGE_STYLE_SHEET = `
+const PAGE_STYLE_SHEET = `
   .page { position: relative; page-break-inside: avoid; }
   .page + .page { page-break-before: always; }
   .page > * { position: absolute; }
@@ -46,6 +56,7 @@ function buildTextHtml({ frame, text, style, sexSymbol }: TextElement): SafeHtml
     formatFrame(frame),
     `line-height:${formatPoints(frame.height)}`,
     `font-size:${formatPoints(style.fontSize)}`,
+    `letter-spacing:${style.letterSpacing ?? 0}em`,
     `color:${style.color}`,
     `text-align:${style.textAlign ?? 'left'}`,
   ];
@@ -81,7 +92,12 @@ function buildElementHtml(element: PageElement): SafeHtml {
  * Renders one sheet with absolute positions only, so no print engine can reflow it. The sheet is as wide as the paper
  * because WebKit scales the widest content to the paper's width, which makes a CSS point a printed point.
  */
-export function buildPageHtml({ width, height, elements }: PageLayout): SafeHtml {
+function buildPageHtml({ width, height, elements }: PageLayout): SafeHtml {
   const size = `width:${formatPoints(width)};height:${formatPoints(height - PAGE_HEIGHT_TOLERANCE)}`;
   return buildHtml`<section class="page" style="${size}">${elements.map(buildElementHtml)}</section>`;
+}
+
+export function buildPagedDocument({ title, language, pages }: PagedDocument, fonts: DocumentFonts): PrintableDocument {
+  const body = pages.map(buildPageHtml);
+  return buildHtmlDocument({ title, language, pageSize: pages[0], fonts, styleSheet: PAGE_STYLE_SHEET, body });
 }

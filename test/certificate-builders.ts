@@ -1,0 +1,53 @@
+import { getParentRole, listPositions } from '../src/domain/pedigree/pedigree-positions';
+import type { GenerationCount, Language } from '../src/domain/settings/settings';
+import type { Certificate, CertificateAnimal } from '../src/formats/certificate/certificate';
+import { createLocalizer, type Localizer } from '../src/i18n/localizer';
+
+/** Repeats or truncates `text` to exactly `length` characters. */
+export function repeatToLength(text: string, length: number): string {
+  return ''.padEnd(length, text);
+}
+
+export const LONGEST_NAMES = {
+  Latin: repeatToLength('Ch. Willowbrook’s Midnight Serenade of Müllerhof ', 80),
+  'upper-case Latin': repeatToLength('CH. WILLOWBROOK’S MIDNIGHT SERENADE OF MÜLLERHOF ', 80),
+  Cyrillic: repeatToLength('Чемпион Жемчужина Подмосковья из Дома Шуваловых ', 80),
+  Japanese: repeatToLength('富士山麓の桜吹雪号オブ・ミッドナイトセレナーデ', 80),
+};
+
+export function createTestLocalizer(language: Language = 'en'): Localizer {
+  return createLocalizer(
+    { language, dateFormat: 'device', weightUnit: 'kg' },
+    { languageTag: 'en-GB', preferredLanguageCodes: ['en'], regionCode: 'GB', currencyCode: 'GBP', decimalSeparator: '.' },
+  );
+}
+
+/** Fills every position with an animal named `Animal POSITION`, changed by `getOverrides`. */
+export function buildCertificate(
+  generationCount: GenerationCount,
+  getOverrides: (position: number) => Partial<CertificateAnimal> = () => ({}),
+): Certificate {
+  const buildAnimal = (position: number): CertificateAnimal => ({
+    name: `Animal ${position}`,
+    sex: getParentRole(position) === 'sire' ? 'male' : 'female',
+    breed: 'Holland Lop',
+    color: 'Black tortoise',
+    birthDate: '2021-05-11',
+    deathDate: null,
+    registrationNo: `HL-${1000 + position}`,
+    ...getOverrides(position),
+  });
+  const ancestorPositions = listPositions(generationCount).slice(1);
+  return {
+    subject: buildAnimal(1),
+    ancestorsByPosition: new Map(ancestorPositions.map((position) => [position, buildAnimal(position)])),
+    generationCount,
+    speciesName: 'Rabbit',
+    breeder: {
+      kennelName: 'Willowbrook Rabbitry',
+      breederName: 'Hannah Whitlock',
+      breederAddress: '12 Mill Lane, Ludlow SY8 1AB',
+      breederContact: '01632 960123\nhannah@willowbrook.example',
+    },
+  };
+}
