@@ -15,10 +15,25 @@ export const LONGEST_NAMES = {
   Japanese: repeatToLength('富士山麓の桜吹雪号オブ・ミッドナイトセレナーデ', 80),
 };
 
+export const EXTRA_FACTS = [
+  { label: 'Ear number', value: 'WB14' },
+  { label: 'Weight', value: '4 lb 3 oz' },
+  { label: 'Genotype', value: 'aa Bb CC Dd ee' },
+  { label: 'Chip ID', value: '985112345678903' },
+];
+
+export const PIXEL_DATA_URI = 'data:image/gif;base64,R0lGODlhAQABAIAAAAAAAP///yH5BAEAAAAALAAAAAABAAEAAAIBRAA7';
+
 export function createTestLocalizer(language: Language = 'en'): Localizer {
   return createLocalizer(
     { language, dateFormat: 'device', weightUnit: 'kg' },
-    { languageTag: 'en-GB', preferredLanguageCodes: ['en'], regionCode: 'GB', currencyCode: 'GBP', decimalSeparator: '.' },
+    {
+      languageTag: 'en-GB',
+      preferredLanguageCodes: ['en'],
+      regionCode: 'GB',
+      currencyCode: 'GBP',
+      decimalSeparator: '.',
+    },
   );
 }
 

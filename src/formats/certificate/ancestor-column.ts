@@ -47,7 +47,11 @@ function layOutPortraitBesideText(cell: AncestorCell, frame: Frame, density: Den
   if (!animal || density.spacingScale === 0) return layOutTextOnly(cell, frame, density);
   const size = Math.max(MINIMUM_PORTRAIT_SIZE, SIDE_PORTRAIT_SIZE * density.spacingScale);
   const indent = size * 1.2;
-  const createText = layOutTextOnly(cell, { ...frame, left: frame.left + indent, width: frame.width - indent }, density);
+  const createText = layOutTextOnly(
+    cell,
+    { ...frame, left: frame.left + indent, width: frame.width - indent },
+    density,
+  );
   const portraitFrame = { left: frame.left, top: frame.top + (frame.height - size) / 2, width: size, height: size };
   if (!createText) return null;
   return () => [...layOutPortrait(animal, speciesName, portraitFrame), ...createText()];

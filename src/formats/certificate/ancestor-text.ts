@@ -16,7 +16,12 @@ const FONT_SIZES: Record<Generation, { readonly name: number; readonly detail: n
   5: { name: 7.5, detail: 6.75 },
 };
 
-const RELATION_STYLE: TextStyle = { typeface: 'sansSemiBold', fontSize: 6.5, letterSpacing: 0.06, color: PRINT_COLORS.textMuted };
+const RELATION_STYLE: TextStyle = {
+  typeface: 'sansSemiBold',
+  fontSize: 6.5,
+  letterSpacing: 0.06,
+  color: PRINT_COLORS.textMuted,
+};
 
 function getDetailStyle(generation: Generation): TextStyle {
   return { typeface: 'sansRegular', fontSize: FONT_SIZES[generation].detail, color: PRINT_COLORS.textMuted };

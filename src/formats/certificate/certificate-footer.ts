@@ -31,7 +31,10 @@ function createSignatureLine(caption: string): LayOutContent {
     const top = frame.top + frame.height - CAPTION_HEIGHT;
     const createText = layOutParagraphs(paragraphs, { ...frame, top: top + 1, height: CAPTION_HEIGHT }, density);
     if (!createText) return null;
-    return () => [{ kind: 'box', frame: { ...frame, top, height: 0.75 }, fillColor: PRINT_COLORS.textMuted }, ...createText()];
+    return () => [
+      { kind: 'box', frame: { ...frame, top, height: 0.75 }, fillColor: PRINT_COLORS.textMuted },
+      ...createText(),
+    ];
   };
 }
 

@@ -8,7 +8,12 @@ import { PRINT_COLORS } from './certificate-colors';
 const BLOCK_GAP = 16;
 const LOGO_GAP = 8;
 
-const HEADING_STYLE: TextStyle = { typeface: 'sansSemiBold', fontSize: 8.5, letterSpacing: 0.12, color: PRINT_COLORS.primary };
+const HEADING_STYLE: TextStyle = {
+  typeface: 'sansSemiBold',
+  fontSize: 8.5,
+  letterSpacing: 0.12,
+  color: PRINT_COLORS.primary,
+};
 const NAME_STYLE: TextStyle = { typeface: 'serifSemiBold', fontSize: 24, color: PRINT_COLORS.text };
 const KENNEL_STYLE: TextStyle = { ...NAME_STYLE, fontSize: 13, textAlign: 'right' };
 const CONTACT_STYLE: TextStyle = {
@@ -21,7 +26,10 @@ const CONTACT_STYLE: TextStyle = {
 function createTitle({ subject, isPlannedLitter }: Certificate, { t }: Localizer): LayOutContent {
   const heading = t(isPlannedLitter ? 'certificate.plannedLitterHeading' : 'certificate.heading');
   const headingStyle = isPlannedLitter ? { ...HEADING_STYLE, color: PRINT_COLORS.warning } : HEADING_STYLE;
-  const paragraphs = [createParagraph([heading.toUpperCase()], headingStyle), createParagraph([subject.name], NAME_STYLE)];
+  const paragraphs = [
+    createParagraph([heading.toUpperCase()], headingStyle),
+    createParagraph([subject.name], NAME_STYLE),
+  ];
   return (frame, density) => layOutParagraphs(paragraphs, frame, density);
 }
 

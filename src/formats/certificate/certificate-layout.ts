@@ -58,7 +58,11 @@ function layOutPedigree(certificate: Certificate, frame: Frame, localizer: Local
 }
 
 /** Returns null if the text of `certificate` does not fit one page at the minimum font size. It never clips text. */
-export function layOutCertificate(certificate: Certificate, paperSize: PaperSize, localizer: Localizer): PageLayout | null {
+export function layOutCertificate(
+  certificate: Certificate,
+  paperSize: PaperSize,
+  localizer: Localizer,
+): PageLayout | null {
   const pageSize = LANDSCAPE_PAGE_SIZES[paperSize];
   const { horizontalMargin, verticalMargin, headerGap, footerHeight } = PAGE_SPACINGS[certificate.generationCount];
   const page = { left: 0, top: 0, ...pageSize };

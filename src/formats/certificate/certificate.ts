@@ -4,8 +4,8 @@ import type { BreederProfileFields } from '../../domain/settings/breeder-profile
 import type { GenerationCount } from '../../domain/settings/settings';
 
 /**
- * The number of `extraFacts` that fit for every animal on every paper size and generation count, beside 80-character
- * names, if each has a label and a value of 12 characters. Longer facts fit beside shorter names.
+ * The number of `extraFacts` of about 20 characters, label included, that fit in the tightest case: 5 generations with
+ * a name of 80 full-width characters in every position. Longer facts fit beside shorter names.
  */
 export const MAX_EXTRA_FACT_COUNT = 4;
 

@@ -44,10 +44,12 @@ function findMinimumWidth(block: SizedBlock, spareWidth: number, row: Frame, den
 }
 
 /** Gives each block its minimum width, then shares the spare width among those that are narrower than preferred. */
-function allocateWidths(blocks: readonly SizedBlock[], row: Frame, density: Density): SizedBlock[] | null {
+function allocateWidths(blocks: readonly SizedBlock[], row: Frame, density: Density): readonly SizedBlock[] | null {
+  if (blocks.every((block) => block.layOutContent({ ...row, width: block.preferredWidth }, density))) return blocks;
+
   const minimalBlocks = blocks.map((block) => ({ ...block, width: block.preferredWidth * density.minimumWidthRatio }));
   let spareWidth = sumBy(minimalBlocks, getDeficit);
-  // The last block of a pedigree has the lowest cells, so it is the first to rule a density out.
+  // The last block of a pedigree has the shortest cells, so it is the first to rule a density out.
   for (const block of [...minimalBlocks].reverse()) {
     const minimumWidth = findMinimumWidth(block, spareWidth, row, density);
     spareWidth -= minimumWidth - block.width;

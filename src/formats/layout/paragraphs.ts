@@ -67,7 +67,11 @@ export function stackParagraphs(paragraphs: readonly Paragraph[], width: number,
 }
 
 /** Centres `paragraphs` vertically in `frame`. Returns null if they do not fit. */
-export function layOutParagraphs(paragraphs: readonly Paragraph[], frame: Frame, density: Density): CreateElements | null {
+export function layOutParagraphs(
+  paragraphs: readonly Paragraph[],
+  frame: Frame,
+  density: Density,
+): CreateElements | null {
   const stack = stackParagraphs(paragraphs, frame.width, density);
   if (stack.height > frame.height) return null;
   return () => stack.positionLines({ left: frame.left, top: frame.top + (frame.height - stack.height) / 2 });

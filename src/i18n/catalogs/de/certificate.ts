@@ -1,53 +1,53 @@
 import type * as english from '../en/certificate';
 
 export const certificate: typeof english.certificate = {
-  "heading": "Ahnentafel",
-  "plannedLitterHeading": "Ahnentafel eines geplanten Wurfs",
-  "statement": "Ich bestätige, dass diese Ahnentafel nach bestem Wissen richtig ist.",
-  "plannedLitterStatement": "Dieser Wurf ist geplant und noch nicht geboren.",
-  "issuerNote": "Vom Züchter ausgestellt, nicht von einem Zuchtverband.",
-  "soldTo": "Verkauft an",
-  "preparedFor": "Erstellt für",
-  "signature": "Unterschrift",
-  "date": "Datum",
-  "grandparents": {
-    "sire": "Großvater",
-    "dam": "Großmutter"
+  heading: 'Ahnentafel',
+  plannedLitterHeading: 'Ahnentafel eines geplanten Wurfs',
+  statement: 'Ich bestätige, dass diese Ahnentafel nach bestem Wissen richtig ist.',
+  plannedLitterStatement: 'Dieser Wurf ist geplant und noch nicht geboren.',
+  issuerNote: 'Vom Züchter ausgestellt, nicht von einem Zuchtverband.',
+  soldTo: 'Verkauft an',
+  preparedFor: 'Erstellt für',
+  signature: 'Unterschrift',
+  date: 'Datum',
+  grandparents: {
+    sire: 'Großvater',
+    dam: 'Großmutter',
   },
-  "ancestor": {
-    "registrationNo": "Nr. {{registrationNo}}",
-    "born": "Geb. {{birthDate, date}}",
-    "died": "Gest. {{deathDate, date}}"
+  ancestor: {
+    registrationNo: 'Nr. {{registrationNo}}',
+    born: 'Geb. {{birthDate, date}}',
+    died: 'Gest. {{deathDate, date}}',
   },
-  "export": {
-    "title": "Ahnentafel",
-    "preview": "Vorschau der Ahnentafel von {{name}}",
-    "knownAncestors": "{{knownCount, number}} von {{totalCount, number}} Ahnen bekannt",
-    "generations": "Generationen",
-    "detailHints": {
-      "3": "Alle Ahnen erscheinen mit allen Angaben.",
-      "4": "Generation 4 zeigt Namen und Zuchtbuchnummern.",
-      "5": "Generation 5 zeigt nur die Namen."
+  export: {
+    title: 'Ahnentafel',
+    preview: 'Vorschau der Ahnentafel von {{name}}',
+    knownAncestors: '{{knownCount, number}} von {{totalCount, number}} Ahnen bekannt',
+    generations: 'Generationen',
+    detailHints: {
+      '3': 'Alle Ahnen erscheinen mit allen Angaben.',
+      '4': 'Generation 4 zeigt Namen und Zuchtbuchnummern.',
+      '5': 'Generation 5 zeigt nur die Namen.',
     },
-    "paperSize": "Papierformat",
-    "paperSizes": {
-      "a4": "A4",
-      "letter": "US Letter"
+    paperSize: 'Papierformat',
+    paperSizes: {
+      a4: 'A4',
+      letter: 'US Letter',
     },
-    "share": "PDF teilen",
-    "sharing": "PDF wird erstellt …",
-    "failureTitle": "Das PDF wurde nicht geteilt",
-    "overflowTitle": "Zu viel Text für eine Seite",
-    "overflowMessage": "Wähle weniger Generationen oder kürze die längsten Rassen und Farben.",
-    "fallbackFileName": "Ahnentafel"
+    share: 'PDF teilen',
+    sharing: 'PDF wird erstellt …',
+    failureTitle: 'Das PDF wurde nicht geteilt',
+    overflowTitle: 'Zu viel Text für eine Seite',
+    overflowMessage: 'Wähle weniger Generationen oder kürze die längsten Rassen und Farben.',
+    fallbackFileName: 'Ahnentafel',
   },
-  "profile": {
-    "title": "Züchterprofil",
-    "emptyHint": "Namen und Kontaktdaten ergänzen",
-    "hint": "Steht oben auf jeder Ahnentafel. Lass weg, was du nicht weitergeben möchtest.",
-    "kennelName": "Name der Zucht",
-    "breederName": "Dein Name",
-    "breederAddress": "Adresse",
-    "breederContact": "Telefon, E-Mail oder Website"
-  }
+  profile: {
+    title: 'Züchterprofil',
+    emptyHint: 'Namen und Kontaktdaten ergänzen',
+    hint: 'Steht oben auf jeder Ahnentafel. Lass weg, was du nicht weitergeben möchtest.',
+    kennelName: 'Name der Zucht',
+    breederName: 'Dein Name',
+    breederAddress: 'Adresse',
+    breederContact: 'Telefon, E-Mail oder Website',
+  },
 };

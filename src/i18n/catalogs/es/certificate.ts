@@ -1,53 +1,53 @@
 import type * as english from '../en/certificate';
 
 export const certificate: typeof english.certificate = {
-  "heading": "Certificado de pedigrí",
-  "plannedLitterHeading": "Pedigrí de una camada prevista",
-  "statement": "Certifico que este pedigrí es correcto a mi leal saber y entender.",
-  "plannedLitterStatement": "Esta camada está prevista y aún no ha nacido.",
-  "issuerNote": "Emitido por el criador, no por un registro oficial.",
-  "soldTo": "Vendido a",
-  "preparedFor": "Preparado para",
-  "signature": "Firma",
-  "date": "Fecha",
-  "grandparents": {
-    "sire": "Abuelo",
-    "dam": "Abuela"
+  heading: 'Certificado de pedigrí',
+  plannedLitterHeading: 'Pedigrí de una camada prevista',
+  statement: 'Certifico que este pedigrí es correcto a mi leal saber y entender.',
+  plannedLitterStatement: 'Esta camada está prevista y aún no ha nacido.',
+  issuerNote: 'Emitido por el criador, no por un registro oficial.',
+  soldTo: 'Vendido a',
+  preparedFor: 'Preparado para',
+  signature: 'Firma',
+  date: 'Fecha',
+  grandparents: {
+    sire: 'Abuelo',
+    dam: 'Abuela',
   },
-  "ancestor": {
-    "registrationNo": "Reg. {{registrationNo}}",
-    "born": "Nac. {{birthDate, date}}",
-    "died": "Fall. {{deathDate, date}}"
+  ancestor: {
+    registrationNo: 'Reg. {{registrationNo}}',
+    born: 'Nac. {{birthDate, date}}',
+    died: 'Fall. {{deathDate, date}}',
   },
-  "export": {
-    "title": "Certificado",
-    "preview": "Vista previa del certificado de {{name}}",
-    "knownAncestors": "{{knownCount, number}} de {{totalCount, number}} antepasados conocidos",
-    "generations": "Generaciones",
-    "detailHints": {
-      "3": "Cada antepasado aparece con todos sus datos.",
-      "4": "La generación 4 muestra nombre y número de registro.",
-      "5": "La generación 5 muestra solo el nombre."
+  export: {
+    title: 'Certificado',
+    preview: 'Vista previa del certificado de {{name}}',
+    knownAncestors: '{{knownCount, number}} de {{totalCount, number}} antepasados conocidos',
+    generations: 'Generaciones',
+    detailHints: {
+      '3': 'Cada antepasado aparece con todos sus datos.',
+      '4': 'La generación 4 muestra nombre y número de registro.',
+      '5': 'La generación 5 muestra solo el nombre.',
     },
-    "paperSize": "Tamaño del papel",
-    "paperSizes": {
-      "a4": "A4",
-      "letter": "Carta"
+    paperSize: 'Tamaño del papel',
+    paperSizes: {
+      a4: 'A4',
+      letter: 'Carta',
     },
-    "share": "Compartir PDF",
-    "sharing": "Creando el PDF…",
-    "failureTitle": "No se compartió el PDF",
-    "overflowTitle": "Demasiado texto para una página",
-    "overflowMessage": "Elige menos generaciones o acorta las razas y los colores más largos.",
-    "fallbackFileName": "Pedigrí"
+    share: 'Compartir PDF',
+    sharing: 'Creando el PDF…',
+    failureTitle: 'No se compartió el PDF',
+    overflowTitle: 'Demasiado texto para una página',
+    overflowMessage: 'Elige menos generaciones o acorta las razas y los colores más largos.',
+    fallbackFileName: 'Pedigrí',
   },
-  "profile": {
-    "title": "Perfil del criador",
-    "emptyHint": "Añade tu nombre y tus datos de contacto",
-    "hint": "Se imprime en la cabecera de cada certificado. Omite lo que prefieras no compartir.",
-    "kennelName": "Nombre del criadero o afijo",
-    "breederName": "Tu nombre",
-    "breederAddress": "Dirección",
-    "breederContact": "Teléfono, correo o sitio web"
-  }
+  profile: {
+    title: 'Perfil del criador',
+    emptyHint: 'Añade tu nombre y tus datos de contacto',
+    hint: 'Se imprime en la cabecera de cada certificado. Omite lo que prefieras no compartir.',
+    kennelName: 'Nombre del criadero o afijo',
+    breederName: 'Tu nombre',
+    breederAddress: 'Dirección',
+    breederContact: 'Teléfono, correo o sitio web',
+  },
 };

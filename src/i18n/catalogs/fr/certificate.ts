@@ -1,53 +1,53 @@
 import type * as english from '../en/certificate';
 
 export const certificate: typeof english.certificate = {
-  "heading": "Certificat de généalogie",
-  "plannedLitterHeading": "Pedigree d’une portée prévue",
-  "statement": "Je certifie qu’à ma connaissance ce pedigree est exact.",
-  "plannedLitterStatement": "Cette portée est prévue et n’est pas encore née.",
-  "issuerNote": "Établi par l’éleveur, et non par un livre des origines.",
-  "soldTo": "Vendu à",
-  "preparedFor": "Établi pour",
-  "signature": "Signature",
-  "date": "Date",
-  "grandparents": {
-    "sire": "Grand-père",
-    "dam": "Grand-mère"
+  heading: 'Certificat de généalogie',
+  plannedLitterHeading: 'Pedigree d’une portée prévue',
+  statement: 'Je certifie qu’à ma connaissance ce pedigree est exact.',
+  plannedLitterStatement: 'Cette portée est prévue et n’est pas encore née.',
+  issuerNote: 'Établi par l’éleveur, et non par un livre des origines.',
+  soldTo: 'Vendu à',
+  preparedFor: 'Établi pour',
+  signature: 'Signature',
+  date: 'Date',
+  grandparents: {
+    sire: 'Grand-père',
+    dam: 'Grand-mère',
   },
-  "ancestor": {
-    "registrationNo": "N° {{registrationNo}}",
-    "born": "Naiss. {{birthDate, date}}",
-    "died": "Décès {{deathDate, date}}"
+  ancestor: {
+    registrationNo: 'N° {{registrationNo}}',
+    born: 'Naiss. {{birthDate, date}}',
+    died: 'Décès {{deathDate, date}}',
   },
-  "export": {
-    "title": "Certificat",
-    "preview": "Aperçu du certificat de {{name}}",
-    "knownAncestors": "Ancêtres connus : {{knownCount, number}} sur {{totalCount, number}}",
-    "generations": "Générations",
-    "detailHints": {
-      "3": "Chaque ancêtre figure avec tous ses détails.",
-      "4": "La 4e génération indique le nom et le numéro d’inscription.",
-      "5": "La 5e génération n’indique que le nom."
+  export: {
+    title: 'Certificat',
+    preview: 'Aperçu du certificat de {{name}}',
+    knownAncestors: 'Ancêtres connus : {{knownCount, number}} sur {{totalCount, number}}',
+    generations: 'Générations',
+    detailHints: {
+      '3': 'Chaque ancêtre figure avec tous ses détails.',
+      '4': 'La 4e génération indique le nom et le numéro d’inscription.',
+      '5': 'La 5e génération n’indique que le nom.',
     },
-    "paperSize": "Format du papier",
-    "paperSizes": {
-      "a4": "A4",
-      "letter": "Lettre US"
+    paperSize: 'Format du papier',
+    paperSizes: {
+      a4: 'A4',
+      letter: 'Lettre US',
     },
-    "share": "Partager le PDF",
-    "sharing": "Création du PDF…",
-    "failureTitle": "Le PDF n’a pas été partagé",
-    "overflowTitle": "Trop de texte pour une page",
-    "overflowMessage": "Choisissez moins de générations ou raccourcissez les races et couleurs les plus longues.",
-    "fallbackFileName": "Pedigree"
+    share: 'Partager le PDF',
+    sharing: 'Création du PDF…',
+    failureTitle: 'Le PDF n’a pas été partagé',
+    overflowTitle: 'Trop de texte pour une page',
+    overflowMessage: 'Choisissez moins de générations ou raccourcissez les races et couleurs les plus longues.',
+    fallbackFileName: 'Pedigree',
   },
-  "profile": {
-    "title": "Profil d’éleveur",
-    "emptyHint": "Ajoutez votre nom et vos coordonnées",
-    "hint": "Imprimé en haut de chaque certificat. Laissez vide ce que vous préférez ne pas partager.",
-    "kennelName": "Nom de l’élevage ou affixe",
-    "breederName": "Votre nom",
-    "breederAddress": "Adresse",
-    "breederContact": "Téléphone, e-mail ou site web"
-  }
+  profile: {
+    title: 'Profil d’éleveur',
+    emptyHint: 'Ajoutez votre nom et vos coordonnées',
+    hint: 'Imprimé en haut de chaque certificat. Laissez vide ce que vous préférez ne pas partager.',
+    kennelName: 'Nom de l’élevage ou affixe',
+    breederName: 'Votre nom',
+    breederAddress: 'Adresse',
+    breederContact: 'Téléphone, e-mail ou site web',
+  },
 };
