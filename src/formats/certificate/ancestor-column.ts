@@ -91,7 +91,7 @@ export function createAncestorColumn(
 
   return ({ left, top, width, height }, density) => {
     const rowPitch = (height + gap) / cells.length;
-    const horizontalPadding = 2.5 + 5.5 * density.spacingScale;
+    const horizontalPadding = 2 + 6 * density.spacingScale;
     const verticalPadding = VERTICAL_PADDINGS[generation] * density.spacingScale;
     const cellLayouts: CreateElements[] = [];
     for (const [index, cell] of cells.entries()) {

@@ -75,7 +75,7 @@ export function createSubjectCard(certificate: Certificate, localizer: Localizer
   const rows = listSubjectFacts(certificate, localizer).map(createFactRow);
 
   return (frame, density) => {
-    const padding = 2.5 + 8.5 * density.spacingScale;
+    const padding = 2 + 9 * density.spacingScale;
     const content = insetFrame(frame, padding, padding);
     const heightBelowPortrait = padding + layOutFactTable(rows, content, density).height;
     const size = Math.min(content.width, content.height - heightBelowPortrait, MAXIMUM_PORTRAIT_SIZE);
