@@ -3,7 +3,7 @@ import { animals, customFields, customFieldValues, sales } from '../../src/datab
 import type { Animal } from '../../src/domain/animals/animal';
 import { toSearchKey } from '../../src/domain/text/search-key';
 import { shiftDate, shiftToTimestamp } from './sample-dates';
-import { toSampleId, type SampleAnimal, type TreeInsertion } from './sample-tree';
+import { type SampleAnimal, toSampleId, type TreeInsertion } from './sample-tree';
 
 const CURRENCY = 'GBP';
 

@@ -12,7 +12,7 @@ import {
 import type { MilestoneAnchor } from '../../src/domain/breeding/milestone';
 import { addCalendarDays, type IsoDate } from '../../src/domain/dates/iso-date';
 import { shiftDate, shiftToTimestamp } from './sample-dates';
-import { toSampleId, type SampleLitter, type SamplePlan, type TreeInsertion } from './sample-tree';
+import { type SampleLitter, type SamplePlan, toSampleId, type TreeInsertion } from './sample-tree';
 
 /** The creation date of a plan that has no mating date. */
 const PLANNING_DATE: IsoDate = '2026-11-22';

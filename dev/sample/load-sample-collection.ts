@@ -17,7 +17,7 @@ import { insertSampleBreeding } from './insert-sample-breeding';
 import { insertSamplePhotos, writeSamplePhotoFiles } from './insert-sample-photos';
 import { insertSampleTags } from './insert-sample-tags';
 import { shiftToTimestamp } from './sample-dates';
-import { toSampleId, type SampleTree } from './sample-tree';
+import { type SampleTree, toSampleId } from './sample-tree';
 
 const SAMPLE_TREES = [RABBIT_TREE, DOG_TREE, PYTHON_TREE];
 

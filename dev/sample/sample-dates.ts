@@ -1,9 +1,9 @@
 import {
   addCalendarDays,
   countDaysBetween,
-  toLocalNoon,
   type IsoDate,
   type Timestamp,
+  toLocalNoon,
 } from '../../src/domain/dates/iso-date';
 import { getEarliestDay, type PartialDate } from '../../src/domain/dates/partial-date';
 

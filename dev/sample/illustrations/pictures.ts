@@ -1,6 +1,6 @@
 import { drawPython, PYTHON_MORPHS } from './python';
 import { drawRabbitInBasket, drawRestingRabbit, drawSittingRabbit, RABBIT_COATS } from './rabbit';
-import { drawScenery, PALETTES, type Palette } from './scenery';
+import { drawScenery, type Palette, PALETTES } from './scenery';
 import { drawSpaniel, SPANIEL_COATS } from './spaniel';
 import { applyTransform, CANVAS_SIZE, createSvgDocument, type Svg } from './svg';
 
