@@ -1,0 +1,14 @@
+import { createTestCollection } from '../../../test/builders';
+import { deleteAnimal } from './delete-animal';
+import { getAnimalDetail } from './get-animal-detail';
+
+test('clears only the link to the deleted parent', async () => {
+  const { services, addAnimal } = await createTestCollection();
+  const sire = await addAnimal('Barley');
+  const dam = await addAnimal('Hazel');
+  const child = await addAnimal('Clover', { sireId: sire.id, damId: dam.id });
+
+  await deleteAnimal(services, sire.id);
+
+  expect(await getAnimalDetail(services, child.id)).toMatchObject({ sireId: null, damId: dam.id });
+});
