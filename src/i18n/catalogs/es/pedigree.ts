@@ -1,3 +1,34 @@
 import type * as english from '../en/pedigree';
 
-export const pedigree: typeof english.pedigree = {};
+export const pedigree: typeof english.pedigree = {
+  title: 'Pedigrí de {{name}}',
+  generations: 'Generaciones',
+  knownCount: 'Conocidos: {{knownCount, number}} de {{totalCount, number}}',
+  fit: 'Ajustar a la pantalla',
+  node: {
+    label: '{{relation}}: {{name}}',
+    repeatBadge: '{{occurrenceCount, number}}×',
+    repeatHint: 'Aparece {{occurrenceCount, number}} veces en este pedigrí',
+    addHint: 'Añade este antepasado',
+    continue: 'Continuar el pedigrí desde {{name}}',
+  },
+  relation: {
+    parent: {
+      sire: 'padre',
+      dam: 'madre',
+    },
+    through: {
+      sire: '{{relation}} del padre',
+      dam: '{{relation}} de la madre',
+    },
+  },
+  ancestor: {
+    title: {
+      sire: 'Padre de {{name}}',
+      dam: 'Madre de {{name}}',
+    },
+    suggestions: 'Ya en este árbol',
+    saveAndNext: 'Guardar y seguir',
+    skip: 'Omitir',
+  },
+};

@@ -1,3 +1,34 @@
 import type * as english from '../en/pedigree';
 
-export const pedigree: typeof english.pedigree = {};
+export const pedigree: typeof english.pedigree = {
+  title: 'Pedigree de {{name}}',
+  generations: 'Générations',
+  knownCount: 'Connus : {{knownCount, number}} sur {{totalCount, number}}',
+  fit: 'Ajuster à l’écran',
+  node: {
+    label: '{{relation}} : {{name}}',
+    repeatBadge: '{{occurrenceCount, number}}×',
+    repeatHint: 'Apparaît {{occurrenceCount, number}} fois dans ce pedigree',
+    addHint: 'Ajoute cet ancêtre',
+    continue: 'Continuer le pedigree depuis {{name}}',
+  },
+  relation: {
+    parent: {
+      sire: 'père',
+      dam: 'mère',
+    },
+    through: {
+      sire: '{{relation}} du père',
+      dam: '{{relation}} de la mère',
+    },
+  },
+  ancestor: {
+    title: {
+      sire: 'Père de {{name}}',
+      dam: 'Mère de {{name}}',
+    },
+    suggestions: 'Déjà dans cet arbre',
+    saveAndNext: 'Enregistrer et continuer',
+    skip: 'Passer',
+  },
+};

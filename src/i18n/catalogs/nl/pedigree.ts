@@ -1,3 +1,34 @@
 import type * as english from '../en/pedigree';
 
-export const pedigree: typeof english.pedigree = {};
+export const pedigree: typeof english.pedigree = {
+  title: 'Afstamming van {{name}}',
+  generations: 'Generaties',
+  knownCount: '{{knownCount, number}} van {{totalCount, number}} bekend',
+  fit: 'Passend maken',
+  node: {
+    label: '{{relation}}: {{name}}',
+    repeatBadge: '{{occurrenceCount, number}}×',
+    repeatHint: 'Komt {{occurrenceCount, number}} keer voor in deze afstamming',
+    addHint: 'Voegt deze voorouder toe',
+    continue: 'Afstamming voortzetten vanaf {{name}}',
+  },
+  relation: {
+    parent: {
+      sire: 'vader',
+      dam: 'moeder',
+    },
+    through: {
+      sire: '{{relation}} van de vader',
+      dam: '{{relation}} van de moeder',
+    },
+  },
+  ancestor: {
+    title: {
+      sire: 'Vader van {{name}}',
+      dam: 'Moeder van {{name}}',
+    },
+    suggestions: 'Al in deze stamboom',
+    saveAndNext: 'Opslaan en volgende',
+    skip: 'Overslaan',
+  },
+};
