@@ -1,5 +1,5 @@
 import type { AnimalSummary } from '../animals/animal';
-import { getChildPosition, listPositions, ROOT_POSITION, type PedigreePosition } from './pedigree-positions';
+import { getChildPosition, getGeneration, listPositions, ROOT_POSITION, type PedigreePosition } from './pedigree-positions';
 
 export interface Pedigree {
   readonly generationCount: number;
@@ -23,6 +23,11 @@ export function getEmptySlot({ animalsByPosition }: Pedigree, position: Pedigree
 export function findNextEmptySlot(pedigree: Pedigree, currentPosition: PedigreePosition): EmptySlot | null {
   const laterPositions = listPositions(pedigree.generationCount).filter((position) => position > currentPosition);
   return laterPositions.map((position) => getEmptySlot(pedigree, position)).find((slot) => slot !== null) ?? null;
+}
+
+/** Returns whether no empty slot follows `position` once a new animal, whose parents are unknown, fills it. */
+export function isLastEmptySlot(pedigree: Pedigree, position: PedigreePosition): boolean {
+  return getGeneration(position) === pedigree.generationCount && findNextEmptySlot(pedigree, position) === null;
 }
 
 /** Returns how many positions `animalId` fills. */

@@ -1,3 +1,4 @@
+import type { EmptySlot } from '../../domain/pedigree/pedigree';
 import {
   getChildPosition,
   getParentRole,
@@ -21,4 +22,9 @@ export function describeRelation(t: Translate, position: PedigreePosition): stri
 export function getNodeLabel(t: Translate, position: PedigreePosition, name: string): string {
   if (position === ROOT_POSITION) return name;
   return t('pedigree.node.label', { relation: describeRelation(t, position), name });
+}
+
+/** Names `slot` after its child: "Dam of Barley". */
+export function describeSlot(t: Translate, { position, child }: EmptySlot): string {
+  return t(`pedigree.ancestor.title.${getParentRole(position)}`, { name: child.name });
 }

@@ -1,0 +1,1 @@
+export { PedigreeScreen as default } from '../../screens/pedigree/pedigree-screen';

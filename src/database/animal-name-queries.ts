@@ -1,0 +1,33 @@
+import { and, asc, eq, ne, sql } from 'drizzle-orm';
+
+import type { AnimalSummary } from '../domain/animals/animal';
+import type { AnimalFilter } from '../domain/animals/animal-filter';
+import { toSortKey } from '../domain/text/search-key';
+import type { DatabaseSession } from '../services/database';
+import { toFilterCondition } from './animal-list-queries';
+import { selectAnimalSummaries } from './animal-summary-queries';
+import { animals } from './schema';
+
+/**
+ * Returns the animals of `filter` that are called `name`, then those in whose name each word of `name` starts a word.
+ * It reads the sort key, because the search key also holds the breed and the colour.
+ */
+export async function selectAnimalsByName(
+  session: DatabaseSession,
+  filter: AnimalFilter,
+  name: string,
+  limit: number,
+): Promise<AnimalSummary[]> {
+  const sortKey = toSortKey(name);
+  const wordConditions = sortKey.split(' ').map((word) => sql`instr(' ' || ${animals.sortKey}, ${` ${word}`}) > 0`);
+  const exactMatches = await selectAnimalSummaries(session, {
+    condition: and(eq(animals.sortKey, sortKey), toFilterCondition(filter)),
+    limit,
+  });
+  const partialMatches = await selectAnimalSummaries(session, {
+    condition: and(...wordConditions, ne(animals.sortKey, sortKey), toFilterCondition(filter)),
+    order: [asc(animals.sortKey)],
+    limit: limit - exactMatches.length,
+  });
+  return [...exactMatches, ...partialMatches];
+}

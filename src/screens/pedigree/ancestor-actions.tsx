@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { isLastEmptySlot } from '../../domain/pedigree/pedigree';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { Button } from '../../ui/button';
+import { spacing } from '../../ui/tokens';
+import type { AncestorForm } from './use-ancestor-form';
+
+/** Skip is offered only while the form is unchanged, so it never discards text. */
+export function AncestorActions({ step, form, saveAncestor, skipSlot }: AncestorForm): ReactElement {
+  const { t } = useLocalizer();
+  const { isDirty } = useFormState({ control: form.control });
+
+  function saveAndClose(): void {
+    saveAncestor({ shouldAdvance: false });
+  }
+
+  if (isLastEmptySlot(step.pedigree, step.slot.position)) {
+    return <Button label={t('common.save')} onPress={saveAndClose} />;
+  }
+  return (
+    <View style={styles.row}>
+      {isDirty ? (
+        <Button label={t('common.save')} variant="secondary" onPress={saveAndClose} />
+      ) : (
+        <Button label={t('pedigree.ancestor.skip')} variant="secondary" onPress={skipSlot} />
+      )}
+      <View style={styles.primaryAction}>
+        <Button label={t('pedigree.ancestor.saveAndNext')} onPress={() => saveAncestor({ shouldAdvance: true })} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  primaryAction: { flex: 1 },
+});

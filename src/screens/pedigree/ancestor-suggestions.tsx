@@ -1,0 +1,51 @@
+import Link from 'lucide-react-native/icons/link';
+import type { ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+
+import { AnimalRow } from '../../components/animal-row';
+import type { AnimalFields } from '../../domain/animals/animal';
+import type { EmptySlot } from '../../domain/pedigree/pedigree';
+import { getParentRole } from '../../domain/pedigree/pedigree-positions';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { useOperationQuery } from '../../hooks/use-operation-query';
+import { describeIdentity } from '../../i18n/animal-text';
+import { suggestParents } from '../../operations/pedigree/suggest-parents';
+import { Icon } from '../../ui/icon';
+import { RowGroup } from '../../ui/row-group';
+import { Section } from '../../ui/section';
+
+interface AncestorSuggestionsProps {
+  form: UseFormReturn<AnimalFields>;
+  slot: EmptySlot;
+  onSelect: (animalId: string) => void;
+}
+
+/** Lists the existing animals that match the typed name, so that a repeated ancestor is not recorded twice. */
+export function AncestorSuggestions({ form, slot, onSelect }: AncestorSuggestionsProps): ReactElement | null {
+  const localizer = useLocalizer();
+  const name = useWatch({ control: form.control, name: 'name' });
+  const role = getParentRole(slot.position);
+  const { data: animals = [] } = useOperationQuery(
+    ['parentSuggestions', slot.child.id, role, name],
+    (services) => suggestParents(services, slot.child, role, name),
+    { keepsPreviousData: name !== '' },
+  );
+
+  if (animals.length === 0) return null;
+  return (
+    <Section title={localizer.t('pedigree.ancestor.suggestions')}>
+      <RowGroup>
+        {animals.map((animal) => (
+          <AnimalRow
+            key={animal.id}
+            animal={animal}
+            subtitle={describeIdentity(localizer, animal)}
+            avatarSize={36}
+            trailing={<Icon icon={Link} size={18} color="primary" />}
+            onPress={() => onSelect(animal.id)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

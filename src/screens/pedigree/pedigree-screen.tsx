@@ -1,0 +1,64 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+
+import { BackHeader } from '../../components/back-header';
+import { QueryContent } from '../../components/query-content';
+import { useSettings } from '../../hooks/use-app-state';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { useOperationQuery } from '../../hooks/use-operation-query';
+import { useSheet } from '../../hooks/use-sheet';
+import { getPedigree } from '../../operations/pedigree/get-pedigree';
+import { IconButton } from '../../ui/icon-button';
+import { RowGroup } from '../../ui/row-group';
+import { Screen } from '../../ui/screen';
+import { AncestorSheet } from './ancestor-sheet';
+import { ChartControls } from './chart-controls';
+import { PedigreeChart } from './pedigree-chart';
+
+export function PedigreeScreen(): ReactElement {
+  const { animalId } = useLocalSearchParams<{ animalId: string }>();
+  const { t } = useLocalizer();
+  const router = useRouter();
+  const { openSheet } = useSheet();
+  const { defaultGenerationCount } = useSettings();
+  const [generationCount, setGenerationCount] = useState<number>(defaultGenerationCount);
+  const query = useOperationQuery(
+    ['pedigree', animalId, generationCount],
+    (services) => getPedigree(services, animalId, generationCount),
+    { keepsPreviousData: true },
+  );
+
+  const exportButton = (
+    <IconButton
+      icon={Share}
+      label={t('animals.detail.exportPdf')}
+      onPress={() => router.navigate({ pathname: '/export', params: { animalId, generationCount } })}
+    />
+  );
+  const header = query.isSuccess ? (
+    <BackHeader title={t('pedigree.title', { name: query.data.animal.name })} trailing={exportButton} />
+  ) : (
+    <BackHeader />
+  );
+
+  return (
+    <Screen header={header} isFullWidth>
+      <QueryContent query={query}>
+        {(pedigree) => (
+          <PedigreeChart
+            pedigree={pedigree}
+            onOpenAnimal={(ancestorId) => router.navigate(`/animal/${ancestorId}`)}
+            onContinueFrom={(ancestorId) => router.push(`/pedigree/${ancestorId}`)}
+            onFillSlot={(slot) => openSheet(<AncestorSheet initialStep={{ pedigree, slot }} />, 'tall')}
+            renderFooter={(fitChart) => (
+              <RowGroup>
+                <ChartControls pedigree={pedigree} onChangeGenerationCount={setGenerationCount} onFit={fitChart} />
+              </RowGroup>
+            )}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
