@@ -1,19 +1,23 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useDialogs } from './use-dialogs';
 import { useLocalizer } from './use-localizer';
 
 /**
  * While `hasChanges` is true, asks before the route closes by Cancel, a swipe or Android's back button.
- * Returns a function that disables the guard, to be called once the changes are saved.
+ * Returns a function that disables the guard once the changes are saved, until `hasChanges` next becomes true.
  */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const { t } = useLocalizer();
   const navigation = useNavigation();
   const { confirmDestruction } = useDialogs();
   const isDisabledRef = useRef(false);
+
+  useEffect(() => {
+    if (hasChanges) isDisabledRef.current = false;
+  }, [hasChanges]);
 
   usePreventRemove(hasChanges, ({ data }) => {
     if (isDisabledRef.current) {
