@@ -7,7 +7,13 @@ import type { DatabaseSession } from '../services/database';
 import { selectAnimalSummaries } from './animal-summary-queries';
 import { animals } from './schema';
 
-function toFilterCondition({ treeId, searchText = '', speciesId, sexes, excludedId }: AnimalFilter): SQL | undefined {
+export function toFilterCondition({
+  treeId,
+  searchText = '',
+  speciesId,
+  sexes,
+  excludedId,
+}: AnimalFilter): SQL | undefined {
   return and(
     eq(animals.treeId, treeId),
     speciesId ? eq(animals.speciesId, speciesId) : undefined,

@@ -1,4 +1,4 @@
-import { countAncestorPositions, countOccurrences, findNextEmptySlot, getEmptySlot } from './pedigree';
+import { countAncestorPositions, countOccurrences, findNextEmptySlot, getEmptySlot, isLastEmptySlot } from './pedigree';
 
 function buildPedigree(idsByPosition) {
   const entries = Object.entries(idsByPosition).map(([position, id]) => [Number(position), { id }]);
@@ -36,6 +36,16 @@ describe('findNextEmptySlot', () => {
 
   test('returns null after the last generation', () => {
     expect(findNextEmptySlot(buildPedigree({ 1: 'clover', 3: 'hazel', 7: 'fern', 15: 'ivy' }), 15)).toBeNull();
+  });
+});
+
+describe('isLastEmptySlot', () => {
+  test('is false while the new animal’s parents are within the chart', () => {
+    expect(isLastEmptySlot(buildPedigree({ 1: 'clover' }), 3)).toBe(false);
+  });
+
+  test('is true for the last slot of the last generation', () => {
+    expect(isLastEmptySlot(buildPedigree({ 1: 'clover', 2: 'barley', 4: 'oakley' }), 9)).toBe(true);
   });
 });
 

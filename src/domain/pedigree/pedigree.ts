@@ -1,5 +1,11 @@
 import type { AnimalSummary } from '../animals/animal';
-import { getChildPosition, getGeneration, listPositions, ROOT_POSITION, type PedigreePosition } from './pedigree-positions';
+import {
+  getChildPosition,
+  getGeneration,
+  listPositions,
+  ROOT_POSITION,
+  type PedigreePosition,
+} from './pedigree-positions';
 
 export interface Pedigree {
   readonly generationCount: number;

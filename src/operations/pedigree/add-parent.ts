@@ -21,7 +21,12 @@ export function createParent(
 }
 
 /** Makes `parentId` the `role` parent of `childId`. An issue names the field `name`, by which the parent was chosen. */
-export async function linkParent(services: Services, childId: string, role: ParentRole, parentId: string): Promise<void> {
+export async function linkParent(
+  services: Services,
+  childId: string,
+  role: ParentRole,
+  parentId: string,
+): Promise<void> {
   try {
     await services.database.runTransaction((transaction) =>
       writeAnimalChanges(services, transaction, childId, { [ID_FIELD_BY_PARENT_ROLE[role]]: parentId }),

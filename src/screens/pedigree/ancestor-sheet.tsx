@@ -28,20 +28,28 @@ export function AncestorSheet({ initialStep }: { initialStep: AncestorStep }): R
 
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
-      <Sheet title={describeSlot(t, slot)} subtitle={joinDetails([describeRelation(t, slot.position), progress])} footer={<AncestorActions {...ancestorForm} />}>
+      <Sheet
+        title={describeSlot(t, slot)}
+        subtitle={joinDetails([describeRelation(t, slot.position), progress])}
+        footer={<AncestorActions {...ancestorForm} />}
+      >
         <ScrollContent>
-          <View style={styles.nameRow}><PedigreeMinimap pedigree={pedigree} currentPosition={slot.position} /><View style={styles.fill}>
-          <FormTextField
-            {...nextFieldProps}
-            form={form}
-            name="name"
-            label={t('animals.field.name')}
-            variant="name"
-            autoFocus
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-</View></View><AncestorSuggestions
+          <View style={styles.nameRow}>
+            <PedigreeMinimap pedigree={pedigree} currentPosition={slot.position} />
+            <View style={styles.fill}>
+              <FormTextField
+                {...nextFieldProps}
+                form={form}
+                name="name"
+                label={t('animals.field.name')}
+                variant="name"
+                autoFocus
+                autoCapitalize="words"
+                autoCorrect={false}
+              />
+            </View>
+          </View>
+          <AncestorSuggestions
             form={form}
             slot={slot}
             onSelect={(existingId) => saveAncestor({ existingId, shouldAdvance: true })}

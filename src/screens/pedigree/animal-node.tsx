@@ -48,7 +48,10 @@ export function AnimalNode({ layout, animal, occurrenceCount, onPress }: AnimalN
             variant="name"
             numberOfLines={2}
             allowFontScaling={false}
-            style={[animal.name.length > MAX_SHORT_NAME_LENGTH ? styles.longName : styles.name, isCompact && styles.texts]}
+            style={[
+              animal.name.length > MAX_SHORT_NAME_LENGTH ? styles.longName : styles.name,
+              isCompact && styles.texts,
+            ]}
           >
             {animal.name}
           </Text>

@@ -19,7 +19,14 @@ interface ChartButtonProps {
  * A button inside the transformed chart. `RectButton` is hit-tested natively and shows its pressed state without a
  * React render. `Pressable` measures itself in JavaScript, and on Android can miss a transform set on the UI thread.
  */
-export function ChartButton({ frame, label, hint, backgroundColor, onPress, children }: ChartButtonProps): ReactElement {
+export function ChartButton({
+  frame,
+  label,
+  hint,
+  backgroundColor,
+  onPress,
+  children,
+}: ChartButtonProps): ReactElement {
   const colors = useColors();
   return (
     <RectButton

@@ -17,7 +17,13 @@ interface ChartNodeProps extends ChartCallbacks {
   pedigree: Pedigree;
 }
 
-export function ChartNode({ layout, pedigree, onOpenAnimal, onContinueFrom, onFillSlot }: ChartNodeProps): ReactElement {
+export function ChartNode({
+  layout,
+  pedigree,
+  onOpenAnimal,
+  onContinueFrom,
+  onFillSlot,
+}: ChartNodeProps): ReactElement {
   const animal = pedigree.animalsByPosition.get(layout.position);
   if (!animal) {
     const slot = getEmptySlot(pedigree, layout.position);
@@ -34,7 +40,11 @@ export function ChartNode({ layout, pedigree, onOpenAnimal, onContinueFrom, onFi
         onPress={() => onOpenAnimal(animal.id)}
       />
       {layout.continueFrame && hasParent ? (
-        <ContinueButton frame={layout.continueFrame} animalName={animal.name} onPress={() => onContinueFrom(animal.id)} />
+        <ContinueButton
+          frame={layout.continueFrame}
+          animalName={animal.name}
+          onPress={() => onContinueFrom(animal.id)}
+        />
       ) : null}
     </>
   );

@@ -44,5 +44,11 @@ const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   viewport: { flex: 1 },
   chart: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
-  footer: { width: '100%', maxWidth: 480, alignSelf: 'center', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  footer: {
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
 });

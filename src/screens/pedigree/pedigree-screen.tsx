@@ -1,9 +1,10 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 
 import { BackHeader } from '../../components/back-header';
 import { QueryContent } from '../../components/query-content';
+import { GENERATION_COUNTS } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/use-app-state';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperationQuery } from '../../hooks/use-operation-query';
@@ -16,13 +17,21 @@ import { AncestorSheet } from './ancestor-sheet';
 import { ChartControls } from './chart-controls';
 import { PedigreeChart } from './pedigree-chart';
 
+/** From iOS 26 a swipe anywhere goes back, which would compete with panning. The edge swipe remains. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function PedigreeScreen(): ReactElement {
-  const { animalId } = useLocalSearchParams<{ animalId: string }>();
+  const { animalId, generationCount: countParameter } = useLocalSearchParams<{
+    animalId: string;
+    generationCount?: string;
+  }>();
   const { t } = useLocalizer();
   const router = useRouter();
   const { openSheet } = useSheet();
   const { defaultGenerationCount } = useSettings();
-  const [generationCount, setGenerationCount] = useState<number>(defaultGenerationCount);
+  const [generationCount, setGenerationCount] = useState<number>(
+    GENERATION_COUNTS.find((count) => String(count) === countParameter) ?? defaultGenerationCount,
+  );
   const query = useOperationQuery(
     ['pedigree', animalId, generationCount],
     (services) => getPedigree(services, animalId, generationCount),
@@ -44,12 +53,13 @@ export function PedigreeScreen(): ReactElement {
 
   return (
     <Screen header={header} isFullWidth>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <QueryContent query={query}>
         {(pedigree) => (
           <PedigreeChart
             pedigree={pedigree}
             onOpenAnimal={(ancestorId) => router.navigate(`/animal/${ancestorId}`)}
-            onContinueFrom={(ancestorId) => router.push(`/pedigree/${ancestorId}`)}
+            onContinueFrom={(ancestorId) => router.push(`/pedigree/${ancestorId}?generationCount=${generationCount}`)}
             onFillSlot={(slot) => openSheet(<AncestorSheet initialStep={{ pedigree, slot }} />, 'tall')}
             renderFooter={(fitChart) => (
               <RowGroup>

@@ -24,7 +24,11 @@ export function UnknownNode({ layout: { position, frame }, onPress }: UnknownNod
   const content = (
     <View style={[styles.content, { borderColor: onPress ? colors.primary : colors.chartEdge }]}>
       {onPress ? <Icon icon={Plus} size={16} color="primary" /> : null}
-      <Text variant={onPress ? 'control' : 'caption'} color={onPress ? 'primary' : 'textMuted'} allowFontScaling={false}>
+      <Text
+        variant={onPress ? 'control' : 'caption'}
+        color={onPress ? 'primary' : 'textMuted'}
+        allowFontScaling={false}
+      >
         {t('common.unknown')}
       </Text>
     </View>
@@ -38,7 +42,13 @@ export function UnknownNode({ layout: { position, frame }, onPress }: UnknownNod
     );
   }
   return (
-    <ChartButton frame={frame} label={label} hint={t('pedigree.node.addHint')} backgroundColor="background" onPress={onPress}>
+    <ChartButton
+      frame={frame}
+      label={label}
+      hint={t('pedigree.node.addHint')}
+      backgroundColor="background"
+      onPress={onPress}
+    >
       {content}
     </ChartButton>
   );
