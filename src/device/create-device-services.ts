@@ -1,8 +1,10 @@
+import { Platform } from 'react-native';
+
 import type { Clock } from '../services/clock';
 import type { PlatformServices } from '../services/services';
 import { createDeviceAppEnvironment } from './device-app-environment';
 import { createDeviceCryptography } from './device-cryptography';
-import { DeviceDatePicker } from './device-date-picker';
+import { DialogDatePicker, InlineDatePicker } from './device-date-picker';
 import { createDeviceDialogs } from './device-dialogs';
 import { createDeviceDocumentPicker } from './device-document-picker';
 import { createDeviceFileStore } from './device-file-store';
@@ -21,7 +23,7 @@ export function createDeviceServices(): PlatformServices {
     appEnvironment: createDeviceAppEnvironment(),
     clock,
     cryptography: createDeviceCryptography(),
-    DatePicker: DeviceDatePicker,
+    DatePicker: Platform.OS === 'android' ? DialogDatePicker : InlineDatePicker,
     deviceStateStore: createSecureStateStore(),
     dialogs: createDeviceDialogs(),
     documentPicker: createDeviceDocumentPicker(),

@@ -1,16 +1,22 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { endOfDay } from 'date-fns/endOfDay';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { type ReactElement,useEffect, useEffectEvent } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { toIsoDate, toLocalNoon, type IsoDate } from '../domain/dates/iso-date';
-import type { DatePickerComponent, DatePickerProps } from '../services/date-picker';
+import { type IsoDate,toIsoDate, toLocalNoon } from '../domain/dates/iso-date';
+import type { DatePickerProps } from '../services/date-picker';
 
 function toMaximumTime(maximumDate: IsoDate | undefined): Date | undefined {
   return maximumDate === undefined ? undefined : endOfDay(toLocalNoon(maximumDate));
 }
 
-function InlineDatePicker({ value, maximumDate, languageTag, accentColor, onSelect }: DatePickerProps): ReactElement {
+export function InlineDatePicker({
+  value,
+  maximumDate,
+  languageTag,
+  accentColor,
+  onSelect,
+}: DatePickerProps): ReactElement {
   return (
     <DateTimePicker
       mode="date"
@@ -26,7 +32,7 @@ function InlineDatePicker({ value, maximumDate, languageTag, accentColor, onSele
 }
 
 /** Uses the imperative API, because the component resets the open dialog's selection whenever a callback changes. */
-function DialogDatePicker({ value, maximumDate, onSelect, onClose }: DatePickerProps): null {
+export function DialogDatePicker({ value, maximumDate, onSelect, onClose }: DatePickerProps): null {
   const closePicker = useEffectEvent((selectedTime?: Date) => {
     if (selectedTime) onSelect(toIsoDate(selectedTime));
     onClose();
@@ -48,7 +54,5 @@ function DialogDatePicker({ value, maximumDate, onSelect, onClose }: DatePickerP
 
   return null;
 }
-
-export const DeviceDatePicker: DatePickerComponent = Platform.OS === 'android' ? DialogDatePicker : InlineDatePicker;
 
 const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

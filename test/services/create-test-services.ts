@@ -74,3 +74,7 @@ export function disposeTestServices(): void {
     rmSync(fileStore.rootDirectory, { recursive: true, force: true });
   }
 }
+
+// Under Jest, importing this module registers the clean-up, as Testing Library does. Scripts call it themselves.
+declare const afterAll: ((hook: () => void) => void) | undefined;
+if (typeof afterAll === 'function') afterAll(disposeTestServices);

@@ -1,0 +1,4 @@
+import { describeFileStoreContract } from '../file-store-contract';
+import { createTestServices } from './create-test-services';
+
+describeFileStoreContract(() => createTestServices().fileStore);
