@@ -3,8 +3,9 @@ import type * as english from '../en/paywall';
 export const paywall: typeof english.paywall = {
   premium: 'Premium',
   title: 'Platz für die ganze Zuchtlinie',
+  allAnimalsUsed: 'Du hast alle {{limit, number}} kostenlosen Tiere angelegt.',
   limit: {
-    animals: 'Du hast alle {{limit, number}} kostenlosen Tiere angelegt.',
+    animals: 'Die Gratisversion erlaubt {{limit, number}} Tiere.',
     trees: 'Die Gratisversion erlaubt {{limit, number}} Stammbaum.',
     activePlans: 'Die Gratisversion erlaubt {{limit, number}} aktiven Zuchtplan.',
     journalNotes: 'Notizen im Zuchttagebuch sind in der Gratisversion gesperrt.',

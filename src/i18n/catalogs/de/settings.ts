@@ -1,11 +1,15 @@
 import type * as english from '../en/settings';
 
 export const settings: typeof english.settings = {
-  premium: {
-    activeTitle: 'Premium ist aktiv',
-    activeMessage: 'Unbegrenzt viele Tiere, Stammbäume und Zuchtpläne',
-    freeTitle: 'Gratisversion',
-    freeMessage: '{{animalCount, number}} von {{limit, number}} Tieren. Mehr mit Premium.',
+  tier: {
+    premium: {
+      title: 'Premium ist aktiv',
+      message: 'Unbegrenzt viele Tiere, Stammbäume und Zuchtpläne',
+    },
+    free: {
+      title: 'Gratisversion',
+      message: '{{animalCount, number}} von {{limit, number}} Tieren. Mehr mit Premium.',
+    },
   },
   formatsTitle: 'Sprache und Formate',
   language: 'Sprache',
@@ -17,10 +21,10 @@ export const settings: typeof english.settings = {
     yearMonthDay: 'Jahr, Monat, Tag',
   },
   weightUnit: 'Gewichtseinheit',
-  pedigreesTitle: 'Ahnentafeln und Zertifikate',
+  pedigreesTitle: 'Ahnentafeln',
   defaultGenerations: 'Generationen (Standard)',
   breederProfile: 'Züchterprofil',
-  breederProfileHint: 'Dein Name und deine Adresse auf Zertifikaten',
+  breederProfileHint: 'Name und Adresse auf der Ahnentafel',
   about: {
     title: 'Über die App',
     version: 'Version',

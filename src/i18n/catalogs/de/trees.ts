@@ -5,10 +5,9 @@ export const trees: typeof english.trees = {
   active: 'Aktiv',
   treeCount_one: '{{count, number}} Stammbaum',
   treeCount_other: '{{count, number}} Stammbäume',
-  animalCount_one: '{{count, number}} Tier',
-  animalCount_other: '{{count, number}} Tiere',
   openHint: 'Zeigt die Tiere in diesem Stammbaum',
   switcherTitle: 'Deine Stammbäume',
+  unlimited: 'Beliebig viele Stammbäume',
   empty: {
     title: 'Noch keine Stammbäume',
     message: 'Ein Stammbaum enthält die Tiere einer Linie oder Tierart mit all ihren Vorfahren.',
@@ -23,7 +22,6 @@ export const trees: typeof english.trees = {
     namePlaceholder: 'Rasse oder Linie',
     species: 'Welche Tiere hältst du?',
     moreSpecies: 'Weitere',
-    speciesRequired: 'Wähle eine Tierart. Weitere kannst du später hinzufügen.',
   },
   rename: {
     action: 'Umbenennen',

@@ -1,8 +1,9 @@
 export const paywall = {
   premium: 'Premium',
   title: 'Room for the whole bloodline',
+  allAnimalsUsed: 'You’ve used all {{limit, number}} free animals.',
   limit: {
-    animals: 'You’ve used all {{limit, number}} free animals.',
+    animals: 'The free version holds {{limit, number}} animals.',
     trees: 'The free version holds {{limit, number}} tree.',
     activePlans: 'The free version follows {{limit, number}} breeding plan at a time.',
     journalNotes: 'Journal notes are locked in the free version.',

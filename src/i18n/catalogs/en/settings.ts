@@ -1,9 +1,13 @@
 export const settings = {
-  premium: {
-    activeTitle: 'Premium is active',
-    activeMessage: 'Unlimited animals, trees and breeding plans',
-    freeTitle: 'Free version',
-    freeMessage: '{{animalCount, number}} of {{limit, number}} animals. Get more with Premium.',
+  tier: {
+    premium: {
+      title: 'Premium is active',
+      message: 'Unlimited animals, trees and breeding plans',
+    },
+    free: {
+      title: 'Free version',
+      message: '{{animalCount, number}} of {{limit, number}} animals. Get more with Premium.',
+    },
   },
   formatsTitle: 'Language and formats',
   language: 'Language',

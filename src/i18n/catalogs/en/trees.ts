@@ -3,10 +3,9 @@ export const trees = {
   active: 'Active',
   treeCount_one: '{{count, number}} tree',
   treeCount_other: '{{count, number}} trees',
-  animalCount_one: '{{count, number}} animal',
-  animalCount_other: '{{count, number}} animals',
   openHint: 'Shows the animals in this tree',
   switcherTitle: 'Your trees',
+  unlimited: 'Unlimited trees',
   empty: {
     title: 'No trees yet',
     message: 'A tree holds the animals of one line or species, with all their ancestors.',
@@ -21,7 +20,6 @@ export const trees = {
     namePlaceholder: 'Your breed or line',
     species: 'What do you keep?',
     moreSpecies: 'More',
-    speciesRequired: 'Choose a species. You can add other species later.',
   },
   rename: {
     action: 'Rename',

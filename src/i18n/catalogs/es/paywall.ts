@@ -3,8 +3,9 @@ import type * as english from '../en/paywall';
 export const paywall: typeof english.paywall = {
   premium: 'Premium',
   title: 'Espacio para todo el linaje',
+  allAnimalsUsed: 'Has llegado al límite gratuito de {{limit, number}} animales.',
   limit: {
-    animals: 'Has llegado al límite gratuito de {{limit, number}} animales.',
+    animals: 'La versión gratuita permite {{limit, number}} animales.',
     trees: 'La versión gratuita permite {{limit, number}} árbol.',
     activePlans: 'La versión gratuita permite {{limit, number}} plan de cría a la vez.',
     journalNotes: 'Las notas del diario están bloqueadas en la versión gratuita.',

@@ -1,11 +1,15 @@
 import type * as english from '../en/settings';
 
 export const settings: typeof english.settings = {
-  premium: {
-    activeTitle: 'Premium está activo',
-    activeMessage: 'Animales, árboles y planes de cría ilimitados',
-    freeTitle: 'Versión gratuita',
-    freeMessage: '{{animalCount, number}} de {{limit, number}} animales. Más con Premium.',
+  tier: {
+    premium: {
+      title: 'Premium está activo',
+      message: 'Animales, árboles y planes de cría ilimitados',
+    },
+    free: {
+      title: 'Versión gratuita',
+      message: '{{animalCount, number}} de {{limit, number}} animales. Más con Premium.',
+    },
   },
   formatsTitle: 'Idioma y formatos',
   language: 'Idioma',
@@ -19,7 +23,7 @@ export const settings: typeof english.settings = {
   weightUnit: 'Unidad de peso',
   pedigreesTitle: 'Pedigríes y certificados',
   defaultGenerations: 'Generaciones por defecto',
-  breederProfile: 'Perfil de criador',
+  breederProfile: 'Perfil del criador',
   breederProfileHint: 'Tu nombre y dirección en los certificados',
   about: {
     title: 'Acerca de',

@@ -5,10 +5,9 @@ export const trees: typeof english.trees = {
   active: 'Activo',
   treeCount_one: '{{count, number}} árbol',
   treeCount_other: '{{count, number}} árboles',
-  animalCount_one: '{{count, number}} animal',
-  animalCount_other: '{{count, number}} animales',
   openHint: 'Muestra los animales de este árbol',
   switcherTitle: 'Tus árboles',
+  unlimited: 'Árboles ilimitados',
   empty: {
     title: 'Aún no hay árboles',
     message: 'Un árbol reúne los animales de una línea o especie, con todos sus antepasados.',
@@ -23,7 +22,6 @@ export const trees: typeof english.trees = {
     namePlaceholder: 'Tu raza o línea',
     species: '¿Qué animales tienes?',
     moreSpecies: 'Más',
-    speciesRequired: 'Elige una especie. Podrás añadir otras más adelante.',
   },
   rename: {
     action: 'Renombrar',

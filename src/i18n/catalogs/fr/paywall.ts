@@ -3,8 +3,9 @@ import type * as english from '../en/paywall';
 export const paywall: typeof english.paywall = {
   premium: 'Premium',
   title: 'De la place pour toute la lignée',
+  allAnimalsUsed: 'Vous avez atteint la limite gratuite de {{limit, number}} animaux.',
   limit: {
-    animals: 'Vous avez atteint la limite gratuite de {{limit, number}} animaux.',
+    animals: 'La version gratuite permet {{limit, number}} animaux.',
     trees: 'La version gratuite permet {{limit, number}} arbre.',
     activePlans: 'La version gratuite suit {{limit, number}} projet d’élevage à la fois.',
     journalNotes: 'Les notes du journal sont verrouillées dans la version gratuite.',

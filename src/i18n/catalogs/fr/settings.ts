@@ -1,11 +1,15 @@
 import type * as english from '../en/settings';
 
 export const settings: typeof english.settings = {
-  premium: {
-    activeTitle: 'Premium est activé',
-    activeMessage: 'Animaux, arbres et projets d’élevage illimités',
-    freeTitle: 'Version gratuite',
-    freeMessage: 'Animaux : {{animalCount, number}} sur {{limit, number}}. Davantage avec Premium.',
+  tier: {
+    premium: {
+      title: 'Premium est activé',
+      message: 'Animaux, arbres et projets d’élevage illimités',
+    },
+    free: {
+      title: 'Version gratuite',
+      message: 'Animaux : {{animalCount, number}} sur {{limit, number}}. Davantage avec Premium.',
+    },
   },
   formatsTitle: 'Langue et formats',
   language: 'Langue',

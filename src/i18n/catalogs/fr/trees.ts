@@ -5,10 +5,9 @@ export const trees: typeof english.trees = {
   active: 'Actif',
   treeCount_one: '{{count, number}} arbre',
   treeCount_other: '{{count, number}} arbres',
-  animalCount_one: '{{count, number}} animal',
-  animalCount_other: '{{count, number}} animaux',
   openHint: 'Affiche les animaux de cet arbre',
   switcherTitle: 'Vos arbres',
+  unlimited: 'Arbres illimités',
   empty: {
     title: 'Aucun arbre pour l’instant',
     message: 'Un arbre regroupe les animaux d’une lignée ou d’une espèce, avec tous leurs ancêtres.',
@@ -23,7 +22,6 @@ export const trees: typeof english.trees = {
     namePlaceholder: 'Race ou lignée',
     species: 'Quels animaux élevez-vous ?',
     moreSpecies: 'Autres',
-    speciesRequired: 'Choisissez une espèce. Vous pourrez en ajouter d’autres plus tard.',
   },
   rename: {
     action: 'Renommer',

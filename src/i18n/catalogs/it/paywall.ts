@@ -3,8 +3,9 @@ import type * as english from '../en/paywall';
 export const paywall: typeof english.paywall = {
   premium: 'Premium',
   title: 'Spazio per tutta la linea di sangue',
+  allAnimalsUsed: 'Hai raggiunto il limite gratuito di {{limit, number}} animali.',
   limit: {
-    animals: 'Hai raggiunto il limite gratuito di {{limit, number}} animali.',
+    animals: 'La versione gratuita consente {{limit, number}} animali.',
     trees: 'La versione gratuita consente {{limit, number}} albero.',
     activePlans: 'La versione gratuita segue {{limit, number}} piano di accoppiamento alla volta.',
     journalNotes: 'Le note del diario sono bloccate nella versione gratuita.',

@@ -1,11 +1,15 @@
 import type * as english from '../en/settings';
 
 export const settings: typeof english.settings = {
-  premium: {
-    activeTitle: 'Premium è attivo',
-    activeMessage: 'Animali, alberi e piani di accoppiamento illimitati',
-    freeTitle: 'Versione gratuita',
-    freeMessage: 'Animali: {{animalCount, number}} su {{limit, number}}. Di più con Premium.',
+  tier: {
+    premium: {
+      title: 'Premium è attivo',
+      message: 'Animali, alberi e piani di accoppiamento illimitati',
+    },
+    free: {
+      title: 'Versione gratuita',
+      message: 'Animali: {{animalCount, number}} su {{limit, number}}. Di più con Premium.',
+    },
   },
   formatsTitle: 'Lingua e formati',
   language: 'Lingua',

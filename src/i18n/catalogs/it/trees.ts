@@ -5,10 +5,9 @@ export const trees: typeof english.trees = {
   active: 'Attivo',
   treeCount_one: '{{count, number}} albero',
   treeCount_other: '{{count, number}} alberi',
-  animalCount_one: '{{count, number}} animale',
-  animalCount_other: '{{count, number}} animali',
   openHint: 'Mostra gli animali di questo albero',
   switcherTitle: 'I tuoi alberi',
+  unlimited: 'Alberi illimitati',
   empty: {
     title: 'Ancora nessun albero',
     message: 'Un albero raccoglie gli animali di una linea o di una specie, con tutti i loro antenati.',
@@ -23,7 +22,6 @@ export const trees: typeof english.trees = {
     namePlaceholder: 'Razza o linea',
     species: 'Quali animali allevi?',
     moreSpecies: 'Altre',
-    speciesRequired: 'Scegli una specie. Potrai aggiungerne altre in seguito.',
   },
   rename: {
     action: 'Rinomina',

@@ -3,8 +3,9 @@ import type * as english from '../en/paywall';
 export const paywall: typeof english.paywall = {
   premium: 'Premium',
   title: 'Ruimte voor de hele bloedlijn',
+  allAnimalsUsed: 'Je hebt de gratis limiet van {{limit, number}} dieren bereikt.',
   limit: {
-    animals: 'Je hebt de gratis limiet van {{limit, number}} dieren bereikt.',
+    animals: 'De gratis versie heeft plaats voor {{limit, number}} dieren.',
     trees: 'De gratis versie heeft plaats voor {{limit, number}} stamboom.',
     activePlans: 'De gratis versie volgt {{limit, number}} fokplan tegelijk.',
     journalNotes: 'Dagboeknotities zijn vergrendeld in de gratis versie.',

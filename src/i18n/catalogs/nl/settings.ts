@@ -1,11 +1,15 @@
 import type * as english from '../en/settings';
 
 export const settings: typeof english.settings = {
-  premium: {
-    activeTitle: 'Premium is actief',
-    activeMessage: 'Onbeperkt dieren, stambomen en fokplannen',
-    freeTitle: 'Gratis versie',
-    freeMessage: '{{animalCount, number}} van {{limit, number}} dieren. Meer met Premium.',
+  tier: {
+    premium: {
+      title: 'Premium is actief',
+      message: 'Onbeperkt dieren, stambomen en fokplannen',
+    },
+    free: {
+      title: 'Gratis versie',
+      message: '{{animalCount, number}} van {{limit, number}} dieren. Meer met Premium.',
+    },
   },
   formatsTitle: 'Taal en notatie',
   language: 'Taal',
@@ -17,10 +21,10 @@ export const settings: typeof english.settings = {
     yearMonthDay: 'Jaar, maand, dag',
   },
   weightUnit: 'Gewichtseenheid',
-  pedigreesTitle: 'Afstamming en certificaten',
+  pedigreesTitle: 'Afstamming',
   defaultGenerations: 'Standaard aantal generaties',
   breederProfile: 'Fokkersprofiel',
-  breederProfileHint: 'Je naam en adres op certificaten',
+  breederProfileHint: 'Je naam en adres op het afstammingsbewijs',
   about: {
     title: 'Over de app',
     version: 'Versie',

@@ -5,10 +5,9 @@ export const trees: typeof english.trees = {
   active: 'Actief',
   treeCount_one: '{{count, number}} stamboom',
   treeCount_other: '{{count, number}} stambomen',
-  animalCount_one: '{{count, number}} dier',
-  animalCount_other: '{{count, number}} dieren',
   openHint: 'Toont de dieren in deze stamboom',
   switcherTitle: 'Je stambomen',
+  unlimited: 'Onbeperkt stambomen',
   empty: {
     title: 'Nog geen stambomen',
     message: 'Een stamboom bevat de dieren van één lijn of diersoort, met al hun voorouders.',
@@ -23,7 +22,6 @@ export const trees: typeof english.trees = {
     namePlaceholder: 'Je ras of lijn',
     species: 'Welke dieren houd je?',
     moreSpecies: 'Meer',
-    speciesRequired: 'Kies een diersoort. Je kunt later andere toevoegen.',
   },
   rename: {
     action: 'Hernoemen',

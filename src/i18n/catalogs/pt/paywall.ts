@@ -3,8 +3,9 @@ import type * as english from '../en/paywall';
 export const paywall: typeof english.paywall = {
   premium: 'Premium',
   title: 'Espaço para toda a linhagem',
+  allAnimalsUsed: 'Você atingiu o limite gratuito de {{limit, number}} animais.',
   limit: {
-    animals: 'Você atingiu o limite gratuito de {{limit, number}} animais.',
+    animals: 'A versão gratuita permite {{limit, number}} animais.',
     trees: 'A versão gratuita permite {{limit, number}} árvore.',
     activePlans: 'A versão gratuita acompanha {{limit, number}} plano de acasalamento por vez.',
     journalNotes: 'As notas do diário ficam bloqueadas na versão gratuita.',

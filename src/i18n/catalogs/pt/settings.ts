@@ -1,11 +1,15 @@
 import type * as english from '../en/settings';
 
 export const settings: typeof english.settings = {
-  premium: {
-    activeTitle: 'O Premium está ativo',
-    activeMessage: 'Animais, árvores e planos de acasalamento ilimitados',
-    freeTitle: 'Versão gratuita',
-    freeMessage: '{{animalCount, number}} de {{limit, number}} animais. Mais com o Premium.',
+  tier: {
+    premium: {
+      title: 'O Premium está ativo',
+      message: 'Animais, árvores e planos de acasalamento ilimitados',
+    },
+    free: {
+      title: 'Versão gratuita',
+      message: '{{animalCount, number}} de {{limit, number}} animais. Mais com o Premium.',
+    },
   },
   formatsTitle: 'Idioma e formatos',
   language: 'Idioma',

@@ -5,10 +5,9 @@ export const trees: typeof english.trees = {
   active: 'Ativa',
   treeCount_one: '{{count, number}} árvore',
   treeCount_other: '{{count, number}} árvores',
-  animalCount_one: '{{count, number}} animal',
-  animalCount_other: '{{count, number}} animais',
   openHint: 'Mostra os animais desta árvore',
   switcherTitle: 'Suas árvores',
+  unlimited: 'Árvores ilimitadas',
   empty: {
     title: 'Nenhuma árvore ainda',
     message: 'Uma árvore reúne os animais de uma linhagem ou espécie, com todos os seus ancestrais.',
@@ -23,7 +22,6 @@ export const trees: typeof english.trees = {
     namePlaceholder: 'Raça ou linhagem',
     species: 'Que animais você cria?',
     moreSpecies: 'Mais',
-    speciesRequired: 'Escolha uma espécie. Você pode adicionar outras depois.',
   },
   rename: {
     action: 'Renomear',

@@ -1,0 +1,1 @@
+export { DeleteTreeScreen as default } from '../../screens/trees/delete-tree-screen';

@@ -1,0 +1,1 @@
+export { NewTreeScreen as default } from '../../screens/trees/new-tree-screen';

@@ -1,0 +1,1 @@
+export { RenameTreeScreen as default } from '../../screens/trees/rename-tree-screen';

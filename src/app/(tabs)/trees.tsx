@@ -1,0 +1,1 @@
+export { TreeListScreen as default } from '../../screens/trees/tree-list-screen';

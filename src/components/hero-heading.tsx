@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../ui/text';
+import { spacing } from '../ui/tokens';
+
+/** The centred title below a screen's illustration. */
+export function HeroHeading({ title, message }: { title: string; message: string }): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="display" style={[styles.text, styles.title]}>
+        {title}
+      </Text>
+      <Text color="textMuted" style={styles.text}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: spacing.sm },
+  text: { textAlign: 'center' },
+  title: { maxWidth: 304 },
+});

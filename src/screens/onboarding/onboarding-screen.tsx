@@ -1,0 +1,53 @@
+import { Redirect, useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { TreeNameField, TreeSpeciesField } from '../../components/forms/tree-fields';
+import { HeroHeading } from '../../components/hero-heading';
+import { getFirstGridSpeciesId } from '../../components/species-grid';
+import { useAppState } from '../../hooks/use-app-state';
+import { useEditForm } from '../../hooks/use-edit-form';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { createTree } from '../../operations/trees/create-tree';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { ScrollContent } from '../../ui/scroll-content';
+import { spacing } from '../../ui/tokens';
+import { LanguageButton } from './language-button';
+import { PedigreeIllustration } from './pedigree-illustration';
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useLocalizer();
+  const router = useRouter();
+  const { allSpecies, settings } = useAppState();
+  const [wasCompletedAtMount] = useState(settings.hasCompletedOnboarding);
+  const { form, submitForm, isSaving } = useEditForm({
+    defaultValues: { name: '', defaultSpeciesId: getFirstGridSpeciesId(allSpecies) },
+    save: createTree,
+    onSaved: () => {
+      router.dismissTo('/');
+      router.push('/animal-edit');
+    },
+  });
+  const speciesId = useWatch({ control: form.control, name: 'defaultSpeciesId' });
+  if (wasCompletedAtMount) return <Redirect href="/" />;
+
+  return (
+    <Screen
+      header={<LanguageButton />}
+      footer={<Button label={t('onboarding.createTree')} isBusy={isSaving} onPress={submitForm} />}
+    >
+      <ScrollContent contentContainerStyle={styles.content}>
+        <PedigreeIllustration speciesKey={allSpecies.find(({ id }) => id === speciesId)?.builtInKey ?? null} />
+        <HeroHeading title={t('onboarding.title')} message={t('onboarding.subtitle')} />
+        <TreeNameField form={form} />
+        <TreeSpeciesField form={form} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', paddingBottom: spacing.sm },
+});

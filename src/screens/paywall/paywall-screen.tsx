@@ -1,0 +1,68 @@
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { FREE_TIER_LIMITS, type LimitKind } from '../../domain/premium/limits';
+import { useAppState } from '../../hooks/use-app-state';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { usePaywallResume } from '../../hooks/use-paywall';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { Screen } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { spacing } from '../../ui/tokens';
+import { BenefitList } from './benefit-list';
+import { PaywallHeading } from './paywall-heading';
+import { PurchaseButtons } from './purchase-buttons';
+import { PurchaseNotice } from './purchase-notice';
+import { UnlimitedIllustration } from './unlimited-illustration';
+import { usePurchase } from './use-purchase';
+
+function isLimitKind(text: string | undefined): text is LimitKind {
+  return Object.keys(FREE_TIER_LIMITS).some((limitKind) => limitKind === text);
+}
+
+/** Opened at a limit, it closes once premium is granted and resumes the blocked action. Otherwise it confirms it. */
+export function PaywallScreen(): ReactElement {
+  const { t } = useLocalizer();
+  const router = useRouter();
+  const parameters = useLocalSearchParams<{ limitKind?: string }>();
+  const limitKind = isLimitKind(parameters.limitKind) ? parameters.limitKind : null;
+  const { isPremium } = useAppState();
+  const purchase = usePurchase();
+  const resumeAction = usePaywallResume();
+  const scrollRef = useRef<ScrollView>(null);
+  const noticeStatus = isPremium ? null : purchase.unsuccessfulStatus;
+
+  const handleLimitRemoved = useEffectEvent(resumeAction);
+  useEffect(() => {
+    if (isPremium && limitKind) handleLimitRemoved();
+  }, [isPremium, limitKind]);
+
+  function scrollToNotice(): void {
+    if (noticeStatus) scrollRef.current?.scrollToEnd();
+  }
+
+  const closeButton = <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={() => router.back()} />;
+  const footer = isPremium ? (
+    <Button label={t('paywall.active.continue')} onPress={resumeAction} />
+  ) : (
+    <PurchaseButtons purchase={purchase} />
+  );
+
+  return (
+    <Screen header={<ScreenHeader leading={closeButton} />} footer={footer}>
+      <ScrollView ref={scrollRef} onContentSizeChange={scrollToNotice} contentContainerStyle={styles.content}>
+        <UnlimitedIllustration />
+        <PaywallHeading limitKind={limitKind} />
+        <BenefitList />
+        {noticeStatus ? <PurchaseNotice status={noticeStatus} /> : null}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

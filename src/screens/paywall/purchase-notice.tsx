@@ -1,0 +1,30 @@
+import Clock from 'lucide-react-native/icons/clock';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Info from 'lucide-react-native/icons/info';
+import SearchX from 'lucide-react-native/icons/search-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { useLocalizer } from '../../hooks/use-localizer';
+import type { IconComponent } from '../../ui/icon';
+import { Notice } from '../../ui/notice';
+import type { Tone } from '../../ui/tokens';
+import type { UnsuccessfulStatus } from './use-purchase';
+
+const APPEARANCE_BY_STATUS: Readonly<Record<UnsuccessfulStatus, { tone: Tone; icon: IconComponent }>> = {
+  pending: { tone: 'warning', icon: Clock },
+  cancelled: { tone: 'neutral', icon: Info },
+  refused: { tone: 'danger', icon: CreditCard },
+  refunded: { tone: 'warning', icon: Info },
+  notFound: { tone: 'neutral', icon: SearchX },
+  unreachable: { tone: 'warning', icon: WifiOff },
+};
+
+export function PurchaseNotice({ status }: { status: UnsuccessfulStatus }): ReactElement {
+  const { t } = useLocalizer();
+  const title = t(`paywall.result.${status}.title`);
+  // VoiceOver has no live regions.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  return <Notice {...APPEARANCE_BY_STATUS[status]} title={title} message={t(`paywall.result.${status}.message`)} />;
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { useLocalizer } from '../../hooks/use-localizer';
+import { LargeHeader } from '../../ui/large-header';
+import { Screen } from '../../ui/screen';
+import { ScrollContent } from '../../ui/scroll-content';
+import { AboutSection } from './about-section';
+import { FormatsSection } from './formats-section';
+import { PedigreeSection } from './pedigree-section';
+import { PremiumSection } from './premium-section';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <Screen header={<LargeHeader title={t('common.tabs.settings')} />}>
+      <ScrollContent>
+        <PremiumSection />
+        <FormatsSection />
+        <PedigreeSection />
+        <AboutSection />
+      </ScrollContent>
+    </Screen>
+  );
+}
