@@ -1,7 +1,7 @@
-import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { useTreeSwitcher } from '../../components/tree-switcher';
 import { FREE_TIER_LIMITS } from '../../domain/premium/limits';
 import type { TreeSummary } from '../../domain/trees/tree';
 import { useAppState } from '../../hooks/use-app-state';
@@ -17,7 +17,7 @@ interface AnimalListHeaderProps {
 
 export function AnimalListHeader({ tree, onAddAnimal }: AnimalListHeaderProps): ReactElement {
   const { t } = useLocalizer();
-  const router = useRouter();
+  const openTreeSwitcher = useTreeSwitcher();
   const { trees, isPremium } = useAppState();
   const usedCount = trees.reduce((sum, { animalCount }) => sum + animalCount, 0);
   const subtitle =
@@ -33,7 +33,7 @@ export function AnimalListHeader({ tree, onAddAnimal }: AnimalListHeaderProps): 
       title={tree.name}
       subtitle={subtitle}
       titleAccessibilityHint={t('animals.list.switchTree')}
-      onTitlePress={() => router.navigate('/trees')}
+      onTitlePress={openTreeSwitcher}
       trailing={<IconButton icon={Plus} variant="filled" label={t('animals.list.add')} onPress={onAddAnimal} />}
     />
   );
