@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { typography, type ColorName, type TextVariant } from './tokens';
+import { type ColorName, type TextVariant,typography } from './tokens';
 import { useColors } from './use-colors';
 
 export interface InputProps extends TextInputProps {

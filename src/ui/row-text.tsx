@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './text';
-import { spacing, type ColorName, type TextVariant } from './tokens';
+import { type ColorName, spacing, type TextVariant } from './tokens';
 
 interface RowTextProps {
   title: string;

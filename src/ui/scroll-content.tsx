@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { type ScrollViewProps,StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { sizes, spacing } from './tokens';
@@ -17,6 +17,7 @@ export function ScrollContent({ contentContainerStyle, ...scrollViewProps }: Scr
       bottomOffset={KEYBOARD_OFFSET}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
+      nestedScrollEnabled
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...scrollViewProps}
     />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, type ColorName, type TextVariant } from './tokens';
+import { type ColorName, type TextVariant,typography } from './tokens';
 import { useColors } from './use-colors';
 
 /** Font scale limit for display text and for navigation bars, which cannot wrap onto more rows. */

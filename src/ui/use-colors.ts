@@ -1,6 +1,6 @@
 import { useColorScheme } from 'react-native';
 
-import { darkColors, lightColors, type Colors } from './tokens';
+import { type Colors,darkColors, lightColors } from './tokens';
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? darkColors : lightColors;
