@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { endOfDay } from 'date-fns/endOfDay';
-import { type ReactElement,useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type IsoDate,toIsoDate, toLocalNoon } from '../domain/dates/iso-date';
+import { type IsoDate, toIsoDate, toLocalNoon } from '../domain/dates/iso-date';
 import type { DatePickerProps } from '../services/date-picker';
 
 function toMaximumTime(maximumDate: IsoDate | undefined): Date | undefined {

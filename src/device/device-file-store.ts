@@ -1,4 +1,4 @@
-import { type Directory,File, FileMode, Paths } from 'expo-file-system';
+import { type Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStore, RandomAccessReader, SequentialWriter, StoragePath } from '../services/file-store';
 import { createEmptyFile, createParentDirectory, getDirectory, getFile } from './storage-files';

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { ImageManipulator, type ImageRef,SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import { FailureError } from '../domain/failures/failure';
 import type { ImageEncodingRequest, ImageProcessor, ImageSize } from '../services/image-processor';

@@ -3,7 +3,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
-import { type FilePrintResult,printToFileAsync } from 'expo-print';
+import { type FilePrintResult, printToFileAsync } from 'expo-print';
 
 import { FailureError } from '../domain/failures/failure';
 import type { PdfPrinter, PrintableDocument } from '../services/pdf-printer';
