@@ -7,6 +7,7 @@ export interface DatePickerProps {
   readonly maximumDate?: IsoDate;
   readonly languageTag: string;
   readonly accentColor: string;
+  /** iOS reports only changes, so tapping the day of `value` does not call this. */
   readonly onSelect: (date: IsoDate) => void;
   /** Called when the picker has closed itself, as a dialog does. An inline picker stays open until it is unmounted. */
   readonly onClose: () => void;

@@ -1,6 +1,6 @@
 import type { FileStore } from '../../../src/services/file-store';
 import type { PhotoPicker, PhotoPickerResult } from '../../../src/services/photo-picker';
-import { type FileInputAttributes,pickFiles } from './pick-files';
+import { type FileInputAttributes, pickFiles } from './pick-files';
 
 /** Browsers do not expose EXIF data, so `takenAt` is always null. */
 export function createBrowserPhotoPicker(fileStore: FileStore): PhotoPicker {

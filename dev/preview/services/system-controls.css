@@ -10,12 +10,13 @@
   --pressed: #78788033;
   --tint: #0066d6;
   --destructive: #d70015;
+  --semibold-font: -apple-system, Inter_600SemiBold, system-ui, sans-serif;
   font:
     17px/22px -apple-system,
-    Inter,
     Inter_400Regular,
     system-ui,
     sans-serif;
+  font-synthesis: none;
   letter-spacing: -0.02em;
 }
 
@@ -48,6 +49,7 @@
 .system-dialog h2 {
   margin: 0;
   font-size: inherit;
+  font-family: var(--semibold-font);
   font-weight: 600;
 }
 .system-dialog button {
@@ -89,6 +91,7 @@
 }
 .alert .default:last-child,
 .alert form:not(:has(.default:last-child)) .cancel {
+  font-family: var(--semibold-font);
   font-weight: 600;
 }
 .alert .destructive {
@@ -119,6 +122,7 @@
 }
 .share-sheet form button {
   flex: none;
+  font-family: var(--semibold-font);
   font-weight: 600;
 }
 .share-sheet .page {
@@ -155,6 +159,8 @@
   --rdp-day_button-height: 38px;
   --rdp-disabled-opacity: 0.3;
   --rdp-weekday-opacity: 1;
+  box-sizing: border-box;
+  padding: 0 8px 8px;
   width: 100%;
 }
 .system-calendar .rdp-months,
@@ -168,11 +174,13 @@
   padding-inline-start: 8px;
   color: var(--label);
   font-size: inherit;
+  font-family: var(--semibold-font);
   font-weight: 600;
 }
 .system-calendar .rdp-weekday {
   color: var(--secondary-label);
   font-size: 12px;
+  font-family: var(--semibold-font);
   font-weight: 600;
   text-transform: uppercase;
 }
