@@ -44,7 +44,7 @@ function layOutPortraitAboveText(cell: AncestorCell, frame: Frame, density: Dens
 /** The portrait shrinks with the spacing, and is omitted at the tightest density. */
 function layOutPortraitBesideText(cell: AncestorCell, frame: Frame, density: Density): CreateElements | null {
   const { animal, speciesName } = cell;
-  if (!animal || density.spacingScale === 0) return layOutTextOnly(cell, frame, density);
+  if (!animal || density.isTightest) return layOutTextOnly(cell, frame, density);
   const size = Math.max(MINIMUM_PORTRAIT_SIZE, SIDE_PORTRAIT_SIZE * density.spacingScale);
   const indent = size * 1.2;
   const createText = layOutTextOnly(

@@ -51,11 +51,11 @@ export function stackParagraphs(paragraphs: readonly Paragraph[], width: number,
   let height = 0;
   for (const { phrases, style, sexSymbol: preferredSymbol } of paragraphs) {
     if (phrases.length === 0) continue;
-    const sexSymbol = density.spacingScale > 0 ? preferredSymbol : undefined;
+    const sexSymbol = density.isTightest ? undefined : preferredSymbol;
     const fontSize = scaleFontSize(style.fontSize, density);
     const lineHeight = fontSize * density.lineHeight;
     const maximumWidth = width / fontSize - (sexSymbol ? SEX_SYMBOL_WIDTH_EM : 0);
-    const lines = wrapPhrases(phrases, maximumWidth);
+    const lines = wrapPhrases(phrases, maximumWidth, density);
     wrappedParagraphs.push({ lines, style, fontSize, lineHeight, topOffset: height, sexSymbol });
     height += lines.some((line) => line.width > maximumWidth) ? Infinity : lines.length * lineHeight;
   }

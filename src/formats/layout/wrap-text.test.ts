@@ -1,8 +1,9 @@
+import { DENSITIES } from './density';
 import { createPhrase, wrapPhrases } from './wrap-text';
 
 function wrapTexts(texts, maximumWidth) {
   const phrases = texts.map((text) => createPhrase(text, { typeface: 'sansRegular' }));
-  return wrapPhrases(phrases, maximumWidth).map((line) => line.text);
+  return wrapPhrases(phrases, maximumWidth, DENSITIES[0]).map((line) => line.text);
 }
 
 test('joins phrases that fit one line with a middle dot', () => {
