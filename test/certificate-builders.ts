@@ -1,4 +1,6 @@
-import { getParentRole, listPositions } from '../src/domain/pedigree/pedigree-positions';
+import type { Animal, AnimalFields } from '../src/domain/animals/animal';
+import type { TestCollection } from './builders';
+import { getGeneration, getParentRole, listPositions } from '../src/domain/pedigree/pedigree-positions';
 import type { GenerationCount, Language } from '../src/domain/settings/settings';
 import type { Certificate, CertificateAnimal } from '../src/formats/certificate/certificate';
 import { createLocalizer, type Localizer } from '../src/i18n/localizer';
@@ -65,4 +67,19 @@ export function buildCertificate(
       breederContact: '01632 960123\nhannah@willowbrook.example',
     },
   };
+}
+
+/** Saves an animal named `Animal POSITION` with `fields` in every position, and returns the one in position 1. */
+export function addPedigree(
+  addAnimal: TestCollection['addAnimal'],
+  generationCount: number,
+  fields: Partial<AnimalFields> = {},
+): Promise<Animal> {
+  async function addWithAncestors(position: number): Promise<Animal> {
+    const hasParents = getGeneration(position) < generationCount;
+    const sireId = hasParents ? (await addWithAncestors(2 * position)).id : null;
+    const damId = hasParents ? (await addWithAncestors(2 * position + 1)).id : null;
+    return addAnimal(`Animal ${position}`, { sireId, damId, ...fields });
+  }
+  return addWithAncestors(1);
 }

@@ -25,9 +25,9 @@ export const certificate: typeof english.certificate = {
     knownAncestors: '{{knownCount, number}} von {{totalCount, number}} Ahnen bekannt',
     generations: 'Generationen',
     detailHints: {
-      '3': 'Alle Ahnen erscheinen mit allen Angaben.',
-      '4': 'Generation 4 zeigt Namen und Zuchtbuchnummern.',
-      '5': 'Generation 5 zeigt nur die Namen.',
+      generation3: 'Alle Ahnen erscheinen mit allen Angaben.',
+      generation4: 'Generation 4 zeigt Namen und Zuchtbuchnummern.',
+      generation5: 'Generation 5 zeigt nur die Namen.',
     },
     paperSize: 'Papierformat',
     paperSizes: {
@@ -36,7 +36,6 @@ export const certificate: typeof english.certificate = {
     },
     share: 'PDF teilen',
     sharing: 'PDF wird erstellt …',
-    failureTitle: 'Das PDF wurde nicht geteilt',
     overflowTitle: 'Zu viel Text für eine Seite',
     overflowMessage: 'Wähle weniger Generationen oder kürze die längsten Rassen und Farben.',
     fallbackFileName: 'Ahnentafel',

@@ -23,9 +23,9 @@ export const certificate = {
     knownAncestors: '{{knownCount, number}} of {{totalCount, number}} ancestors known',
     generations: 'Generations',
     detailHints: {
-      '3': 'Every ancestor is printed in full.',
-      '4': 'Generation 4 shows names and registration numbers.',
-      '5': 'Generation 5 shows names only.',
+      generation3: 'Every ancestor is printed in full.',
+      generation4: 'Generation 4 shows names and registration numbers.',
+      generation5: 'Generation 5 shows names only.',
     },
     paperSize: 'Paper size',
     paperSizes: {
@@ -34,7 +34,6 @@ export const certificate = {
     },
     share: 'Share PDF',
     sharing: 'Creating PDF…',
-    failureTitle: 'The PDF was not shared',
     overflowTitle: 'Too much text for one page',
     overflowMessage: 'Choose fewer generations, or shorten the longest breeds and colours.',
     fallbackFileName: 'Pedigree',

@@ -25,9 +25,9 @@ export const certificate: typeof english.certificate = {
     knownAncestors: '{{knownCount, number}} de {{totalCount, number}} antepasados conocidos',
     generations: 'Generaciones',
     detailHints: {
-      '3': 'Cada antepasado aparece con todos sus datos.',
-      '4': 'La generación 4 muestra nombre y número de registro.',
-      '5': 'La generación 5 muestra solo el nombre.',
+      generation3: 'Cada antepasado aparece con todos sus datos.',
+      generation4: 'La generación 4 muestra nombre y número de registro.',
+      generation5: 'La generación 5 muestra solo el nombre.',
     },
     paperSize: 'Tamaño del papel',
     paperSizes: {
@@ -36,7 +36,6 @@ export const certificate: typeof english.certificate = {
     },
     share: 'Compartir PDF',
     sharing: 'Creando el PDF…',
-    failureTitle: 'No se compartió el PDF',
     overflowTitle: 'Demasiado texto para una página',
     overflowMessage: 'Elige menos generaciones o acorta las razas y los colores más largos.',
     fallbackFileName: 'Pedigrí',

@@ -25,9 +25,9 @@ export const certificate: typeof english.certificate = {
     knownAncestors: 'Ancêtres connus : {{knownCount, number}} sur {{totalCount, number}}',
     generations: 'Générations',
     detailHints: {
-      '3': 'Chaque ancêtre figure avec tous ses détails.',
-      '4': 'La 4e génération indique le nom et le numéro d’inscription.',
-      '5': 'La 5e génération n’indique que le nom.',
+      generation3: 'Chaque ancêtre figure avec tous ses détails.',
+      generation4: 'La 4e génération indique le nom et le numéro d’inscription.',
+      generation5: 'La 5e génération n’indique que le nom.',
     },
     paperSize: 'Format du papier',
     paperSizes: {
@@ -36,7 +36,6 @@ export const certificate: typeof english.certificate = {
     },
     share: 'Partager le PDF',
     sharing: 'Création du PDF…',
-    failureTitle: 'Le PDF n’a pas été partagé',
     overflowTitle: 'Trop de texte pour une page',
     overflowMessage: 'Choisissez moins de générations ou raccourcissez les races et couleurs les plus longues.',
     fallbackFileName: 'Pedigree',

@@ -25,9 +25,9 @@ export const certificate: typeof english.certificate = {
     knownAncestors: 'Antenati noti: {{knownCount, number}} su {{totalCount, number}}',
     generations: 'Generazioni',
     detailHints: {
-      '3': 'Ogni antenato compare con tutti i dati.',
-      '4': 'La generazione 4 riporta nome e numero di registro.',
-      '5': 'La generazione 5 riporta solo il nome.',
+      generation3: 'Ogni antenato compare con tutti i dati.',
+      generation4: 'La generazione 4 riporta nome e numero di registro.',
+      generation5: 'La generazione 5 riporta solo il nome.',
     },
     paperSize: 'Formato carta',
     paperSizes: {
@@ -36,7 +36,6 @@ export const certificate: typeof english.certificate = {
     },
     share: 'Condividi PDF',
     sharing: 'Creazione del PDF…',
-    failureTitle: 'Il PDF non è stato condiviso',
     overflowTitle: 'Troppo testo per una pagina',
     overflowMessage: 'Scegli meno generazioni o abbrevia le razze e i colori più lunghi.',
     fallbackFileName: 'Pedigree',

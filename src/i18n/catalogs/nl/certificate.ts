@@ -25,9 +25,9 @@ export const certificate: typeof english.certificate = {
     knownAncestors: '{{knownCount, number}} van {{totalCount, number}} voorouders bekend',
     generations: 'Generaties',
     detailHints: {
-      '3': 'Elke voorouder staat erop met alle gegevens.',
-      '4': 'Generatie 4 toont namen en stamboeknummers.',
-      '5': 'Generatie 5 toont alleen namen.',
+      generation3: 'Elke voorouder staat erop met alle gegevens.',
+      generation4: 'Generatie 4 toont namen en stamboeknummers.',
+      generation5: 'Generatie 5 toont alleen namen.',
     },
     paperSize: 'Papierformaat',
     paperSizes: {
@@ -36,7 +36,6 @@ export const certificate: typeof english.certificate = {
     },
     share: 'Pdf delen',
     sharing: 'Pdf maken…',
-    failureTitle: 'De pdf is niet gedeeld',
     overflowTitle: 'Te veel tekst voor één pagina',
     overflowMessage: 'Kies minder generaties of kort de langste rassen en kleuren in.',
     fallbackFileName: 'Afstamming',

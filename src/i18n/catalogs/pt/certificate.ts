@@ -25,9 +25,9 @@ export const certificate: typeof english.certificate = {
     knownAncestors: '{{knownCount, number}} de {{totalCount, number}} ancestrais conhecidos',
     generations: 'Gerações',
     detailHints: {
-      '3': 'Cada ancestral aparece com todos os dados.',
-      '4': 'A geração 4 mostra nome e número de registro.',
-      '5': 'A geração 5 mostra apenas o nome.',
+      generation3: 'Cada ancestral aparece com todos os dados.',
+      generation4: 'A geração 4 mostra nome e número de registro.',
+      generation5: 'A geração 5 mostra apenas o nome.',
     },
     paperSize: 'Tamanho do papel',
     paperSizes: {
@@ -36,7 +36,6 @@ export const certificate: typeof english.certificate = {
     },
     share: 'Compartilhar PDF',
     sharing: 'Criando o PDF…',
-    failureTitle: 'O PDF não foi compartilhado',
     overflowTitle: 'Texto demais para uma página',
     overflowMessage: 'Escolha menos gerações ou encurte as raças e cores mais longas.',
     fallbackFileName: 'Pedigree',

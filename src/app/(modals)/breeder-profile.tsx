@@ -1,0 +1,1 @@
+export { BreederProfileScreen as default } from '../../screens/export/breeder-profile-screen';

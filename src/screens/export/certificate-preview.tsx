@@ -1,0 +1,38 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { countAncestorPositions } from '../../domain/pedigree/pedigree';
+import { useLocalizer } from '../../hooks/use-localizer';
+import type { PreparedCertificate } from '../../operations/export/prepare-certificate';
+import { Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { PagePreview } from './page-preview';
+
+export function CertificatePreview({ pedigree, page }: PreparedCertificate): ReactElement {
+  const { t } = useLocalizer();
+  if (!page) {
+    return (
+      <Notice
+        tone="warning"
+        icon={TriangleAlert}
+        title={t('certificate.export.overflowTitle')}
+        message={t('certificate.export.overflowMessage')}
+      />
+    );
+  }
+  return (
+    <View style={styles.preview}>
+      <PagePreview page={page} label={t('certificate.export.preview', { name: pedigree.animal.name })} />
+      <Text variant="caption" color="textMuted" style={styles.caption}>
+        {t('certificate.export.knownAncestors', countAncestorPositions(pedigree))}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: spacing.md, paddingTop: spacing.sm },
+  caption: { textAlign: 'center' },
+});

@@ -1,0 +1,28 @@
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+
+import { useLocalizer } from '../../hooks/use-localizer';
+import { useOperation } from '../../hooks/use-operation';
+import type { PreparedCertificate } from '../../operations/export/prepare-certificate';
+import { sharePages } from '../../operations/export/share-pdf';
+import { Button } from '../../ui/button';
+
+/** Shares the page that the preview shows. */
+export function ShareButton({ pedigree, page }: PreparedCertificate): ReactElement {
+  const localizer = useLocalizer();
+  const sharing = useOperation(sharePages, { isReadOnly: true });
+
+  function shareCertificate(): void {
+    if (page) sharing.run(localizer, { title: pedigree.animal.name, pages: [page] });
+  }
+
+  return (
+    <Button
+      icon={Share}
+      label={localizer.t(sharing.isPending ? 'certificate.export.sharing' : 'certificate.export.share')}
+      isBusy={sharing.isPending}
+      isDisabled={!page}
+      onPress={shareCertificate}
+    />
+  );
+}
