@@ -1,9 +1,9 @@
 import type { Animal, AnimalFields } from '../src/domain/animals/animal';
-import type { TestCollection } from './builders';
 import { getGeneration, getParentRole, listPositions } from '../src/domain/pedigree/pedigree-positions';
 import type { GenerationCount, Language } from '../src/domain/settings/settings';
 import type { Certificate, CertificateAnimal } from '../src/formats/certificate/certificate';
 import { createLocalizer, type Localizer } from '../src/i18n/localizer';
+import type { TestCollection } from './builders';
 
 /** Repeats or truncates `text` to exactly `length` characters. */
 export function repeatToLength(text: string, length: number): string {

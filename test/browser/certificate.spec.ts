@@ -31,8 +31,12 @@ function findTextDefects() {
     Math.max(outer.left - inner.left, inner.right - outer.right, outer.top - inner.top, inner.bottom - outer.bottom) <
     TOLERANCE_PIXELS;
   const hasOverlap = (first, second) =>
-    Math.min(first.right - second.left, second.right - first.left, first.bottom - second.top, second.bottom - first.top) >
-    TOLERANCE_PIXELS;
+    Math.min(
+      first.right - second.left,
+      second.right - first.left,
+      first.bottom - second.top,
+      second.bottom - first.top,
+    ) > TOLERANCE_PIXELS;
 
   const boxes = Array.from(document.querySelectorAll('.box, img'), (box) => box.getBoundingClientRect());
   const lines = Array.from(document.querySelectorAll('.line'), (element) => {
@@ -58,7 +62,10 @@ function findTextDefects() {
 
 /** Has `name`, a photo and the most extra facts in every position, and the longest breeder profile. */
 function buildFullCertificate(generationCount, name) {
-  const extraFacts = Array.from({ length: MAX_EXTRA_FACT_COUNT }, (_, index) => EXTRA_FACTS[index % EXTRA_FACTS.length]);
+  const extraFacts = Array.from(
+    { length: MAX_EXTRA_FACT_COUNT },
+    (_, index) => EXTRA_FACTS[index % EXTRA_FACTS.length],
+  );
   const certificate = buildCertificate(generationCount, (position) => ({
     name,
     deathDate: '2025-09-22',
@@ -89,14 +96,22 @@ for (const [script, name] of Object.entries(LONGEST_NAMES)) {
 
     test(`the longest ${script} text in every field fits 4 generations on ${paperSize}`, async ({ page }) => {
       const fields = { name, breed: name, color: name, registrationNo: repeatToLength('SR0482-', 40) };
-      await renderCertificate(page, buildCertificate(4, () => fields), paperSize);
+      await renderCertificate(
+        page,
+        buildCertificate(4, () => fields),
+        paperSize,
+      );
 
       expect(await page.evaluate(findTextDefects)).toEqual([]);
     });
   }
 
   test(`an 80-character ${script} name is complete in all 63 positions`, async ({ page }) => {
-    await renderCertificate(page, buildCertificate(5, () => ({ name })), 'letter');
+    await renderCertificate(
+      page,
+      buildCertificate(5, () => ({ name })),
+      'letter',
+    );
 
     const pageText = (await page.locator('body').textContent()).replaceAll(' ', '');
 
@@ -119,13 +134,18 @@ for (const typeface of ['serifSemiBold', 'sansRegular', 'sansSemiBold']) {
     );
     await renderCertificate(page, buildCertificate(3), 'a4');
 
-    const renderedWidths = await page.locator(`.${typeface}`).first().evaluate((element, texts) => {
-      const { fontWeight, fontFamily } = getComputedStyle(element);
-      const context = document.createElement('canvas').getContext('2d');
-      context.font = `${fontWeight} 1000px ${fontFamily}`;
-      return texts.map((text) => context.measureText(text).width / 1000);
-    }, characters);
+    const renderedWidths = await page
+      .locator(`.${typeface}`)
+      .first()
+      .evaluate((element, texts) => {
+        const { fontWeight, fontFamily } = getComputedStyle(element);
+        const context = document.createElement('canvas').getContext('2d');
+        context.font = `${fontWeight} 1000px ${fontFamily}`;
+        return texts.map((text) => context.measureText(text).width / 1000);
+      }, characters);
 
-    expect(characters.filter((text, index) => measureText(text, { typeface }) < renderedWidths[index]).join('')).toBe('');
+    expect(characters.filter((text, index) => measureText(text, { typeface }) < renderedWidths[index]).join('')).toBe(
+      '',
+    );
   });
 }

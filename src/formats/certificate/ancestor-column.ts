@@ -1,10 +1,10 @@
-import { SEX_BY_PARENT_ROLE, type ParentRole } from '../../domain/animals/animal';
-import { insetFrame, type BoxElement, type Frame } from '../../domain/documents/page-layout';
+import { type ParentRole, SEX_BY_PARENT_ROLE } from '../../domain/animals/animal';
+import { type BoxElement, type Frame, insetFrame } from '../../domain/documents/page-layout';
 import { getParentRole } from '../../domain/pedigree/pedigree-positions';
 import type { Localizer } from '../../i18n/localizer';
 import type { Density } from '../layout/density';
 import type { CreateElements, LayOutContent } from '../layout/lay-out-row';
-import { layOutParagraphs, stackParagraphs, type Paragraph } from '../layout/paragraphs';
+import { layOutParagraphs, type Paragraph, stackParagraphs } from '../layout/paragraphs';
 import { describeAncestor, type Generation } from './ancestor-text';
 import type { Certificate, CertificateAnimal } from './certificate';
 import { COLORS_BY_SEX, PRINT_COLORS } from './certificate-colors';

@@ -1,4 +1,4 @@
-import { SEX_BY_PARENT_ROLE, type ParentRole } from '../../domain/animals/animal';
+import { type ParentRole, SEX_BY_PARENT_ROLE } from '../../domain/animals/animal';
 import type { TextStyle } from '../../domain/documents/page-layout';
 import type { Localizer } from '../../i18n/localizer';
 import { createParagraph, type Paragraph } from '../layout/paragraphs';

@@ -1,6 +1,6 @@
 import type { Frame, PageElement, TextStyle } from '../../domain/documents/page-layout';
 import type { Localizer } from '../../i18n/localizer';
-import { layOutRow, type LayOutContent } from '../layout/lay-out-row';
+import { type LayOutContent, layOutRow } from '../layout/lay-out-row';
 import { createParagraph, layOutParagraphs, stackParagraphs } from '../layout/paragraphs';
 import type { Certificate } from './certificate';
 import { PRINT_COLORS } from './certificate-colors';

@@ -1,7 +1,7 @@
 import {
+  type Frame,
   insetFrame,
   LANDSCAPE_PAGE_SIZES,
-  type Frame,
   type PageElement,
   type PageLayout,
 } from '../../domain/documents/page-layout';

@@ -1,9 +1,9 @@
-import { insetFrame, type Frame, type PageElement, type TextStyle } from '../../domain/documents/page-layout';
+import { type Frame, insetFrame, type PageElement, type TextStyle } from '../../domain/documents/page-layout';
 import type { Localizer } from '../../i18n/localizer';
-import { scaleFontSize, type Density } from '../layout/density';
+import { type Density, scaleFontSize } from '../layout/density';
 import type { LayOutContent } from '../layout/lay-out-row';
 import { measureText } from '../layout/measure-text';
-import { createParagraph, stackParagraphs, type Paragraph } from '../layout/paragraphs';
+import { createParagraph, type Paragraph, stackParagraphs } from '../layout/paragraphs';
 import type { Certificate, CertificateFact } from './certificate';
 import { PRINT_COLORS } from './certificate-colors';
 import { layOutPortrait, MINIMUM_PORTRAIT_SIZE } from './portrait';

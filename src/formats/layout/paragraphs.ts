@@ -1,7 +1,7 @@
 import type { Frame, SexSymbol, TextElement, TextStyle } from '../../domain/documents/page-layout';
-import { scaleFontSize, type Density } from './density';
+import { type Density, scaleFontSize } from './density';
 import type { CreateElements } from './lay-out-row';
-import { createPhrase, wrapPhrases, type MeasuredText, type Phrase } from './wrap-text';
+import { createPhrase, type MeasuredText, type Phrase, wrapPhrases } from './wrap-text';
 
 /** The width of a sex symbol, including the space before it. */
 export const SEX_SYMBOL_WIDTH_EM = 1.15;

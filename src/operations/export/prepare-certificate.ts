@@ -7,7 +7,7 @@ import { layOutCertificate } from '../../formats/certificate/certificate-layout'
 import type { Localizer } from '../../i18n/localizer';
 import { getSpeciesName } from '../../i18n/species-name';
 import type { Services } from '../../services/services';
-import { getPedigree, type AnimalPedigree } from '../pedigree/get-pedigree';
+import { type AnimalPedigree, getPedigree } from '../pedigree/get-pedigree';
 import { getSettings } from '../settings/get-settings';
 
 export interface CertificateRequest {

@@ -1,5 +1,5 @@
 import { updateSettings } from '../../database/settings-queries';
-import { parseBreederProfileFields, type BreederProfileFields } from '../../domain/settings/breeder-profile-input';
+import { type BreederProfileFields, parseBreederProfileFields } from '../../domain/settings/breeder-profile-input';
 import type { Services } from '../../services/services';
 
 export async function saveBreederProfile(services: Services, input: BreederProfileFields): Promise<void> {

@@ -13,7 +13,10 @@ async function exportPdf(services, animals, { generationCount = 3, language = 'e
     animals.map(({ id }) => prepareCertificate(services, localizer, { animalId: id, generationCount })),
   );
   const pdfPrinter = createChromiumPdfPrinter(services.fileStore);
-  await sharePages({ ...services, pdfPrinter }, localizer, { title: animals[0].name, pages: certificates.map(({ page }) => page) });
+  await sharePages({ ...services, pdfPrinter }, localizer, {
+    title: animals[0].name,
+    pages: certificates.map(({ page }) => page),
+  });
   return readPdf(services.shareSheet.sharedFiles[0].bytes);
 }
 

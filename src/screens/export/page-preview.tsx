@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { memo, type ReactElement, useState } from 'react';
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import type { Frame, PageElement, PageLayout, TextElement } from '../../domain/documents/page-layout';
 import { fontFamilies, lightColors, radii } from '../../ui/tokens';
@@ -15,7 +15,7 @@ interface ElementProps<Element> {
   scale: number;
 }
 
-function scaleFrame({ left, top, width, height }: Frame, scale: number): Frame & Pick<ViewStyle, 'position'> {
+function scaleFrame({ left, top, width, height }: Frame, scale: number): Frame & { position: 'absolute' } {
   return { position: 'absolute', left: left * scale, top: top * scale, width: width * scale, height: height * scale };
 }
 
@@ -57,7 +57,13 @@ function ElementPreview({ element, scale }: ElementProps<PageElement>): ReactEle
 }
 
 /** A schematic of `page` at the available width. The sheet is white in dark mode too, as it is in the PDF. */
-export const PagePreview = memo(function PagePreview({ page, label }: { page: PageLayout; label: string }): ReactElement {
+export const PagePreview = memo(function PagePreview({
+  page,
+  label,
+}: {
+  page: PageLayout;
+  label: string;
+}): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   return (
