@@ -12,7 +12,10 @@ test('list', async ({ app, page, t, captureScreen }) => {
 });
 
 test('empty list', async ({ app, page, t, captureScreen }) => {
-  await app.openApp({ hasSample: true, beforeStart: ({ database }) => database.runQuery((session) => session.run('DELETE FROM animals')) });
+  await app.openApp({
+    hasSample: true,
+    beforeStart: ({ database }) => database.runQuery((session) => session.run('DELETE FROM animals')),
+  });
   await page.getByText(t('animals.list.emptyTitle')).waitFor();
   await captureScreen('list-empty');
 });
@@ -45,10 +48,16 @@ test('edit', async ({ app, page, t, captureScreen }) => {
   await captureScreen('edit-parent-picker');
   await page.getByPlaceholder(t('animals.picker.searchPlaceholder')).fill('Clo');
   await captureScreen('edit-parent-search');
-  await page.getByRole('button', { name: /^Clover/ }).last().click();
+  await page
+    .getByRole('button', { name: /^Clover/ })
+    .last()
+    .click();
   await page.getByRole('button', { name: t('common.save') }).click();
   await captureScreen('edit-error');
-  await page.getByRole('switch', { name: t('animals.field.isDeceased') }).first().click();
+  await page
+    .getByRole('switch', { name: t('animals.field.isDeceased') })
+    .first()
+    .click();
   await page.getByLabel(t('animals.field.notes')).scrollIntoViewIfNeeded();
   await captureScreen('edit-end');
   await page.getByRole('button', { name: t('animals.field.species') }).click();

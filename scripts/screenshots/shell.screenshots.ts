@@ -4,7 +4,10 @@ test.use({ expectedErrorPattern: /Invalid time value/ });
 
 test('start-up failure', async ({ app, captureScreen }) => {
   await app.openApp({
-    beforeStart: ({ sqliteDriver }) => Object.assign(sqliteDriver, { openConnection: () => Promise.reject(new Error('database disk image is malformed')) }),
+    beforeStart: ({ sqliteDriver }) =>
+      Object.assign(sqliteDriver, {
+        openConnection: () => Promise.reject(new Error('database disk image is malformed')),
+      }),
   });
   await captureScreen('startup-failure');
 });
@@ -22,6 +25,9 @@ test('unknown link', async ({ app, captureScreen }) => {
 });
 
 test('no tree', async ({ app, captureScreen }) => {
-  await app.openApp({ hasSample: true, beforeStart: ({ database }) => database.runQuery((session) => session.run('DELETE FROM trees')) });
+  await app.openApp({
+    hasSample: true,
+    beforeStart: ({ database }) => database.runQuery((session) => session.run('DELETE FROM trees')),
+  });
   await captureScreen('no-tree');
 });

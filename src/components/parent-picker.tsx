@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement,useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ParentRole } from '../domain/animals/animal';

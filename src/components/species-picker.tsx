@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement,useState } from 'react';
 
 import type { Species } from '../domain/species/species';
 import { sortByName, toSearchKey } from '../domain/text/search-key';

@@ -1,4 +1,4 @@
-import { and, asc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, inArray, ne, type SQL,sql } from 'drizzle-orm';
 
 import type { AnimalSummary } from '../domain/animals/animal';
 import type { AnimalFilter } from '../domain/animals/animal-filter';

@@ -1,7 +1,7 @@
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 
-import { ACTIVE_PLAN_STATUSES } from '../domain/breeding/plan-status';
 import type { Pairing } from '../domain/animals/parentage';
+import { ACTIVE_PLAN_STATUSES } from '../domain/breeding/plan-status';
 import type { DatabaseSession } from '../services/database';
 import { breedingPlans, litters } from './schema';
 

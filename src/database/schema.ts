@@ -1,11 +1,11 @@
 import {
+  type AnySQLiteColumn,
   index,
   integer,
   primaryKey,
   sqliteTable,
   text,
   uniqueIndex,
-  type AnySQLiteColumn,
 } from 'drizzle-orm/sqlite-core';
 
 import { SEXES } from '../domain/animals/animal';
@@ -13,7 +13,7 @@ import { MILESTONE_ANCHORS } from '../domain/breeding/milestone';
 import { PLAN_STATUSES } from '../domain/breeding/plan-status';
 import { CUSTOM_FIELD_TYPES } from '../domain/custom-fields/custom-field';
 import { SALE_STATUSES } from '../domain/sales/sale';
-import { DATE_FORMATS, LANGUAGES, PAPER_SIZES, WEIGHT_UNITS, type GenerationCount } from '../domain/settings/settings';
+import { DATE_FORMATS, type GenerationCount,LANGUAGES, PAPER_SIZES, WEIGHT_UNITS } from '../domain/settings/settings';
 import { BUILT_IN_SPECIES_KEYS } from '../domain/species/species';
 
 export const species = sqliteTable('species', {

@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { type SQL,sql } from 'drizzle-orm';
 
 /** Returns a subquery over `ids` for `inArray`. It binds one parameter, so SQLite's parameter limit does not apply. */
 export function toIdSubquery(ids: readonly string[]): SQL {

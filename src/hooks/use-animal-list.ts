@@ -1,13 +1,13 @@
 import {
+  type InfiniteData,
   keepPreviousData,
   useInfiniteQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
 import type { TaggedAnimalSummary } from '../domain/animals/animal';
 import type { AnimalFilter } from '../domain/animals/animal-filter';
-import { listAnimals, type AnimalPage } from '../operations/animals/list-animals';
+import { type AnimalPage,listAnimals } from '../operations/animals/list-animals';
 import { useServices } from './use-services';
 
 interface AnimalList {

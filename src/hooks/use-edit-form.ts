@@ -1,6 +1,6 @@
-import { get, useForm, type DefaultValues, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import { type DefaultValues, type FieldValues, get, type Path, useForm, type UseFormReturn } from 'react-hook-form';
 
-import { ValidationError, type FieldIssue } from '../domain/failures/failure';
+import { type FieldIssue,ValidationError } from '../domain/failures/failure';
 import { describeFailure } from '../i18n/describe-failure';
 import type { Services } from '../services/services';
 import { useDialogs } from './use-dialogs';

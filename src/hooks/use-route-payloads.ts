@@ -1,4 +1,4 @@
-import { createContext, useEffect, useState, type ReactElement } from 'react';
+import { createContext, type ReactElement,useEffect, useState } from 'react';
 
 import { useRequiredContext } from './use-required-context';
 

@@ -1,4 +1,4 @@
-import { formatNumericDate, type DateOrder, type DatePattern } from '../domain/dates/date-text';
+import { type DateOrder, type DatePattern,formatNumericDate } from '../domain/dates/date-text';
 import { toLocalNoon } from '../domain/dates/iso-date';
 import { getDatePrecision, getEarliestDay, type PartialDate } from '../domain/dates/partial-date';
 import type { DateFormat } from '../domain/settings/settings';

@@ -1,4 +1,4 @@
-import { joinDateParts, type DatePattern } from '../domain/dates/date-text';
+import { type DatePattern,joinDateParts } from '../domain/dates/date-text';
 import type { PartialDate } from '../domain/dates/partial-date';
 import type { DeviceLocale } from '../domain/settings/device-locale';
 import type { Language, Preferences, WeightUnit } from '../domain/settings/settings';

@@ -6,7 +6,7 @@ import { createInstance } from 'i18next';
 import type { PartialDate } from '../domain/dates/partial-date';
 import type { Language } from '../domain/settings/settings';
 import { de } from './catalogs/de/catalog';
-import { en, type Catalog } from './catalogs/en/catalog';
+import { type Catalog,en } from './catalogs/en/catalog';
 import { es } from './catalogs/es/catalog';
 import { fr } from './catalogs/fr/catalog';
 import { it } from './catalogs/it/catalog';

@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement,useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Keyboard, Platform, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { IconButton } from '../../ui/icon-button';
 import { InputRow } from '../../ui/input-row';
 import { useColors } from '../../ui/use-colors';
 import { nextFieldProps } from './form-text-input';
-import { useFormField, type FormFieldProps } from './use-form-field';
+import { type FormFieldProps,useFormField } from './use-form-field';
 
 interface FormDateRowProps<Values extends FieldValues> extends FormFieldProps<Values> {
   label: string;
@@ -47,6 +47,8 @@ export function FormDateRow<Values extends FieldValues>({
     Keyboard.dismiss();
     setFocusedText(null);
     setIsPickerOpen(!isPickerOpen);
+    // The inline iOS calendar reports only changes, so its preselected day could not be chosen otherwise.
+    if (Platform.OS === 'ios' && !isPickerOpen && storedText === '') setValue(today);
   }
 
   return (

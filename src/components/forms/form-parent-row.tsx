@@ -13,7 +13,7 @@ import { AddRow } from '../add-row';
 import { AnimalRow } from '../animal-row';
 import { ParentPicker, type ParentPickerProps } from '../parent-picker';
 import { FieldFrame } from './field-frame';
-import { useFormField, type FormFieldProps } from './use-form-field';
+import { type FormFieldProps,useFormField } from './use-form-field';
 
 type FormParentRowProps<Values extends FieldValues> = FormFieldProps<Values> & Omit<ParentPickerProps, 'onSelect'>;
 

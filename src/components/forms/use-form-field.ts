@@ -1,4 +1,4 @@
-import { useController, type FieldPath, type FieldValues, type RefCallBack, type UseFormReturn } from 'react-hook-form';
+import { type FieldPath, type FieldValues, type RefCallBack, useController, type UseFormReturn } from 'react-hook-form';
 
 export interface FormFieldProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;

@@ -1,4 +1,4 @@
-import { SEX_BY_PARENT_ROLE, type ParentRole, type Sex } from './animal';
+import { type ParentRole, type Sex,SEX_BY_PARENT_ROLE } from './animal';
 
 /** An absent property does not restrict the result. */
 export interface AnimalFilter {

@@ -1,6 +1,6 @@
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 
-import { countDaysBetween, toLocalNoon, type IsoDate } from './iso-date';
+import { countDaysBetween, type IsoDate,toLocalNoon } from './iso-date';
 import { getDatePrecision, getEarliestDay, type PartialDate } from './partial-date';
 
 export interface Age {

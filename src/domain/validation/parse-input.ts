@@ -1,4 +1,4 @@
-import { type, type ArkErrors, type Traversal } from 'arktype';
+import { type ArkErrors, type Traversal,type } from 'arktype';
 
 import { assertNoIssues, type Failure } from '../failures/failure';
 

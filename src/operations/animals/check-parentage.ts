@@ -2,14 +2,14 @@ import { isInPedigree } from '../../database/ancestor-queries';
 import { selectAnimalSummariesById, selectOffspring } from '../../database/animal-summary-queries';
 import { selectPairings } from '../../database/pairing-queries';
 import {
-  ID_FIELD_BY_PARENT_ROLE,
-  PARENT_ROLES,
   type Animal,
   type AnimalSummary,
+  ID_FIELD_BY_PARENT_ROLE,
+  PARENT_ROLES,
   type ParentRole,
 } from '../../domain/animals/animal';
 import { findLinkIssues, findPairingIssues } from '../../domain/animals/parentage';
-import { assertNoIssues, requireRecord, type FieldIssue } from '../../domain/failures/failure';
+import { assertNoIssues, type FieldIssue,requireRecord } from '../../domain/failures/failure';
 import type { DatabaseSession } from '../../services/database';
 
 interface KnownParent {

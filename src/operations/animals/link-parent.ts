@@ -1,4 +1,4 @@
-import { ID_FIELD_BY_PARENT_ROLE, type Animal, type ParentRole } from '../../domain/animals/animal';
+import { type Animal, ID_FIELD_BY_PARENT_ROLE, type ParentRole } from '../../domain/animals/animal';
 import type { Services } from '../../services/services';
 import { writeAnimalChanges } from './write-animal';
 

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AnimalRow } from '../../components/animal-row';
 import { QueryContent } from '../../components/query-content';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { FormParentRow } from '../../components/forms/form-parent-row';
 import type { AnimalFields } from '../../domain/animals/animal';

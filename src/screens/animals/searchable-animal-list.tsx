@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 
 import { AnimalRow } from '../../components/animal-row';
 import { GroupedList } from '../../components/grouped-list';

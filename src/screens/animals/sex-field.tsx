@@ -3,7 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { FieldFrame } from '../../components/forms/field-frame';
 import { useFormField } from '../../components/forms/use-form-field';
-import { SEXES, type AnimalFields, type Sex } from '../../domain/animals/animal';
+import { type AnimalFields, type Sex, SEXES } from '../../domain/animals/animal';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { SegmentedControl } from '../../ui/segmented-control';
 

@@ -5,7 +5,7 @@ import { useDialogs } from '../../hooks/use-dialogs';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperation } from '../../hooks/use-operation';
 import type { Translate } from '../../i18n/translator';
-import { deleteAnimal, getDeletionImpact, type DeletionImpact } from '../../operations/animals/delete-animal';
+import { deleteAnimal, type DeletionImpact, getDeletionImpact } from '../../operations/animals/delete-animal';
 
 function describeImpact(t: Translate, { photoCount, offspringCount, planCount, litterCount }: DeletionImpact): string {
   const sentences = [

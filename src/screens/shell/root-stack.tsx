@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider, type NativeStackNavigationOptions } from 'expo-router';
+import { DarkTheme, DefaultTheme, type NativeStackNavigationOptions,Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 

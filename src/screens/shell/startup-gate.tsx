@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode,useEffect } from 'react';
 
 import { AppStateContext } from '../../hooks/use-app-state';
 import { useOperationQuery } from '../../hooks/use-operation-query';

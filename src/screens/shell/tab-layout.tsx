@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import { type BottomTabNavigationOptions,Tabs } from 'expo-router/js-tabs';
 import Network from 'lucide-react-native/icons/network';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Settings from 'lucide-react-native/icons/settings';
