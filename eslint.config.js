@@ -1,8 +1,8 @@
 const javascript = require('@eslint/js');
-const i18next = require('eslint-plugin-i18next');
-const reactHooks = require('eslint-plugin-react-hooks');
-const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const i18next = require('eslint-plugin-i18next');
+const importPlugin = require('eslint-plugin-import');
+const reactHooks = require('eslint-plugin-react-hooks');
 const globals = require('globals');
 const typescript = require('typescript-eslint');
 
@@ -19,9 +19,21 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
 const commonConfig = {
   extends: [javascript.configs.recommended],
-  plugins: { 'simple-import-sort': simpleImportSort },
+  plugins: { import: importPlugin },
   linterOptions: { noInlineConfig: true },
-  rules: { eqeqeq: ['error', 'smart'], 'simple-import-sort/imports': 'error' },
+  rules: {
+    eqeqeq: ['error', 'smart'],
+    'import/order': [
+      'error',
+      {
+        groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+        pathGroups: [{ pattern: './**', group: 'sibling', position: 'after' }],
+        distinctGroup: false,
+        'newlines-between': 'always',
+        alphabetize: { order: 'asc' },
+      },
+    ],
+  },
 };
 
 const commonJsConfig = {
@@ -43,6 +55,10 @@ const sourceConfig = {
     '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
     '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(jpg|png|ttf|wasm)$'] }],
+    // Parameters have explicit types, also when they have a default value.
+    '@typescript-eslint/no-unnecessary-type-annotations': 'off',
+    // An adapter over a synchronous API is `async` so that an exception becomes a rejection.
+    '@typescript-eslint/require-await': 'off',
     '@typescript-eslint/restrict-template-expressions': [
       'error',
       { allowAny: false, allowBoolean: false, allowNullish: false, allowNumber: true, allowRegExp: false },

@@ -8,7 +8,7 @@ import { createDevelopmentServices } from './development-services';
 import { parseLaunchOptions } from './launch-options';
 
 const services = createDevelopmentServices(createDeviceServices());
-const launchOptions = parseLaunchOptions(String(process.env.EXPO_PUBLIC_LAUNCH_OPTIONS ?? ''));
+const launchOptions = parseLaunchOptions(process.env.EXPO_PUBLIC_LAUNCH_OPTIONS ?? '');
 const launchOptionsApplied = applyLaunchOptions(services, launchOptions);
 
 // React Native requires synchronous registration, so the first render waits instead.
