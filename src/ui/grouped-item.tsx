@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
+import { radii, sizes } from './tokens';
 import { useSurfaceStyle } from './use-surface-style';
 
 interface GroupedItemProps {
@@ -12,15 +13,15 @@ interface GroupedItemProps {
 /** One item of a virtualized list. Consecutive items look like a `RowGroup`. */
 export function GroupedItem({ isFirst, isLast, children }: GroupedItemProps): ReactElement {
   const surfaceStyle = useSurfaceStyle();
-  return (
-    <View style={[surfaceStyle, styles.item, !isFirst && styles.joinedTop, !isLast && styles.joinedBottom]}>
-      {children}
-    </View>
-  );
+  const topRadius = isFirst ? radii.card : 0;
+  const bottomRadius = isLast ? radii.card : 0;
+  const itemStyle: ViewStyle = {
+    overflow: 'hidden',
+    borderTopWidth: isFirst ? sizes.border : 0,
+    borderTopLeftRadius: topRadius,
+    borderTopRightRadius: topRadius,
+    borderBottomLeftRadius: bottomRadius,
+    borderBottomRightRadius: bottomRadius,
+  };
+  return <View style={[surfaceStyle, itemStyle]}>{children}</View>;
 }
-
-const styles = StyleSheet.create({
-  item: { overflow: 'hidden' },
-  joinedTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  joinedBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-});
