@@ -1,6 +1,5 @@
 import cowHead from '@lucide/lab/dist/esm/icons/cow-head';
 import hedgehog from '@lucide/lab/dist/esm/icons/hedgehog';
-import horseHead from '@lucide/lab/dist/esm/icons/horse-head';
 import pig from '@lucide/lab/dist/esm/icons/pig';
 import Bird from 'lucide-react-native/icons/bird';
 import Cat from 'lucide-react-native/icons/cat';
@@ -18,7 +17,7 @@ import { mammalPaths } from './species/mammal-paths';
 import { reptilePaths } from './species/reptile-paths';
 
 /** `iconNode` must consist of `path` elements only. */
-function createLabIcon(iconNode: typeof horseHead): IconComponent {
+function createLabIcon(iconNode: typeof cowHead): IconComponent {
   return createPathIcon(iconNode.map(([, attributes]) => attributes.d));
 }
 
@@ -29,7 +28,7 @@ export const speciesIcons = {
   dog: Dog,
   cat: Cat,
   rabbit: Rabbit,
-  horse: createLabIcon(horseHead),
+  horse: createPathIcon(mammalPaths.horse),
   chicken: createPathIcon(birdPaths.chicken),
   goat: createPathIcon(mammalPaths.goat),
   sheep: createPathIcon(mammalPaths.sheep),
