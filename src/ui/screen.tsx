@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from './tokens';
 import { useColors } from './use-colors';
+import { IsAtBottomEdgeContext } from './use-scroll-inset';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -16,13 +18,14 @@ interface ScreenProps {
 
 /**
  * The root of every screen. It has its own `SafeAreaProvider`, so insets are relative to the screen's frame:
- * there is no bottom inset above a tab bar, and no top inset in an iOS page sheet.
+ * an iOS page sheet has no top inset.
  */
 export function Screen({ header, footer, isFullWidth = false, children }: ScreenProps): ReactElement {
   const colors = useColors();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <SafeAreaProvider style={{ backgroundColor: colors.background }}>
-      <SafeAreaView style={styles.fill}>
+      <SafeAreaView edges={hasTabBar ? ['top', 'left', 'right'] : undefined} style={styles.fill}>
         <KeyboardAvoidingView
           automaticOffset
           behavior="padding"
@@ -30,7 +33,9 @@ export function Screen({ header, footer, isFullWidth = false, children }: Screen
           style={[styles.fill, !isFullWidth && styles.column]}
         >
           {header}
-          <View style={styles.fill}>{children}</View>
+          <IsAtBottomEdgeContext value={!footer && !hasTabBar}>
+            <View style={styles.fill}>{children}</View>
+          </IsAtBottomEdgeContext>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </KeyboardAvoidingView>
       </SafeAreaView>

@@ -7,6 +7,7 @@ import { IconButton } from './icon-button';
 import { MAX_HEADER_FONT_SCALE, Text } from './text';
 import { spacing } from './tokens';
 import { useColors } from './use-colors';
+import { IsAtBottomEdgeContext } from './use-scroll-inset';
 
 interface SheetLayoutProps {
   title: string;
@@ -43,7 +44,9 @@ export function SheetLayout({
         </View>
         <IconButton icon={X} label={closeLabel} color="textMuted" onPress={onClose} />
       </View>
-      <View style={styles.flexible}>{children}</View>
+      <IsAtBottomEdgeContext value={!footer}>
+        <View style={styles.flexible}>{children}</View>
+      </IsAtBottomEdgeContext>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </SafeAreaView>
   );
