@@ -31,7 +31,7 @@ export function ActionTile({ icon, label, onPress, isSelected }: ActionTileProps
         isSelected && { backgroundColor: colors.primaryMuted, borderColor: colors.primary },
       ]}
     >
-      <Icon icon={icon} size={24} color={color} />
+      <Icon icon={icon} size={26} color={color} />
       <Text variant="captionMedium" color={color} style={styles.label}>
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { type ReactElement,useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { IconTile, type IconTileProps } from './icon-tile';
 import { getToneColors, sizes, TILE_RADIUS_RATIO } from './tokens';

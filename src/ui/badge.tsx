@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
-import { radii, spacing, type Tone,toneColorNames } from './tokens';
+import { radii, spacing, type Tone, toneColorNames } from './tokens';
 import { useColors } from './use-colors';
 
 interface BadgeProps {

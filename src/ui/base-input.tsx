@@ -1,7 +1,8 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { type ColorName, type TextVariant,typography } from './tokens';
+import { maxFontScales } from './text';
+import { type ColorName, type TextVariant, typography } from './tokens';
 import { useColors } from './use-colors';
 
 export interface InputProps extends TextInputProps {
@@ -25,6 +26,7 @@ export function BaseInput({
   const { fontFamily, fontSize } = typography[textVariant];
   return (
     <TextInput
+      maxFontSizeMultiplier={maxFontScales[textVariant]}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       selectionHandleColor={colors.primary}

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
-import { type ColorName,radii, sizes, spacing, toneColorNames } from './tokens';
+import { type ColorName, radii, sizes, spacing, toneColorNames } from './tokens';
 import { Touchable } from './touchable';
 import { useColors } from './use-colors';
 

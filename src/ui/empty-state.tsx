@@ -37,7 +37,7 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl, padding: spacing.xl },
-  texts: { width: '100%', maxWidth: 320, gap: spacing.sm },
+  texts: { width: '100%', maxWidth: 288, gap: spacing.sm },
   text: { textAlign: 'center' },
   actions: { minWidth: 184, maxWidth: '100%', gap: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from './icon';
 import { Text } from './text';
@@ -11,10 +11,11 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
+  const { fontScale } = useWindowDimensions();
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: typography.caption.lineHeight * fontScale }]}>
         <Icon icon={CircleAlert} size={16} color="danger" />
       </View>
       <Text variant="caption" color="danger" style={styles.message}>
@@ -26,6 +27,6 @@ export function FieldError({ message }: FieldErrorProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   error: { flexDirection: 'row', gap: spacing.sm },
-  icon: { height: typography.caption.lineHeight, justifyContent: 'center' },
+  icon: { justifyContent: 'center' },
   message: { flex: 1 },
 });

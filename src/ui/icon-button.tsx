@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconComponent } from './icon';
-import { type ColorName,radii, sizes } from './tokens';
+import { type ColorName, radii, sizes } from './tokens';
 import { Touchable } from './touchable';
 import { useColors } from './use-colors';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './icon';
-import { sizes, TILE_RADIUS_RATIO, type Tone,toneColorNames } from './tokens';
+import { sizes, TILE_RADIUS_RATIO, type Tone, toneColorNames } from './tokens';
 import { useColors } from './use-colors';
 
 const ICON_SIZE_RATIO = 0.55;

@@ -38,7 +38,7 @@ export function InputRow({ label, errorMessage, trailing, ...inputProps }: Input
             aria-label={label}
             accessibilityHint={errorMessage}
             color={errorMessage ? 'danger' : 'text'}
-            style={[styles.input, !isStacked && styles.inlineInput]}
+            style={[styles.input, isStacked ? styles.stackedInput : styles.inlineInput]}
             {...inputProps}
             {...focusProps}
           />
@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
   stackedLabel: { paddingTop: spacing.md },
   input: { minHeight: sizes.row },
   inlineInput: { flex: 1, textAlign: 'right' },
+  stackedInput: { marginBottom: spacing.sm },
   trailing: { minWidth: sizes.touchTarget, alignItems: 'center', marginEnd: -spacing.md },
 });

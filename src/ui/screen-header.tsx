@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode,useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_HEADER_FONT_SCALE, Text } from './text';
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.touchTarget + spacing.md,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
   },
   side: { flexDirection: 'row', alignItems: 'center' },
   spacer: { flexGrow: 100 },

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { BaseInput, type InputProps } from './base-input';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import { MAX_HEADER_FONT_SCALE } from './text';
 import { radii, sizes, spacing } from './tokens';
 import { useColors } from './use-colors';
 
@@ -39,6 +40,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.input}
         {...inputProps}
       />

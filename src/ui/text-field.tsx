@@ -19,6 +19,8 @@ export function TextField({ label, variant = 'body', errorMessage, ...inputProps
   const colors = useColors();
   const surfaceStyle = useSurfaceStyle();
   const { isFocused, focusInput, focusProps } = useInputFocus(inputProps);
+  // A placeholder in the serif face would look like a typed name.
+  const isPlaceholderVisible = Boolean(inputProps.placeholder) && inputProps.value === '';
   const accentColor = errorMessage ? colors.danger : colors.primary;
   const accentStyle = { borderColor: accentColor, boxShadow: `inset 0 0 0 ${sizes.border}px ${accentColor}` };
   return (
@@ -35,7 +37,7 @@ export function TextField({ label, variant = 'body', errorMessage, ...inputProps
         <BaseInput
           aria-label={label}
           accessibilityHint={errorMessage}
-          textVariant={variant === 'name' ? 'title' : 'body'}
+          textVariant={variant === 'name' && !isPlaceholderVisible ? 'title' : 'body'}
           multiline={variant === 'multiline'}
           style={variant === 'multiline' ? styles.multiline : styles.singleLine}
           {...inputProps}

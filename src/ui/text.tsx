@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, type TextVariant,typography } from './tokens';
+import { type ColorName, type TextVariant, typography } from './tokens';
 import { useColors } from './use-colors';
 
-/** Font scale limit for display text and for navigation bars, which cannot wrap onto more rows. */
+/** Font scale limit for navigation bars, which cannot wrap onto more rows. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
+
+/** Large variants scale less than body text, as the system's own do, so that a long word still fits one line. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5 };
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -16,7 +19,7 @@ export function Text({ variant = 'body', color = 'text', style, ...textProps }: 
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'display' ? MAX_HEADER_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[typography[variant], { color: colors[color] }, style]}
       {...textProps}
     />

@@ -1,6 +1,6 @@
 import { useColorScheme } from 'react-native';
 
-import { type Colors,darkColors, lightColors } from './tokens';
+import { type Colors, darkColors, lightColors } from './tokens';
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? darkColors : lightColors;
