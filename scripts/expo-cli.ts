@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess, type StdioOptions } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
 
@@ -7,7 +7,7 @@ export const REPOSITORY_ROOT = resolve(__dirname, '..');
 const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  // Skips the download of the debugger's desktop shell.
+  // Skips the download of the debugger's desktop shell. It also disables Expo's own QR code and key commands.
   EXPO_UNSTABLE_HEADLESS: '1',
   // Headless mode would otherwise skip the check of the web packages with a warning.
   EXPO_NO_WEB_SETUP: '0',
@@ -19,7 +19,7 @@ const EXPO_ENVIRONMENT = {
   EXPO_UNSTABLE_WEB_MODAL: '1',
 };
 
-interface ExpoCommand {
+export interface ExpoCommand {
   /** The Expo project root, relative to the repository root. */
   readonly projectRoot: '.' | 'dev' | 'dev/preview';
   readonly commandArguments: readonly string[];
@@ -28,18 +28,18 @@ interface ExpoCommand {
 
 export function spawnExpo(
   { projectRoot, commandArguments, environment }: ExpoCommand,
-  stdio: StdioOptions,
+  standardOutput: 'pipe' | 'ignore',
 ): ChildProcess {
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...commandArguments], {
     cwd: resolve(REPOSITORY_ROOT, projectRoot),
     env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
-    stdio,
+    stdio: ['ignore', standardOutput, 'inherit'],
   });
 }
 
 /** Runs `command` to completion and prints only its errors. */
 export async function runExpo(command: ExpoCommand): Promise<void> {
-  const expoProcess = spawnExpo(command, ['ignore', 'ignore', 'inherit']);
+  const expoProcess = spawnExpo(command, 'ignore');
   await once(expoProcess, 'exit');
   if (expoProcess.exitCode !== 0) {
     throw new Error(`"expo ${command.commandArguments.join(' ')}" exited with code ${String(expoProcess.exitCode)}.`);
