@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Dimensions, ScrollView, StyleSheet } from 'react-native';
 
 import { useSheet } from '../hooks/use-sheet';
 import { OptionRow } from '../ui/option-row';
@@ -8,10 +8,11 @@ import { spacing } from '../ui/tokens';
 import { Sheet } from './sheet';
 
 /** Upper estimates at a font scale of 1. */
-const ROW_HEIGHT = 88;
+const ROW_HEIGHT = 52;
+const ROW_HEIGHT_WITH_SUBTITLE = 96;
 const HEADER_AND_FOOTER_HEIGHT = 200;
 
-interface Option<Value> {
+export interface SheetOption<Value> {
   readonly value: Value;
   readonly title: string;
   readonly subtitle?: string;
@@ -20,16 +21,17 @@ interface Option<Value> {
 
 interface OptionSheetProps<Value> {
   title: string;
-  options: readonly Option<Value>[];
+  options: readonly SheetOption<Value>[];
   selectedValue: Value | null;
   onSelect: (value: Value) => void;
   footer?: ReactNode;
 }
 
 /** Returns the size to open an `OptionSheet` with: `tall`, which scrolls, if its options might not fit the window. */
-export function useOptionSheetSize(optionCount: number): 'fitted' | 'tall' {
-  const { height, fontScale } = useWindowDimensions();
-  return (optionCount * ROW_HEIGHT + HEADER_AND_FOOTER_HEIGHT) * fontScale <= height ? 'fitted' : 'tall';
+export function getOptionSheetSize(options: readonly SheetOption<string>[]): 'fitted' | 'tall' {
+  const { height, fontScale } = Dimensions.get('window');
+  const rowHeight = options.some(({ subtitle }) => subtitle) ? ROW_HEIGHT_WITH_SUBTITLE : ROW_HEIGHT;
+  return (options.length * rowHeight + HEADER_AND_FOOTER_HEIGHT) * fontScale <= height ? 'fitted' : 'tall';
 }
 
 /** Sheet content for choosing one of a few values. It closes when an option is pressed. */
@@ -41,7 +43,6 @@ export function OptionSheet<Value extends string>({
   footer,
 }: OptionSheetProps<Value>): ReactElement {
   const { closeSheet } = useSheet();
-  const sheetSize = useOptionSheetSize(options.length);
   const rows = (
     <RowGroup role="radiogroup" aria-label={title} style={styles.rows}>
       {options.map(({ value, ...rowProps }) => (
@@ -59,7 +60,7 @@ export function OptionSheet<Value extends string>({
   );
   return (
     <Sheet title={title} footer={footer}>
-      {sheetSize === 'tall' ? <ScrollView nestedScrollEnabled>{rows}</ScrollView> : rows}
+      {getOptionSheetSize(options) === 'tall' ? <ScrollView nestedScrollEnabled>{rows}</ScrollView> : rows}
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { BuiltInSpeciesKey, Species } from '../domain/species/species';
 import { useAppState } from '../hooks/use-app-state';
@@ -20,17 +20,14 @@ function getCommonSpecies(allSpecies: readonly Species[]): Species[] {
   return COMMON_SPECIES_KEYS.flatMap((key) => allSpecies.filter(({ builtInKey }) => builtInKey === key));
 }
 
-/** Returns the common species. A selected species that is not one of them replaces the last. */
-function getGridSpecies(allSpecies: readonly Species[], selectedId: string): Species[] {
-  const commonSpecies = getCommonSpecies(allSpecies);
-  const selectedSpecies = allSpecies.find(({ id }) => id === selectedId);
-  if (!selectedSpecies || commonSpecies.includes(selectedSpecies)) return commonSpecies;
-  return [...commonSpecies.slice(0, COMMON_SPECIES_KEYS.length - 1), selectedSpecies];
-}
-
 /** Returns the id of the grid's first species, or an empty string if every common species has been deleted. */
 export function getFirstGridSpeciesId(allSpecies: readonly Species[]): string {
   return getCommonSpecies(allSpecies)[0]?.id ?? '';
+}
+
+function getCellStyle(columnSpan: number, columnCount: number): ViewStyle {
+  const widthPercent = Math.floor((1000 * columnSpan) / columnCount) / 10;
+  return { flexDirection: 'row', flexGrow: 1, width: `${widthPercent}%`, padding: spacing.xs };
 }
 
 interface SpeciesGridProps {
@@ -38,12 +35,16 @@ interface SpeciesGridProps {
   onSelect: (speciesId: string) => void;
 }
 
+/** A species chosen under More follows the first row, two columns wide because its name can be long. */
 export function SpeciesGrid({ selectedId, onSelect }: SpeciesGridProps): ReactElement {
   const localizer = useLocalizer();
   const { haptics } = useServices();
   const { allSpecies } = useAppState();
   const { openSheet } = useSheet();
-  const cellStyle = useIsLargeText() ? styles.twoColumnCell : styles.threeColumnCell;
+  const columnCount = useIsLargeText() ? 2 : 3;
+  const commonSpecies = getCommonSpecies(allSpecies);
+  const uncommonSpecies = allSpecies.find((species) => species.id === selectedId && !commonSpecies.includes(species));
+  const gridSpecies = uncommonSpecies ? [...commonSpecies.slice(0, columnCount), uncommonSpecies] : commonSpecies;
 
   function selectSpecies({ id }: Species): void {
     Keyboard.dismiss();
@@ -53,8 +54,8 @@ export function SpeciesGrid({ selectedId, onSelect }: SpeciesGridProps): ReactEl
 
   return (
     <View style={styles.grid}>
-      {getGridSpecies(allSpecies, selectedId).map((species) => (
-        <View key={species.id} style={cellStyle}>
+      {gridSpecies.map((species) => (
+        <View key={species.id} style={getCellStyle(species === uncommonSpecies ? 2 : 1, columnCount)}>
           <ActionTile
             icon={getSpeciesIcon(species.builtInKey)}
             label={getSpeciesName(localizer, species)}
@@ -63,7 +64,7 @@ export function SpeciesGrid({ selectedId, onSelect }: SpeciesGridProps): ReactEl
           />
         </View>
       ))}
-      <View style={cellStyle}>
+      <View style={getCellStyle(1, columnCount)}>
         <ActionTile
           icon={Ellipsis}
           label={localizer.t('trees.form.moreSpecies')}
@@ -76,7 +77,5 @@ export function SpeciesGrid({ selectedId, onSelect }: SpeciesGridProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  threeColumnCell: { flexDirection: 'row', flexGrow: 1, width: '30%' },
-  twoColumnCell: { flexDirection: 'row', flexGrow: 1, width: '45%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
 });

@@ -11,25 +11,32 @@ import { activateTree } from '../operations/trees/activate-tree';
 import { Button } from '../ui/button';
 import { IconTile } from '../ui/icon-tile';
 import { getSpeciesIcon } from './animal-appearance';
-import { OptionSheet, useOptionSheetSize } from './option-sheet';
+import { getOptionSheetSize, OptionSheet, type SheetOption } from './option-sheet';
+
+function useTreeOptions(): SheetOption<string>[] {
+  const { t } = useLocalizer();
+  const { trees } = useAppState();
+  return trees.map((tree) => ({
+    value: tree.id,
+    title: tree.name,
+    subtitle: t('animals.count', { count: tree.animalCount }),
+    leading: <IconTile icon={getSpeciesIcon(tree.speciesKey)} size={40} />,
+  }));
+}
 
 /** Sheet content that changes the active tree, or starts a new one. */
 export function TreeSwitcher(): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
-  const { trees, settings } = useAppState();
+  const { settings } = useAppState();
+  const options = useTreeOptions();
   const activation = useOperation(activateTree);
   const addTree = useLimitCheck('trees', () => router.replace('/tree-new'));
 
   return (
     <OptionSheet
       title={t('trees.switcherTitle')}
-      options={trees.map((tree) => ({
-        value: tree.id,
-        title: tree.name,
-        subtitle: t('animals.count', { count: tree.animalCount }),
-        leading: <IconTile icon={getSpeciesIcon(tree.speciesKey)} size={40} />,
-      }))}
+      options={options}
       selectedValue={settings.activeTreeId}
       onSelect={activation.run}
       footer={<Button label={t('trees.add')} icon={Plus} variant="secondary" onPress={addTree} />}
@@ -40,6 +47,6 @@ export function TreeSwitcher(): ReactElement {
 /** Returns a function that opens `TreeSwitcher` in a sheet whose size suits the number of trees. */
 export function useTreeSwitcher(): () => void {
   const { openSheet } = useSheet();
-  const sheetSize = useOptionSheetSize(useAppState().trees.length);
-  return () => openSheet(<TreeSwitcher />, sheetSize);
+  const options = useTreeOptions();
+  return () => openSheet(<TreeSwitcher />, getOptionSheetSize(options));
 }

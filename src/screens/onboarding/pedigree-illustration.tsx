@@ -10,12 +10,12 @@ import { useColors } from '../../ui/use-colors';
 
 const ROOT_TILE_SIZE = 64;
 const TILE_SIZE_STEP = 10;
-const GENERATION_WIDTH = 152;
-const EDGE_WIDTH = 1.5;
+const COLUMN_WIDTH = 76;
+const EDGE_WIDTH = 2;
 const ANIMATION_DURATION_MS = 180;
 const GENERATION_DELAY_MS = 60;
-/** In a shorter window, or with larger text, the grandparents are omitted so that the form stays in view. */
-const MIN_HEIGHT_FOR_GRANDPARENTS = 780;
+/** The window heights, at a font scale of 1, at which the parents and the grandparents fit above the form. */
+const MIN_WINDOW_HEIGHTS = [660, 780];
 
 interface BranchProps {
   speciesKey: BuiltInSpeciesKey | null;
@@ -51,9 +51,10 @@ function Branch({ speciesKey, tone, generation, generationCount }: BranchProps):
 
 export function PedigreeIllustration({ speciesKey }: Pick<BranchProps, 'speciesKey'>): ReactElement {
   const { height, fontScale } = useWindowDimensions();
-  const generationCount = height / fontScale >= MIN_HEIGHT_FOR_GRANDPARENTS ? 2 : 1;
+  const generationCount = MIN_WINDOW_HEIGHTS.filter((minHeight) => height >= minHeight * fontScale).length;
+  const maxWidth = 2 ** generationCount * COLUMN_WIDTH;
   return (
-    <View aria-hidden style={[styles.illustration, { maxWidth: generationCount * GENERATION_WIDTH }]}>
+    <View aria-hidden style={[styles.illustration, { maxWidth }]}>
       <Branch speciesKey={speciesKey} tone="primary" generation={0} generationCount={generationCount} />
     </View>
   );

@@ -64,5 +64,5 @@ export function PaywallScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xl, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  content: { gap: spacing.xl, padding: spacing.lg, paddingBottom: spacing.xs },
 });

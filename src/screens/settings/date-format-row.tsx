@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 
-import { OptionSheet, useOptionSheetSize } from '../../components/option-sheet';
+import { getOptionSheetSize, OptionSheet } from '../../components/option-sheet';
 import { DATE_FORMATS } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/use-app-state';
 import { useLocalizer } from '../../hooks/use-localizer';
@@ -18,7 +18,6 @@ export function DateFormatRow(): ReactElement {
   const { t, formatDate, deviceLocale } = useLocalizer();
   const settings = useSettings();
   const { openSheet } = useSheet();
-  const sheetSize = useOptionSheetSize(DATE_FORMATS.length);
   const saving = useOperation(savePreferences);
   const title = t('settings.dateFormat.title');
 
@@ -35,7 +34,7 @@ export function DateFormatRow(): ReactElement {
         selectedValue={settings.dateFormat}
         onSelect={(dateFormat) => saving.run({ dateFormat })}
       />,
-      sheetSize,
+      getOptionSheetSize(options),
     );
   }
 

@@ -16,12 +16,13 @@ export function PremiumSection(): ReactElement {
   const openPaywall = usePaywall();
   const tier = isPremium ? 'premium' : 'free';
   const usage = { animalCount: countAllAnimals(trees), limit: FREE_TIER_LIMITS.animals };
+  const isLimitReached = !isPremium && usage.animalCount >= usage.limit;
   return (
     <RowGroup>
       <ListRow
         title={t(`settings.tier.${tier}.title`)}
         titleVariant="name"
-        subtitle={t(`settings.tier.${tier}.message`, usage)}
+        subtitle={t(isLimitReached ? 'paywall.allAnimalsUsed' : `settings.tier.${tier}.message`, usage)}
         leading={<IconTile icon={Award} tone={isPremium ? 'warning' : 'primary'} size={48} />}
         onPress={() => openPaywall()}
       />

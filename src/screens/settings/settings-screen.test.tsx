@@ -15,6 +15,12 @@ test('shows how many of the free animals are used', async () => {
   expect(screen.getByText('4 of 6 animals. Get more with Premium.')).toBeOnTheScreen();
 });
 
+test('says when all free animals are used', async () => {
+  await renderSettings({ isPremium: false, animalCount: 6 });
+
+  expect(screen.getByText('You’ve used all 6 free animals.')).toBeOnTheScreen();
+});
+
 test('shows premium as active after a purchase from the status line', async () => {
   const { user } = await renderSettings({ isPremium: false });
 

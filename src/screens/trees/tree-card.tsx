@@ -17,11 +17,16 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useColors } from '../../ui/use-colors';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { TreeCardActions } from './tree-card-actions';
+
+/** A longer name is set in the smaller `name` variant. */
+const MAX_TITLE_LENGTH = 28;
 
 export function TreeCard({ tree, isActive }: { tree: TreeSummary; isActive: boolean }): ReactElement {
   const { t } = useLocalizer();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const router = useRouter();
   const activation = useOperation(activateTree, { onSuccess: () => router.navigate('/') });
   const countText = t('animals.count', { count: tree.animalCount });
@@ -36,11 +41,9 @@ export function TreeCard({ tree, isActive }: { tree: TreeSummary; isActive: bool
         onPress={() => activation.run(tree.id)}
         style={styles.summary}
       >
-        <IconTile icon={getSpeciesIcon(tree.speciesKey)} size={56} />
+        <IconTile icon={getSpeciesIcon(tree.speciesKey)} size={isLargeText ? 36 : 56} />
         <View style={styles.texts}>
-          <Text variant="title" numberOfLines={2}>
-            {tree.name}
-          </Text>
+          <Text variant={isLargeText || tree.name.length > MAX_TITLE_LENGTH ? 'name' : 'title'}>{tree.name}</Text>
           <View style={styles.details}>
             <Text variant="caption" color="textMuted">
               {countText}

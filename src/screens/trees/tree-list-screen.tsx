@@ -40,7 +40,7 @@ export function TreeListScreen(): ReactElement {
     <Screen header={header}>
       {trees.length === 0 ? (
         <EmptyState icon={Network} title={t('trees.empty.title')} message={t('trees.empty.message')}>
-          <Button label={t('trees.form.title')} icon={Plus} onPress={addTree} />
+          <Button label={t('trees.empty.action')} icon={Plus} onPress={addTree} />
         </EmptyState>
       ) : (
         <ScrollContent>

@@ -56,7 +56,7 @@ describe('adding a tree', () => {
     await deleteTree(services, tree.id);
     const { user } = await renderApp(services, '/trees');
 
-    await user.press(screen.getByRole('button', { name: 'New tree' }));
+    await user.press(screen.getByRole('button', { name: 'Create a tree' }));
 
     expect(await screen.findByLabelText('Tree name')).toBeOnTheScreen();
   });

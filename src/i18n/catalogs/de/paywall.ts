@@ -3,7 +3,7 @@ import type * as english from '../en/paywall';
 export const paywall: typeof english.paywall = {
   premium: 'Premium',
   title: 'Platz für die ganze Zuchtlinie',
-  allAnimalsUsed: 'Du hast alle {{limit, number}} kostenlosen Tiere angelegt.',
+  allAnimalsUsed: 'Alle {{limit, number}} Gratis-Tiere sind angelegt.',
   limit: {
     animals: 'Die Gratisversion erlaubt {{limit, number}} Tiere.',
     trees: 'Die Gratisversion erlaubt {{limit, number}} Stammbaum.',

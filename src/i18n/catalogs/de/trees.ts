@@ -11,22 +11,23 @@ export const trees: typeof english.trees = {
   empty: {
     title: 'Noch keine Stammbäume',
     message: 'Ein Stammbaum enthält die Tiere einer Linie oder Tierart mit all ihren Vorfahren.',
+    action: 'Stammbaum anlegen',
   },
   upgrade: {
     title: 'Mehr als eine Linie?',
     message: 'Mit Premium bekommt jede Linie oder Tierart ihren eigenen Stammbaum.',
   },
   form: {
-    title: 'Neuer Stammbaum',
+    title: 'Neu anlegen',
     name: 'Name des Stammbaums',
-    namePlaceholder: 'Rasse oder Linie',
+    namePlaceholder: 'z. B. Meine Zucht',
     species: 'Welche Tiere hältst du?',
     moreSpecies: 'Weitere',
   },
   rename: {
     action: 'Umbenennen',
     label: '{{name}} umbenennen',
-    title: 'Umbenennen',
+    title: 'Name ändern',
   },
   delete: {
     label: '{{name}} löschen',

@@ -9,6 +9,7 @@ export const trees = {
   empty: {
     title: 'No trees yet',
     message: 'A tree holds the animals of one line or species, with all their ancestors.',
+    action: 'Create a tree',
   },
   upgrade: {
     title: 'More than one line?',
@@ -17,7 +18,7 @@ export const trees = {
   form: {
     title: 'New tree',
     name: 'Tree name',
-    namePlaceholder: 'Your breed or line',
+    namePlaceholder: 'e.g. Show line',
     species: 'What do you keep?',
     moreSpecies: 'More',
   },

@@ -11,6 +11,7 @@ export const trees: typeof english.trees = {
   empty: {
     title: 'Aún no hay árboles',
     message: 'Un árbol reúne los animales de una línea o especie, con todos sus antepasados.',
+    action: 'Crear un árbol',
   },
   upgrade: {
     title: '¿Más de una línea?',
@@ -19,7 +20,7 @@ export const trees: typeof english.trees = {
   form: {
     title: 'Nuevo árbol',
     name: 'Nombre del árbol',
-    namePlaceholder: 'Tu raza o línea',
+    namePlaceholder: 'p. ej. Mi criadero',
     species: '¿Qué animales tienes?',
     moreSpecies: 'Más',
   },

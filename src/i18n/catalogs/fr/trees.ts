@@ -11,6 +11,7 @@ export const trees: typeof english.trees = {
   empty: {
     title: 'Aucun arbre pour l’instant',
     message: 'Un arbre regroupe les animaux d’une lignée ou d’une espèce, avec tous leurs ancêtres.',
+    action: 'Créer un arbre',
   },
   upgrade: {
     title: 'Plusieurs lignées ?',
@@ -19,7 +20,7 @@ export const trees: typeof english.trees = {
   form: {
     title: 'Nouvel arbre',
     name: 'Nom de l’arbre',
-    namePlaceholder: 'Race ou lignée',
+    namePlaceholder: 'p. ex. Mon élevage',
     species: 'Quels animaux élevez-vous ?',
     moreSpecies: 'Autres',
   },

@@ -11,6 +11,7 @@ export const trees: typeof english.trees = {
   empty: {
     title: 'Ancora nessun albero',
     message: 'Un albero raccoglie gli animali di una linea o di una specie, con tutti i loro antenati.',
+    action: 'Crea un albero',
   },
   upgrade: {
     title: 'Più di una linea?',
@@ -19,7 +20,7 @@ export const trees: typeof english.trees = {
   form: {
     title: 'Nuovo albero',
     name: 'Nome dell’albero',
-    namePlaceholder: 'Razza o linea',
+    namePlaceholder: 'es. La mia linea',
     species: 'Quali animali allevi?',
     moreSpecies: 'Altre',
   },

@@ -11,6 +11,7 @@ export const trees: typeof english.trees = {
   empty: {
     title: 'Nog geen stambomen',
     message: 'Een stamboom bevat de dieren van één lijn of diersoort, met al hun voorouders.',
+    action: 'Stamboom maken',
   },
   upgrade: {
     title: 'Meer dan één lijn?',
@@ -19,7 +20,7 @@ export const trees: typeof english.trees = {
   form: {
     title: 'Nieuwe stamboom',
     name: 'Naam van de stamboom',
-    namePlaceholder: 'Je ras of lijn',
+    namePlaceholder: 'bijv. Mijn fokkerij',
     species: 'Welke dieren houd je?',
     moreSpecies: 'Meer',
   },

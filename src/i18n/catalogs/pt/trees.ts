@@ -11,6 +11,7 @@ export const trees: typeof english.trees = {
   empty: {
     title: 'Nenhuma árvore ainda',
     message: 'Uma árvore reúne os animais de uma linhagem ou espécie, com todos os seus ancestrais.',
+    action: 'Criar uma árvore',
   },
   upgrade: {
     title: 'Mais de uma linhagem?',
@@ -19,7 +20,7 @@ export const trees: typeof english.trees = {
   form: {
     title: 'Nova árvore',
     name: 'Nome da árvore',
-    namePlaceholder: 'Raça ou linhagem',
+    namePlaceholder: 'ex.: Minha criação',
     species: 'Que animais você cria?',
     moreSpecies: 'Mais',
   },
