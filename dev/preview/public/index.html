@@ -65,6 +65,11 @@
         box-sizing: border-box;
         padding-bottom: var(--snap-point-height, 0);
       }
+
+      /* A modal without detents fills the screen, so it has no rounded corners. */
+      [data-vaul-snap-points='false']:not([style*='height: auto']) > [data-presentation='formSheet'] {
+        border-radius: 0 !important;
+      }
     </style>
   </head>
   <body>
