@@ -38,7 +38,11 @@ for (const script of ['Latin', 'Cyrillic', 'Japanese'] as const) {
 
 test('too much text', async ({ app, page, t, captureScreen }) => {
   const text = `'${LONGEST_NAMES.Japanese}'`;
-  await openExport(app, 5, `UPDATE animals SET name = ${text}, breed = ${text}, color = ${text}, registration_no = substr(${text}, 1, 40)`);
+  await openExport(
+    app,
+    5,
+    `UPDATE animals SET name = ${text}, breed = ${text}, color = ${text}, registration_no = substr(${text}, 1, 40)`,
+  );
   await page.getByText(t('certificate.export.overflowTitle')).waitFor();
   await captureScreen('too-much-text');
 });

@@ -149,3 +149,11 @@ for (const typeface of ['serifSemiBold', 'sansRegular', 'sansSemiBold']) {
     );
   });
 }
+
+test('findTextDefects reports text that is wider than computed', async ({ page }) => {
+  await renderCertificate(page, buildCertificate(5), 'a4');
+
+  await page.addStyleTag({ content: '.line { letter-spacing: 3em !important; }' });
+
+  expect(await page.evaluate(findTextDefects)).toContain('across the edge of a box: Animal 32');
+});

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 
 import { useSettings } from '../../hooks/use-app-state';
 import { useLocalizer } from '../../hooks/use-localizer';
-import { joinDetails } from '../../i18n/animal-text';
 import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-group';
@@ -13,13 +12,12 @@ export function BreederProfileRow(): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
   const { kennelName, breederName, breederAddress, breederContact } = useSettings();
-  const details = [kennelName, breederName, breederAddress, breederContact].filter((detail) => detail !== null);
   return (
     <RowGroup>
       <ListRow
         leading={<IconTile icon={IdCard} />}
         title={t('certificate.profile.title')}
-        subtitle={details.length > 0 ? joinDetails(details.slice(0, 2)) : t('certificate.profile.emptyHint')}
+        subtitle={kennelName ?? breederName ?? breederContact ?? breederAddress ?? t('certificate.profile.emptyHint')}
         onPress={() => router.navigate('/breeder-profile')}
       />
     </RowGroup>

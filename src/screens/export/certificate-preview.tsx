@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LANDSCAPE_PAGE_SIZES } from '../../domain/documents/page-layout';
 import { countAncestorPositions } from '../../domain/pedigree/pedigree';
 import { useLocalizer } from '../../hooks/use-localizer';
 import type { PreparedCertificate } from '../../operations/export/prepare-certificate';
@@ -24,7 +25,9 @@ export function CertificatePreview({ pedigree, page }: PreparedCertificate): Rea
   }
   return (
     <View style={styles.preview}>
-      <PagePreview page={page} label={t('certificate.export.preview', { name: pedigree.animal.name })} />
+      <View style={styles.pageArea}>
+        <PagePreview page={page} label={t('certificate.export.preview', { name: pedigree.animal.name })} />
+      </View>
       <Text variant="caption" color="textMuted" style={styles.caption}>
         {t('certificate.export.knownAncestors', countAncestorPositions(pedigree))}
       </Text>
@@ -32,7 +35,11 @@ export function CertificatePreview({ pedigree, page }: PreparedCertificate): Rea
   );
 }
 
+const TALLEST_PAGE_SIZE = LANDSCAPE_PAGE_SIZES.letter;
+
 const styles = StyleSheet.create({
-  preview: { gap: spacing.md, paddingTop: spacing.sm },
+  preview: { gap: spacing.sm },
+  // Has one height for every paper size, so that the controls below it do not move.
+  pageArea: { aspectRatio: TALLEST_PAGE_SIZE.width / TALLEST_PAGE_SIZE.height, justifyContent: 'center' },
   caption: { textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createTestCollection, US_LOCALE } from '../../../test/builders';
 import { addPedigree, LONGEST_NAMES } from '../../../test/certificate-builders';
@@ -40,7 +40,7 @@ test('draws the names of ancestors in the preview', async () => {
   const preview = screen.getByRole('img', { name: 'Preview of the certificate for Animal 1' });
   fireEvent(preview, 'layout', { nativeEvent: { layout: { width: 358 } } });
 
-  expect(screen.getByText('Animal 2', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(within(preview).getByText('Animal 2', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('preselects Letter in the United States', async () => {
@@ -79,6 +79,19 @@ test('is busy while the PDF is being created', async () => {
   expect(await screen.findByRole('button', { name: 'Creating PDF…' })).toBeBusy();
 });
 
+test('closing the screen while printing cancels the export', async () => {
+  const { services, user } = await renderExport();
+  let finishPrinting;
+  jest.spyOn(services.pdfPrinter, 'printToFile').mockReturnValue(new Promise((resolve) => (finishPrinting = resolve)));
+  const shareFile = jest.spyOn(services.shareSheet, 'shareFile');
+  await user.press(screen.getByRole('button', { name: 'Share PDF' }));
+
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+  await act(async () => finishPrinting());
+
+  expect(shareFile).not.toHaveBeenCalled();
+});
+
 describe('after printing times out', () => {
   async function failToShare() {
     const { services, user, pressDialogButton } = await renderExport();
@@ -104,7 +117,8 @@ describe('after printing times out', () => {
 
 describe('with more text than one page holds', () => {
   const text = LONGEST_NAMES.Japanese;
-  const options = { generationCount: 5, animalFields: { name: text, breed: text, color: text } };
+  const animalFields = { name: text, breed: text, color: text, registrationNo: '0'.repeat(40) };
+  const options = { generationCount: 5, animalFields };
 
   test('a notice replaces the preview', async () => {
     await renderExport(options);

@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperation } from '../../hooks/use-operation';
@@ -7,13 +7,17 @@ import type { PreparedCertificate } from '../../operations/export/prepare-certif
 import { sharePages } from '../../operations/export/share-pdf';
 import { Button } from '../../ui/button';
 
-/** Shares the page that the preview shows. */
+/** Shares the page that the preview shows. Closing the screen cancels the export. */
 export function ShareButton({ pedigree, page }: PreparedCertificate): ReactElement {
   const localizer = useLocalizer();
   const sharing = useOperation(sharePages, { isReadOnly: true });
+  const abortControllerRef = useRef<AbortController>(null);
+  useEffect(() => (): void => abortControllerRef.current?.abort(), []);
 
   function shareCertificate(): void {
-    if (page) sharing.run(localizer, { title: pedigree.animal.name, pages: [page] });
+    if (!page) return;
+    abortControllerRef.current ??= new AbortController();
+    sharing.run(localizer, { title: pedigree.animal.name, pages: [page] }, abortControllerRef.current.signal);
   }
 
   return (
