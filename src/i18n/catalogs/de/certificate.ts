@@ -41,7 +41,7 @@ export const certificate: typeof english.certificate = {
     fallbackFileName: 'Ahnentafel',
   },
   profile: {
-    title: 'Züchterprofil',
+    title: 'Züchter-Profil',
     emptyHint: 'Namen und Kontaktdaten ergänzen',
     hint: 'Steht oben auf jeder Ahnentafel. Lass weg, was du nicht weitergeben möchtest.',
     kennelName: 'Name der Zucht',

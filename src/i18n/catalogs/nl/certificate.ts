@@ -41,7 +41,7 @@ export const certificate: typeof english.certificate = {
     fallbackFileName: 'Afstamming',
   },
   profile: {
-    title: 'Fokkersprofiel',
+    title: 'Profiel van fokker',
     emptyHint: 'Voeg je naam en contactgegevens toe',
     hint: 'Staat boven aan elk afstammingsbewijs. Laat weg wat je liever niet deelt.',
     kennelName: 'Kennel- of stalnaam',
