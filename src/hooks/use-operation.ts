@@ -8,7 +8,7 @@ import { useDialogs } from './use-dialogs';
 import { usePaywall } from './use-paywall';
 import { useServices } from './use-services';
 
-interface OperationOptions<Result> {
+export interface OperationOptions<Result> {
   /** Called after the mounted queries have reloaded. */
   readonly onSuccess?: (result: Result) => void;
   /** Replaces the default alert. It is not called for `limitReached`. */

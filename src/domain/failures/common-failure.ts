@@ -2,4 +2,4 @@ export type CommonFailure =
   | { readonly code: 'required' | 'invalidValue' | 'invalidDate' | 'incompleteDate' | 'dateInFuture' }
   | { readonly code: 'tooLong'; readonly maxLength: number }
   | { readonly code: 'outOfRange'; readonly minimum: number; readonly maximum: number }
-  | { readonly code: 'recordNotFound' | 'storageFull' | 'printTimeout' | 'databaseTooNew' };
+  | { readonly code: 'cancelled' | 'recordNotFound' | 'storageFull' | 'printTimeout' | 'databaseTooNew' };

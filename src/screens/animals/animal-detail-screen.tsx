@@ -9,7 +9,7 @@ import { ScrollContent } from '../../ui/scroll-content';
 import { AnimalActionTiles } from './animal-action-tiles';
 import { AnimalHeaderActions } from './animal-header-actions';
 import { AnimalHeading } from './animal-heading';
-import { AnimalInfoTab } from './animal-info-tab';
+import { AnimalTabs } from './animal-tabs';
 
 export function AnimalDetailScreen(): ReactElement {
   const { animalId } = useLocalSearchParams<{ animalId: string }>();
@@ -21,7 +21,7 @@ export function AnimalDetailScreen(): ReactElement {
           <ScrollContent>
             <AnimalHeading animal={animal} />
             <AnimalActionTiles animal={animal} />
-            <AnimalInfoTab animal={animal} />
+            <AnimalTabs animal={animal} />
           </ScrollContent>
         )}
       </QueryContent>

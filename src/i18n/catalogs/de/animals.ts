@@ -47,6 +47,13 @@ export const animals: typeof english.animals = {
       sire: 'Vater ergänzen',
       dam: 'Mutter ergänzen',
     },
+    tabs: {
+      label: 'Bereiche',
+      info: 'Info',
+      photos: 'Fotos',
+      sales: 'Verkauf',
+      history: 'Verlauf',
+    },
   },
   deletion: {
     action: 'Tier löschen',

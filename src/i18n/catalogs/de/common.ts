@@ -83,4 +83,5 @@ export const commonFailures: typeof english.commonFailures = {
   printTimeout: 'Das Erstellen der PDF-Datei hat zu lange gedauert. Schließe andere Apps und versuche es erneut.',
   databaseTooNew: 'Deine Daten stammen aus einer neueren Version der App. Aktualisiere die App, um sie zu öffnen.',
   limitReached: 'Dafür brauchst du Premium.',
+  cancelled: 'Abgebrochen. Es wurde nichts geändert.',
 };

@@ -45,6 +45,13 @@ export const animals = {
       sire: 'Add sire',
       dam: 'Add dam',
     },
+    tabs: {
+      label: 'Sections',
+      info: 'Info',
+      photos: 'Photos',
+      sales: 'Sales',
+      history: 'History',
+    },
   },
   deletion: {
     action: 'Delete animal',

@@ -81,4 +81,5 @@ export const commonFailures = {
   printTimeout: 'Creating the PDF took too long. Close other apps and try again.',
   databaseTooNew: 'Your records were saved by a newer version of this app. Update the app to open them.',
   limitReached: 'This needs Premium.',
+  cancelled: 'Cancelled. Nothing was changed.',
 };

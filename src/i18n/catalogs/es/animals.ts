@@ -47,6 +47,13 @@ export const animals: typeof english.animals = {
       sire: 'Añadir padre',
       dam: 'Añadir madre',
     },
+    tabs: {
+      label: 'Secciones',
+      info: 'Datos',
+      photos: 'Fotos',
+      sales: 'Venta',
+      history: 'Historial',
+    },
   },
   deletion: {
     action: 'Eliminar animal',

@@ -1,23 +1,68 @@
 import type { Catalog } from '../en/catalog';
 import { animals, animalsFailures } from './animals';
+import { backup, backupFailures } from './backup';
+import { breeding, breedingFailures } from './breeding';
 import { certificate } from './certificate';
 import { common, commonFailures } from './common';
+import { customFields, customFieldsFailures } from './custom-fields';
+import { genetics, geneticsFailures } from './genetics';
+import { importing, importingFailures } from './importing';
+import { list, listFailures } from './list';
+import { litters, littersFailures } from './litters';
+import { merge, mergeFailures } from './merge';
 import { onboarding } from './onboarding';
 import { paywall } from './paywall';
 import { pedigree } from './pedigree';
+import { photos, photosFailures } from './photos';
+import { report, reportFailures } from './report';
+import { sales, salesFailures } from './sales';
 import { settings } from './settings';
 import { speciesNames } from './species-names';
+import { species, speciesFailures } from './species';
+import { tags, tagsFailures } from './tags';
+import { transfer, transferFailures } from './transfer';
 import { trees } from './trees';
 
 export const es: Catalog = {
   animals,
+  backup,
+  breeding,
   certificate,
   common,
+  customFields,
+  genetics,
+  importing,
+  list,
+  litters,
+  merge,
   onboarding,
   paywall,
   pedigree,
+  photos,
+  report,
+  sales,
   settings,
   speciesNames,
+  species,
+  tags,
+  transfer,
   trees,
-  failures: { ...animalsFailures, ...commonFailures },
+  failures: {
+    ...animalsFailures,
+    ...backupFailures,
+    ...breedingFailures,
+    ...commonFailures,
+    ...customFieldsFailures,
+    ...geneticsFailures,
+    ...importingFailures,
+    ...listFailures,
+    ...littersFailures,
+    ...mergeFailures,
+    ...photosFailures,
+    ...reportFailures,
+    ...salesFailures,
+    ...speciesFailures,
+    ...tagsFailures,
+    ...transferFailures,
+  },
 };

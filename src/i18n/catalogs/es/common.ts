@@ -83,4 +83,5 @@ export const commonFailures: typeof english.commonFailures = {
   printTimeout: 'Crear el PDF ha tardado demasiado. Cierra otras apps y reinténtalo.',
   databaseTooNew: 'Tus datos se guardaron con una versión más reciente de la app. Actualízala para abrirlos.',
   limitReached: 'Esto requiere Premium.',
+  cancelled: 'Cancelado. No se ha cambiado nada.',
 };

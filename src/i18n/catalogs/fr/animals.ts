@@ -47,6 +47,13 @@ export const animals: typeof english.animals = {
       sire: 'Ajouter le père',
       dam: 'Ajouter la mère',
     },
+    tabs: {
+      label: 'Rubriques',
+      info: 'Infos',
+      photos: 'Photos',
+      sales: 'Vente',
+      history: 'Historique',
+    },
   },
   deletion: {
     action: 'Supprimer l’animal',

@@ -84,4 +84,5 @@ export const commonFailures: typeof english.commonFailures = {
   databaseTooNew:
     'Vos données proviennent d’une version plus récente de l’application. Mettez-la à jour pour les ouvrir.',
   limitReached: 'Cela nécessite Premium.',
+  cancelled: 'Annulé. Rien n’a été modifié.',
 };

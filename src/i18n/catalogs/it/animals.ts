@@ -47,6 +47,13 @@ export const animals: typeof english.animals = {
       sire: 'Aggiungi padre',
       dam: 'Aggiungi madre',
     },
+    tabs: {
+      label: 'Sezioni',
+      info: 'Info',
+      photos: 'Foto',
+      sales: 'Vendita',
+      history: 'Storico',
+    },
   },
   deletion: {
     action: 'Elimina animale',

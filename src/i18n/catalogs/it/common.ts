@@ -83,4 +83,5 @@ export const commonFailures: typeof english.commonFailures = {
   printTimeout: 'La creazione del PDF ha richiesto troppo tempo. Chiudi le altre app e riprova.',
   databaseTooNew: 'I tuoi dati sono stati salvati da una versione più recente dell’app. Aggiornala per aprirli.',
   limitReached: 'Serve Premium.',
+  cancelled: 'Annullato. Non è stato modificato nulla.',
 };

@@ -47,6 +47,13 @@ export const animals: typeof english.animals = {
       sire: 'Vader toevoegen',
       dam: 'Moeder toevoegen',
     },
+    tabs: {
+      label: 'Onderdelen',
+      info: 'Info',
+      photos: 'Foto’s',
+      sales: 'Verkoop',
+      history: 'Historie',
+    },
   },
   deletion: {
     action: 'Dier verwijderen',

@@ -83,4 +83,5 @@ export const commonFailures: typeof english.commonFailures = {
   printTimeout: 'Het maken van de pdf duurde te lang. Sluit andere apps en probeer het opnieuw.',
   databaseTooNew: 'Je gegevens zijn opgeslagen door een nieuwere versie van de app. Werk de app bij om ze te openen.',
   limitReached: 'Hiervoor heb je Premium nodig.',
+  cancelled: 'Geannuleerd. Er is niets gewijzigd.',
 };

@@ -47,6 +47,13 @@ export const animals: typeof english.animals = {
       sire: 'Adicionar pai',
       dam: 'Adicionar mãe',
     },
+    tabs: {
+      label: 'Seções',
+      info: 'Dados',
+      photos: 'Fotos',
+      sales: 'Venda',
+      history: 'Histórico',
+    },
   },
   deletion: {
     action: 'Excluir animal',

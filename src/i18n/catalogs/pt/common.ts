@@ -83,4 +83,5 @@ export const commonFailures: typeof english.commonFailures = {
   printTimeout: 'A criação do PDF demorou demais. Feche outros apps e tente de novo.',
   databaseTooNew: 'Seus registros foram salvos por uma versão mais nova do app. Atualize o app para abri-los.',
   limitReached: 'Isso requer o Premium.',
+  cancelled: 'Cancelado. Nada foi alterado.',
 };

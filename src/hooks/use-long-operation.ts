@@ -1,0 +1,42 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { FailureError } from '../domain/failures/failure';
+import type { ProgressMonitor } from '../domain/progress';
+import type { Services } from '../services/services';
+import { useDialogs } from './use-dialogs';
+import { type OperationHandle, type OperationOptions, useOperation } from './use-operation';
+
+export interface LongOperationHandle<Arguments extends unknown[]> extends OperationHandle<Arguments> {
+  /** The completed fraction, in whole percent steps so that rendering stays cheap. */
+  readonly progress: number;
+  readonly cancel: () => void;
+}
+
+/** `useOperation` for an operation that reports progress. Cancelling it, or closing the screen, shows no error. */
+export function useLongOperation<Arguments extends unknown[], Result>(
+  operation: (services: Services, monitor: ProgressMonitor, ...operationArguments: Arguments) => Promise<Result>,
+  options: OperationOptions<Result> = {},
+): LongOperationHandle<Arguments> {
+  const { showError } = useDialogs();
+  const [progress, setProgress] = useState(0);
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  function startOperation(services: Services, ...operationArguments: Arguments): Promise<Result> {
+    controllerRef.current = new AbortController();
+    setProgress(0);
+    const monitor: ProgressMonitor = {
+      signal: controllerRef.current.signal,
+      onProgress: (fraction) => setProgress(Math.floor(fraction * 100) / 100),
+    };
+    return operation(services, monitor, ...operationArguments);
+  }
+
+  function handleError(error: Error): void {
+    const isCancelled = error instanceof FailureError && error.failure.code === 'cancelled';
+    if (!isCancelled) (options.onError ?? showError)(error);
+  }
+
+  const handle = useOperation(startOperation, { ...options, onError: handleError });
+  return { ...handle, progress, cancel: () => controllerRef.current?.abort() };
+}

@@ -1,0 +1,3 @@
+export const breeding = {};
+
+export const breedingFailures = {};

@@ -1,0 +1,3 @@
+export const customFields = {};
+
+export const customFieldsFailures = {};

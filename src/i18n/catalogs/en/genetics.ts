@@ -1,0 +1,3 @@
+export const genetics = {};
+
+export const geneticsFailures = {};

@@ -1,0 +1,3 @@
+export const list = {};
+
+export const listFailures = {};

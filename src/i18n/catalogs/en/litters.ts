@@ -1,0 +1,3 @@
+export const litters = {};
+
+export const littersFailures = {};

@@ -1,0 +1,3 @@
+export const merge = {};
+
+export const mergeFailures = {};

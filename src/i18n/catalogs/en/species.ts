@@ -1,0 +1,3 @@
+export const species = {};
+
+export const speciesFailures = {};

@@ -1,0 +1,5 @@
+import type * as english from '../en/species';
+
+export const species: typeof english.species = {};
+
+export const speciesFailures: typeof english.speciesFailures = {};

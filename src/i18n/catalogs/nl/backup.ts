@@ -1,0 +1,5 @@
+import type * as english from '../en/backup';
+
+export const backup: typeof english.backup = {};
+
+export const backupFailures: typeof english.backupFailures = {};
