@@ -1,6 +1,7 @@
 import which from 'which';
 
 const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
@@ -11,6 +12,7 @@ const EXECUTABLE_NAMES = [
 export const CHROMIUM_ARGUMENTS = [
   '--disable-background-networking',
   '--disable-component-update',
+  '--disable-gpu',
   '--no-first-run',
   // Chromium refuses to start its sandbox as root.
   ...(process.getuid?.() === 0 ? ['--no-sandbox'] : []),
