@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -13,6 +14,8 @@ export async function finishAnimations() {
 
 /** Opens the pedigree of `animalId` in a viewport in which four generations start at scale 1. */
 export async function renderPedigree(services, animalId) {
+  // React Native's Jest mock has a font scale of 2, which would double the initial scale.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   const app = await renderApp(services, `/pedigree/${animalId}`);
   fireEvent(await screen.findByTestId('pedigree-viewport'), 'layout', { nativeEvent: { layout: VIEWPORT_LAYOUT } });
   await finishAnimations();

@@ -49,7 +49,7 @@ describe.each([
 test('centres the animal between its sire above and its dam below', () => {
   const [root, sire, dam] = getChartLayout(3).nodes;
 
-  expect([sire.frame.top, root.frame.top, dam.frame.top]).toEqual([124, 264, 404]);
+  expect([sire.frame.top, root.frame.top, dam.frame.top]).toEqual([144, 304, 464]);
 });
 
 test('gives only the last generation continue buttons', () => {
@@ -61,7 +61,7 @@ test('gives only the last generation continue buttons', () => {
 test('passes the bracket behind a child whose column overlaps that of its parents', () => {
   expect(getChartLayout(3).edges[0]).toEqual({
     position: 1,
-    bracketFrame: { left: 82, top: 156, width: 20, height: 280 },
+    bracketFrame: { left: 78, top: 176, width: 20, height: 320 },
     connectorFrame: null,
   });
 });
@@ -69,8 +69,8 @@ test('passes the bracket behind a child whose column overlaps that of its parent
 test('connects a child to a bracket that is beside it', () => {
   expect(getChartLayout(3).edges[3]).toEqual({
     position: 4,
-    bracketFrame: { left: 392, top: 51, width: 20, height: 70 },
-    connectorFrame: { left: 376, top: 86, width: 16, height: 0 },
+    bracketFrame: { left: 392, top: 56, width: 20, height: 80 },
+    connectorFrame: { left: 376, top: 96, width: 16, height: 0 },
   });
 });
 

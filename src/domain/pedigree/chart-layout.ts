@@ -28,24 +28,30 @@ export interface ChartLayout {
 }
 
 const PADDING = 16;
-const REGULAR_NODE_SIZE = { width: 188, height: 64 };
+const REGULAR_NODE_SIZE = { width: 196, height: 64 };
 const COMPACT_NODE_SIZE = { width: 228, height: 44 };
 const FIRST_COMPACT_GENERATION = 4;
-const ROW_GAP = 6;
+const REGULAR_ROW_GAP = 16;
+const COMPACT_ROW_GAP = 6;
 const BRACKET_WIDTH = 20;
 const COLUMN_GAP = 36;
 /** The distance between the left sides of two columns that overlap horizontally. */
-const OVERLAP_OFFSET = 86;
+const OVERLAP_OFFSET = 82;
 const CONTINUE_BUTTON_WIDTH = 52;
 const GRANDPARENT_POSITIONS = { first: 4, last: 7 };
 
+function isCompactGeneration(generation: number): boolean {
+  return generation >= FIRST_COMPACT_GENERATION;
+}
+
 function getNodeSize(generation: number): Size {
-  return generation >= FIRST_COMPACT_GENERATION ? COMPACT_NODE_SIZE : REGULAR_NODE_SIZE;
+  return isCompactGeneration(generation) ? COMPACT_NODE_SIZE : REGULAR_NODE_SIZE;
 }
 
 /** Returns the vertical distance between adjacent nodes of `generation`. */
 function getRowHeight(generation: number, generationCount: number): number {
-  return (getNodeSize(generationCount).height + ROW_GAP) * 2 ** (generationCount - generation);
+  const rowGap = isCompactGeneration(generationCount) ? COMPACT_ROW_GAP : REGULAR_ROW_GAP;
+  return (getNodeSize(generationCount).height + rowGap) * 2 ** (generationCount - generation);
 }
 
 /** A column overlaps the previous one wherever a child fits vertically between its parents. */
@@ -53,7 +59,7 @@ function getColumnLeft(generation: number, generationCount: number): number {
   if (generation === 0) return PADDING;
   const childSize = getNodeSize(generation - 1);
   const heightBetweenParents = getRowHeight(generation, generationCount) - getNodeSize(generation).height;
-  const canOverlap = heightBetweenParents >= childSize.height + 2 * ROW_GAP;
+  const canOverlap = heightBetweenParents >= childSize.height + 2 * REGULAR_ROW_GAP;
   return getColumnLeft(generation - 1, generationCount) + (canOverlap ? OVERLAP_OFFSET : childSize.width + COLUMN_GAP);
 }
 
@@ -80,7 +86,7 @@ function getNodeLayout(position: PedigreePosition, generationCount: number): Nod
   return {
     position,
     frame,
-    isCompact: generation >= FIRST_COMPACT_GENERATION,
+    isCompact: isCompactGeneration(generation),
     continueFrame: isLastGeneration ? { ...frame, left: getRight(frame), width: CONTINUE_BUTTON_WIDTH } : null,
   };
 }

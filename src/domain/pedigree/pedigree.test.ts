@@ -1,4 +1,11 @@
-import { countAncestorPositions, countOccurrences, findNextEmptySlot, getEmptySlot, isLastEmptySlot } from './pedigree';
+import {
+  countAncestorPositions,
+  countOccurrences,
+  findNextEmptySlot,
+  getEmptySlot,
+  isLastEmptySlot,
+  isRepeatOrigin,
+} from './pedigree';
 
 function buildPedigree(idsByPosition) {
   const entries = Object.entries(idsByPosition).map(([position, id]) => [Number(position), { id }]);
@@ -53,6 +60,26 @@ test('countOccurrences counts each position of a repeated ancestor', () => {
   const pedigree = buildPedigree({ 1: 'clover', 2: 'barley', 3: 'hazel', 4: 'oakley', 6: 'oakley' });
 
   expect(countOccurrences(pedigree, 'oakley')).toBe(2);
+});
+
+describe('isRepeatOrigin', () => {
+  const pedigree = buildPedigree({
+    1: 'clover',
+    2: 'barley',
+    3: 'hazel',
+    4: 'oakley',
+    6: 'oakley',
+    8: 'ash',
+    12: 'ash',
+  });
+
+  test('is true for the sire of two different ancestors', () => {
+    expect(isRepeatOrigin(pedigree, 4)).toBe(true);
+  });
+
+  test('is false for an ancestor that is repeated only through its child', () => {
+    expect(isRepeatOrigin(pedigree, 8)).toBe(false);
+  });
 });
 
 test('countAncestorPositions excludes the animal itself', () => {

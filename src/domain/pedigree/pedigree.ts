@@ -41,6 +41,14 @@ export function countOccurrences({ animalsByPosition }: Pedigree, animalId: stri
   return [...animalsByPosition.values()].filter(({ id }) => id === animalId).length;
 }
 
+/** Returns whether the animal at `position` is repeated more often than the repeats of its child explain. */
+export function isRepeatOrigin(pedigree: Pedigree, position: PedigreePosition): boolean {
+  const animal = pedigree.animalsByPosition.get(position);
+  const child = pedigree.animalsByPosition.get(getChildPosition(position));
+  if (!animal || !child) return false;
+  return countOccurrences(pedigree, animal.id) > countOccurrences(pedigree, child.id);
+}
+
 export function countAncestorPositions(pedigree: Pedigree): { knownCount: number; totalCount: number } {
   const positions = listPositions(pedigree.generationCount).filter((position) => position !== ROOT_POSITION);
   const knownPositions = positions.filter((position) => pedigree.animalsByPosition.has(position));

@@ -2,17 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { FormDateRow } from '../../components/forms/form-date-row';
-import { FormSwitchRow } from '../../components/forms/form-switch-row';
-import { FormTextField, FormTextRow, nextFieldProps } from '../../components/forms/form-text-input';
+import { FormTextField, nextFieldProps } from '../../components/forms/form-text-input';
 import { Sheet } from '../../components/sheet';
 import { countAncestorPositions } from '../../domain/pedigree/pedigree';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { joinDetails } from '../../i18n/animal-text';
-import { RowGroup } from '../../ui/row-group';
 import { ScrollContent } from '../../ui/scroll-content';
 import { spacing } from '../../ui/tokens';
 import { AncestorActions } from './ancestor-actions';
+import { AncestorDetailFields } from './ancestor-detail-fields';
 import { AncestorSuggestions } from './ancestor-suggestions';
 import { describeRelation, describeSlot } from './describe-relation';
 import { PedigreeMinimap } from './pedigree-minimap';
@@ -54,18 +52,7 @@ export function AncestorSheet({ initialStep }: { initialStep: AncestorStep }): R
             slot={slot}
             onSelect={(existingId) => saveAncestor({ existingId, shouldAdvance: true })}
           />
-          <RowGroup>
-            <FormTextRow
-              form={form}
-              name="registrationNo"
-              label={t('animals.field.registrationNo')}
-              autoCapitalize="characters"
-            />
-            <FormTextRow form={form} name="color" label={t('animals.field.color')} />
-            <FormDateRow form={form} name="birthDate" label={t('animals.field.birthDate')} />
-            <FormTextRow form={form} name="breed" label={t('animals.field.breed')} autoCapitalize="words" />
-            <FormSwitchRow form={form} name="isExternal" title={t('animals.field.isExternal')} />
-          </RowGroup>
+          <AncestorDetailFields form={form} slot={slot} />
         </ScrollContent>
       </Sheet>
     </KeyboardAvoidingView>

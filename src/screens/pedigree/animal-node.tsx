@@ -5,6 +5,7 @@ import { AnimalAvatar } from '../../components/animal-avatar';
 import { SexIcon } from '../../components/sex-icon';
 import type { AnimalSummary } from '../../domain/animals/animal';
 import type { NodeLayout } from '../../domain/pedigree/chart-layout';
+import { countOccurrences, isRepeatOrigin, type Pedigree } from '../../domain/pedigree/pedigree';
 import { ROOT_POSITION } from '../../domain/pedigree/pedigree-positions';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { Text } from '../../ui/text';
@@ -14,22 +15,23 @@ import { ChartButton } from './chart-button';
 import { getNodeLabel } from './describe-relation';
 
 /** The most characters that fit one line of a regular node in the larger font. */
-const MAX_SHORT_NAME_LENGTH = 12;
+const MAX_SHORT_NAME_LENGTH = 13;
 
 interface AnimalNodeProps {
   layout: NodeLayout;
   animal: AnimalSummary;
-  /** How many positions of the chart `animal` fills. */
-  occurrenceCount: number;
+  pedigree: Pedigree;
   onPress: () => void;
 }
 
-export function AnimalNode({ layout, animal, occurrenceCount, onPress }: AnimalNodeProps): ReactElement {
+export function AnimalNode({ layout, animal, pedigree, onPress }: AnimalNodeProps): ReactElement {
   const { t } = useLocalizer();
   const colors = useColors();
   const { position, frame, isCompact } = layout;
   const isRoot = position === ROOT_POSITION;
+  const occurrenceCount = countOccurrences(pedigree, animal.id);
   const isRepeated = occurrenceCount > 1;
+  const hasAccent = isRoot || isRepeatOrigin(pedigree, position);
   const accentStyle = { borderWidth: 2 * sizes.border, borderColor: isRoot ? colors.primary : colors.warning };
 
   return (
@@ -41,7 +43,7 @@ export function AnimalNode({ layout, animal, occurrenceCount, onPress }: AnimalN
       onPress={onPress}
     >
       <View style={[styles.content, isCompact && styles.compactContent]}>
-        <View style={[styles.outline, { borderColor: colors.border }, (isRoot || isRepeated) && accentStyle]} />
+        <View style={[styles.outline, { borderColor: colors.border }, hasAccent && accentStyle]} />
         <AnimalAvatar animal={animal} size={isCompact ? 32 : 42} />
         <View style={[styles.texts, isCompact && styles.row]}>
           <Text

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { RectButton } from 'react-native-gesture-handler';
+import { BaseButton } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import type { Frame } from '../../domain/pedigree/geometry';
 import { radii, type ColorName } from '../../ui/tokens';
@@ -16,7 +17,7 @@ interface ChartButtonProps {
 }
 
 /**
- * A button inside the transformed chart. `RectButton` is hit-tested natively and shows its pressed state without a
+ * A button inside the transformed chart. `BaseButton` is hit-tested natively and shows its pressed state without a
  * React render. `Pressable` measures itself in JavaScript, and on Android can miss a transform set on the UI thread.
  */
 export function ChartButton({
@@ -28,22 +29,25 @@ export function ChartButton({
   children,
 }: ChartButtonProps): ReactElement {
   const colors = useColors();
+  const isPressed = useSharedValue(false);
+  const pressedStyle = useAnimatedStyle(() => ({ opacity: isPressed.get() ? 0.6 : 1 }));
   return (
-    <RectButton
+    <BaseButton
       accessible
       accessibilityRole="button"
       accessibilityLabel={label}
       accessibilityHint={hint}
-      underlayColor={colors.text}
       rippleColor={colors.border}
+      onActiveStateChange={(isActive) => isPressed.set(isActive)}
       onPress={onPress}
       style={[frame, styles.button, { backgroundColor: colors[backgroundColor] }]}
     >
-      {children}
-    </RectButton>
+      <Animated.View style={[styles.content, pressedStyle]}>{children}</Animated.View>
+    </BaseButton>
   );
 }
 
 const styles = StyleSheet.create({
   button: { position: 'absolute', borderRadius: radii.button },
+  content: { flex: 1 },
 });

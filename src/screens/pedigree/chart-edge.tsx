@@ -16,7 +16,7 @@ export function ChartEdge({ edge: { bracketFrame, connectorFrame } }: { edge: Ed
   );
 }
 
-export const EDGE_WIDTH = 1.5;
+export const EDGE_WIDTH = 2;
 
 const styles = StyleSheet.create({
   bracket: {

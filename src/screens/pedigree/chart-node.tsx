@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { NodeLayout } from '../../domain/pedigree/chart-layout';
-import { countOccurrences, getEmptySlot, type EmptySlot, type Pedigree } from '../../domain/pedigree/pedigree';
+import { getEmptySlot, type EmptySlot, type Pedigree } from '../../domain/pedigree/pedigree';
 import { AnimalNode } from './animal-node';
 import { ContinueButton } from './continue-button';
 import { UnknownNode } from './unknown-node';
@@ -33,12 +33,7 @@ export function ChartNode({
   const hasParent = animal.sireId !== null || animal.damId !== null;
   return (
     <>
-      <AnimalNode
-        layout={layout}
-        animal={animal}
-        occurrenceCount={countOccurrences(pedigree, animal.id)}
-        onPress={() => onOpenAnimal(animal.id)}
-      />
+      <AnimalNode layout={layout} animal={animal} pedigree={pedigree} onPress={() => onOpenAnimal(animal.id)} />
       {layout.continueFrame && hasParent ? (
         <ContinueButton
           frame={layout.continueFrame}

@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import { getChartLayout } from '../../domain/pedigree/chart-layout';
 import type { Pedigree } from '../../domain/pedigree/pedigree';
 import { spacing } from '../../ui/tokens';
+import { useColors } from '../../ui/use-colors';
 import { ChartEdge } from './chart-edge';
 import { ChartNode, type ChartCallbacks } from './chart-node';
 import { useChartViewport } from './use-chart-viewport';
@@ -18,11 +19,12 @@ interface PedigreeChartProps extends ChartCallbacks {
 
 /** Draws `pedigree` in a viewport that zooms and pans. It loads nothing and does not navigate. */
 export function PedigreeChart({ pedigree, renderFooter, ...callbacks }: PedigreeChartProps): ReactElement {
+  const colors = useColors();
   const layout = useMemo(() => getChartLayout(pedigree.generationCount), [pedigree.generationCount]);
   const { gesture, chartStyle, measureViewport, fitChart } = useChartViewport(layout);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { borderColor: colors.border }]}>
       <GestureDetector gesture={gesture}>
         <View testID="pedigree-viewport" collapsable={false} onLayout={measureViewport} style={styles.viewport}>
           <Animated.View testID="pedigree-chart" style={[styles.chart, layout.size, chartStyle]}>
@@ -41,7 +43,7 @@ export function PedigreeChart({ pedigree, renderFooter, ...callbacks }: Pedigree
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, overflow: 'hidden' },
+  container: { flex: 1, overflow: 'hidden', marginBottom: spacing.sm, borderTopWidth: StyleSheet.hairlineWidth },
   viewport: { flex: 1 },
   chart: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
   footer: {
@@ -49,6 +51,5 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     alignSelf: 'center',
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.sm,
   },
 });

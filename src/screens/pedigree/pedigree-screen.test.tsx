@@ -63,6 +63,12 @@ describe('chart', () => {
     );
   });
 
+  test('explains how to start when no ancestor is known', async () => {
+    await renderFullSiblingLine(0);
+
+    expect(screen.getByText(/^Copying a paper pedigree\?/)).toBeOnTheScreen();
+  });
+
   test('has no continue button beside an ancestor without parents', async () => {
     await renderFullSiblingLine(4);
 
@@ -137,7 +143,7 @@ describe('viewport', () => {
 
     await dragChart({ translationX: -20, velocityX: -5000 });
 
-    expect(getChartTransform().translateX).toBe(-540);
+    expect(getChartTransform().translateX).toBe(-548);
   });
 
   test('a double tap zooms in', async () => {
@@ -148,12 +154,12 @@ describe('viewport', () => {
     expect(getChartTransform().scale).toBe(1.5);
   });
 
-  test('the fit button shows the whole width of 932 points', async () => {
+  test('the fit button shows the whole width of 940 points', async () => {
     const { user } = await renderFullSiblingLine(0);
 
     await user.press(screen.getByRole('button', { name: 'Fit to screen' }));
     await finishAnimations();
 
-    expect(getChartTransform().scale).toBe(392 / 932);
+    expect(getChartTransform().scale).toBe(392 / 940);
   });
 });

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { BackHeader } from '../../components/back-header';
 import { QueryContent } from '../../components/query-content';
+import { countAncestorPositions } from '../../domain/pedigree/pedigree';
 import { GENERATION_COUNTS } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/use-app-state';
 import { useLocalizer } from '../../hooks/use-localizer';
@@ -15,6 +16,7 @@ import { RowGroup } from '../../ui/row-group';
 import { Screen } from '../../ui/screen';
 import { AncestorSheet } from './ancestor-sheet';
 import { ChartControls } from './chart-controls';
+import { EmptyPedigreeHint } from './empty-pedigree-hint';
 import { PedigreeChart } from './pedigree-chart';
 
 /** From iOS 26 a swipe anywhere goes back, which would compete with panning. The edge swipe remains. */
@@ -63,6 +65,7 @@ export function PedigreeScreen(): ReactElement {
             onFillSlot={(slot) => openSheet(<AncestorSheet initialStep={{ pedigree, slot }} />, 'tall')}
             renderFooter={(fitChart) => (
               <RowGroup>
+                {countAncestorPositions(pedigree).knownCount === 0 ? <EmptyPedigreeHint /> : null}
                 <ChartControls pedigree={pedigree} onChangeGenerationCount={setGenerationCount} onFit={fitChart} />
               </RowGroup>
             )}

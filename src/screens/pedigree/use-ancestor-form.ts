@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
@@ -50,6 +50,8 @@ export function useAncestorForm(initialStep: AncestorStep): AncestorForm {
     onSaved: (pedigree): void => (requestRef.current.shouldAdvance ? advanceStep(pedigree) : closeSheet()),
   });
 
+  useEffect(() => form.setFocus('name'), [form, step]);
+
   async function fillSlot(services: Services, fields: AnimalFields): Promise<AnimalPedigree> {
     const { pedigree, slot } = step;
     const { existingId } = requestRef.current;
@@ -67,7 +69,6 @@ export function useAncestorForm(initialStep: AncestorStep): AncestorForm {
     }
     setStep({ pedigree, slot });
     form.reset(createInitialFields(slot), { keepFieldsRef: true });
-    form.setFocus('name');
     AccessibilityInfo.announceForAccessibility(describeSlot(t, slot));
   }
 

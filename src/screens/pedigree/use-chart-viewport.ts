@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import type { ComposedGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, type AnimatedStyle } from 'react-native-reanimated';
@@ -29,11 +29,14 @@ export function useChartViewport({ size: chartSize, initialAreaSize }: ChartLayo
   const gesture = useMemo(() => createChartGesture(sharedTransform, bounds), [sharedTransform, bounds]);
 
   // The chart is transparent until the viewport is measured, so its first visible frame has the initial transform.
-  useEffect(() => {
-    if (bounds.viewportSize.width === 0) return;
+  const resetTransform = useEffectEvent(() => {
     setTransform(sharedTransform, getInitialTransform(initialAreaSize, fontScale, bounds));
     opacity.set(1);
-  }, [bounds, fontScale, initialAreaSize, opacity, sharedTransform]);
+  });
+  // A change of `height` alone, such as a new row in the footer, keeps the zoom.
+  useEffect(() => {
+    if (width > 0) resetTransform();
+  }, [chartSize, width]);
 
   const chartStyle = useAnimatedStyle(() => ({
     opacity: opacity.get(),

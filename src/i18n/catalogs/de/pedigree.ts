@@ -4,6 +4,8 @@ export const pedigree: typeof english.pedigree = {
   title: 'Ahnentafel von {{name}}',
   generations: 'Generationen',
   knownCount: '{{knownCount, number}} von {{totalCount, number}} bekannt',
+  emptyHint:
+    'Du überträgst eine Ahnentafel vom Papier? Tippe auf ein unbekanntes Elternteil und gib einen Namen nach dem anderen ein.',
   fit: 'Ganze Ahnentafel zeigen',
   node: {
     label: '{{relation}}: {{name}}',

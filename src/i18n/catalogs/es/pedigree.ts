@@ -4,6 +4,7 @@ export const pedigree: typeof english.pedigree = {
   title: 'Pedigrí de {{name}}',
   generations: 'Generaciones',
   knownCount: 'Conocidos: {{knownCount, number}} de {{totalCount, number}}',
+  emptyHint: '¿Vas a copiar un pedigrí en papel? Toca un progenitor desconocido y escribe un nombre tras otro.',
   fit: 'Ajustar a la pantalla',
   node: {
     label: '{{relation}}: {{name}}',

@@ -4,6 +4,7 @@ export const pedigree: typeof english.pedigree = {
   title: 'Pedigree de {{name}}',
   generations: 'Gerações',
   knownCount: 'Conhecidos: {{knownCount, number}} de {{totalCount, number}}',
+  emptyHint: 'Vai copiar um pedigree em papel? Toque em um dos pais desconhecidos e digite um nome após o outro.',
   fit: 'Ajustar à tela',
   node: {
     label: '{{relation}}: {{name}}',

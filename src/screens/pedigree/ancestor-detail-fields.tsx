@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import { FormDateRow } from '../../components/forms/form-date-row';
+import { FormSwitchRow } from '../../components/forms/form-switch-row';
+import { FormTextRow } from '../../components/forms/form-text-input';
+import { SEX_BY_PARENT_ROLE, type AnimalFields } from '../../domain/animals/animal';
+import type { EmptySlot } from '../../domain/pedigree/pedigree';
+import { getParentRole } from '../../domain/pedigree/pedigree-positions';
+import { useAppState } from '../../hooks/use-app-state';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { joinDetails } from '../../i18n/animal-text';
+import { getSpeciesName } from '../../i18n/species-name';
+import { RowGroup } from '../../ui/row-group';
+import { Section } from '../../ui/section';
+
+interface AncestorDetailFieldsProps {
+  form: UseFormReturn<AnimalFields>;
+  slot: EmptySlot;
+}
+
+/** The optional fields, under a heading with the sex and species that `slot` determines. */
+export function AncestorDetailFields({ form, slot }: AncestorDetailFieldsProps): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const species = useAppState().allSpecies.find(({ id }) => id === slot.child.speciesId);
+  const sex = SEX_BY_PARENT_ROLE[getParentRole(slot.position)];
+  return (
+    <Section title={joinDetails([t(`animals.sex.${sex}`), species && getSpeciesName(localizer, species)])}>
+      <RowGroup>
+        <FormTextRow
+          form={form}
+          name="registrationNo"
+          label={t('animals.field.registrationNo')}
+          autoCapitalize="characters"
+        />
+        <FormTextRow form={form} name="color" label={t('animals.field.color')} />
+        <FormDateRow form={form} name="birthDate" label={t('animals.field.birthDate')} />
+        <FormTextRow form={form} name="breed" label={t('animals.field.breed')} autoCapitalize="words" />
+        <FormSwitchRow form={form} name="isExternal" title={t('animals.field.isExternal')} />
+      </RowGroup>
+    </Section>
+  );
+}
