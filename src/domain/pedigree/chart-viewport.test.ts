@@ -83,6 +83,10 @@ describe('getInitialTransform', () => {
   });
 
   test('multiplies the scale by the font scale', () => {
-    expect(getInitialTransform({ width: 500, height: 500 }, 2, BOUNDS).scale).toBe(1.6);
+    expect(getInitialTransform({ width: 500, height: 500 }, 1.25, BOUNDS).scale).toBe(1);
+  });
+
+  test('limits the font scale to 1.4', () => {
+    expect(getInitialTransform({ width: 400, height: 500 }, 2, BOUNDS).scale).toBe(1.4);
   });
 });

@@ -16,6 +16,8 @@ export interface ChartBounds {
 const MIN_SCALE = 0.3;
 const MAX_SCALE = 3;
 const MIN_READABLE_SCALE = 0.75;
+/** With a larger factor, a phone would open the chart with both parents outside the viewport. */
+const MAX_FONT_SCALE = 1.4;
 const DOUBLE_TAP_SCALE = 1.5;
 
 function clampValue(value: number, [minimum, maximum]: readonly [number, number]): number {
@@ -89,7 +91,7 @@ export function getFitTransform(bounds: ChartBounds): ChartTransform {
 /** Zooms in about `tapPoint`, or fits the chart if it is already enlarged. */
 export function getDoubleTapTransform(transform: ChartTransform, tapPoint: Point, bounds: ChartBounds): ChartTransform {
   'worklet';
-  if (transform.scale > 1) return getFitTransform(bounds);
+  if (transform.scale >= DOUBLE_TAP_SCALE) return getFitTransform(bounds);
   return zoomChart(transform, DOUBLE_TAP_SCALE / transform.scale, tapPoint, bounds);
 }
 
@@ -99,5 +101,5 @@ export function getDoubleTapTransform(transform: ChartTransform, tapPoint: Point
  */
 export function getInitialTransform(initialAreaSize: Size, fontScale: number, bounds: ChartBounds): ChartTransform {
   const readableScale = clampValue(getFitScale(initialAreaSize, bounds.viewportSize), [MIN_READABLE_SCALE, 1]);
-  return centerChart(readableScale * clampValue(fontScale, [1, MAX_SCALE]), bounds);
+  return centerChart(readableScale * clampValue(fontScale, [1, MAX_FONT_SCALE]), bounds);
 }

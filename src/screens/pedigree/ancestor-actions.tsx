@@ -6,11 +6,13 @@ import { isLastEmptySlot } from '../../domain/pedigree/pedigree';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { Button } from '../../ui/button';
 import { spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import type { AncestorForm } from './use-ancestor-form';
 
 /** Skip is offered only while the form is unchanged, so it never discards text. */
 export function AncestorActions({ step, form, saveAncestor, skipSlot }: AncestorForm): ReactElement {
   const { t } = useLocalizer();
+  const isStacked = useIsLargeText();
   const { isDirty } = useFormState({ control: form.control });
 
   function saveAndClose(): void {
@@ -21,13 +23,13 @@ export function AncestorActions({ step, form, saveAncestor, skipSlot }: Ancestor
     return <Button label={t('common.save')} onPress={saveAndClose} />;
   }
   return (
-    <View style={styles.row}>
+    <View style={[styles.actions, !isStacked && styles.row]}>
       {isDirty ? (
         <Button label={t('common.save')} variant="secondary" onPress={saveAndClose} />
       ) : (
         <Button label={t('pedigree.ancestor.skip')} variant="secondary" onPress={skipSlot} />
       )}
-      <View style={styles.primaryAction}>
+      <View style={!isStacked && styles.primaryAction}>
         <Button label={t('pedigree.ancestor.saveAndNext')} onPress={() => saveAncestor({ shouldAdvance: true })} />
       </View>
     </View>
@@ -35,6 +37,7 @@ export function AncestorActions({ step, form, saveAncestor, skipSlot }: Ancestor
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  actions: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   primaryAction: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { GENERATION_COUNTS } from '../../domain/settings/settings';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { IconButton } from '../../ui/icon-button';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { Text } from '../../ui/text';
+import { MAX_HEADER_FONT_SCALE, Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 
 interface ChartControlsProps {
@@ -21,8 +21,10 @@ export function ChartControls({ pedigree, onChangeGenerationCount, onFit }: Char
   return (
     <View style={styles.row}>
       <View style={styles.labels}>
-        <Text variant="label">{t('pedigree.generations')}</Text>
-        <Text variant="caption" color="textMuted">
+        <Text maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} variant="label">
+          {t('pedigree.generations')}
+        </Text>
+        <Text maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} variant="caption" color="textMuted">
           {t('pedigree.knownCount', countAncestorPositions(pedigree))}
         </Text>
       </View>

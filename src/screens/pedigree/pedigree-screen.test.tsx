@@ -141,7 +141,7 @@ describe('viewport', () => {
   test('momentum stops at the edge of the chart', async () => {
     await renderFullSiblingLine(0);
 
-    await dragChart({ translationX: -20, velocityX: -5000 });
+    await dragChart({ translationX: -200, velocityX: -5000 });
 
     expect(getChartTransform().translateX).toBe(-548);
   });

@@ -4,8 +4,7 @@ export const pedigree: typeof english.pedigree = {
   title: 'Ahnentafel von {{name}}',
   generations: 'Generationen',
   knownCount: '{{knownCount, number}} von {{totalCount, number}} bekannt',
-  emptyHint:
-    'Du überträgst eine Ahnentafel vom Papier? Tippe auf ein unbekanntes Elternteil und gib einen Namen nach dem anderen ein.',
+  emptyHint: 'Ahnentafel abschreiben? Tippe auf + und gib die Namen ein.',
   fit: 'Ganze Ahnentafel zeigen',
   node: {
     label: '{{relation}}: {{name}}',

@@ -2,7 +2,7 @@ export const pedigree = {
   title: '{{name}}’s pedigree',
   generations: 'Generations',
   knownCount: '{{knownCount, number}} of {{totalCount, number}} known',
-  emptyHint: 'Copying a paper pedigree? Tap an Unknown parent and type one name after another.',
+  emptyHint: 'Copying a paper pedigree? Tap + and type the names in turn.',
   fit: 'Fit to screen',
   node: {
     label: '{{relation}}: {{name}}',

@@ -4,7 +4,7 @@ export const pedigree: typeof english.pedigree = {
   title: 'Pedigrí de {{name}}',
   generations: 'Generaciones',
   knownCount: 'Conocidos: {{knownCount, number}} de {{totalCount, number}}',
-  emptyHint: '¿Vas a copiar un pedigrí en papel? Toca un progenitor desconocido y escribe un nombre tras otro.',
+  emptyHint: '¿Copias un pedigrí en papel? Toca + y escribe los nombres.',
   fit: 'Ajustar a la pantalla',
   node: {
     label: '{{relation}}: {{name}}',

@@ -4,7 +4,7 @@ export const pedigree: typeof english.pedigree = {
   title: 'Pedigree de {{name}}',
   generations: 'Générations',
   knownCount: 'Connus : {{knownCount, number}} sur {{totalCount, number}}',
-  emptyHint: 'Vous recopiez un pedigree papier ? Touchez un parent inconnu et saisissez les noms l’un après l’autre.',
+  emptyHint: 'Un pedigree à recopier ? Touchez + et saisissez les noms.',
   fit: 'Ajuster à l’écran',
   node: {
     label: '{{relation}} : {{name}}',

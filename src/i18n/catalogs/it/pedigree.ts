@@ -4,7 +4,7 @@ export const pedigree: typeof english.pedigree = {
   title: 'Pedigree di {{name}}',
   generations: 'Generazioni',
   knownCount: 'Noti: {{knownCount, number}} su {{totalCount, number}}',
-  emptyHint: 'Stai copiando un pedigree cartaceo? Tocca un genitore sconosciuto e scrivi un nome dopo l’altro.',
+  emptyHint: 'Copi un pedigree cartaceo? Tocca + e scrivi i nomi.',
   fit: 'Adatta allo schermo',
   node: {
     label: '{{relation}}: {{name}}',

@@ -4,7 +4,7 @@ export const pedigree: typeof english.pedigree = {
   title: 'Afstamming van {{name}}',
   generations: 'Generaties',
   knownCount: '{{knownCount, number}} van {{totalCount, number}} bekend',
-  emptyHint: 'Neem je een afstamming over van papier? Tik op een onbekende ouder en typ de namen één voor één.',
+  emptyHint: 'Afstamming overtypen? Tik op + en typ de namen.',
   fit: 'Passend maken',
   node: {
     label: '{{relation}}: {{name}}',

@@ -4,7 +4,7 @@ export const pedigree: typeof english.pedigree = {
   title: 'Pedigree de {{name}}',
   generations: 'Gerações',
   knownCount: 'Conhecidos: {{knownCount, number}} de {{totalCount, number}}',
-  emptyHint: 'Vai copiar um pedigree em papel? Toque em um dos pais desconhecidos e digite um nome após o outro.',
+  emptyHint: 'Vai copiar um pedigree? Toque em + e digite os nomes.',
   fit: 'Ajustar à tela',
   node: {
     label: '{{relation}}: {{name}}',
