@@ -9,12 +9,21 @@ import { useColors } from './use-colors';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
 
-const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
+interface ButtonColors {
+  foreground: ColorName;
+  background?: ColorName;
+}
+
+const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: toneColorNames.primary,
   plain: { foreground: 'primary' },
   danger: toneColorNames.danger,
 };
+
+function getDisabledColors(variant: ButtonVariant): ButtonColors {
+  return variant === 'plain' ? { foreground: 'textMuted' } : toneColorNames.neutral;
+}
 
 interface ButtonProps {
   label: string;
@@ -35,16 +44,17 @@ export function Button({
   isDisabled = false,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { foreground, background } = VARIANT_COLORS[variant];
+  const { foreground, background } = isDisabled ? getDisabledColors(variant) : VARIANT_COLORS[variant];
+  const isInactive = isDisabled || isBusy;
   return (
     <Touchable
       aria-busy={isBusy}
-      isDisabled={isDisabled || isBusy}
+      isDisabled={isInactive}
       onPress={onPress}
       style={[
         styles.button,
         background ? { backgroundColor: colors[background] } : styles.plain,
-        isBusy && styles.busy,
+        isInactive && styles.inactive,
       ]}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={colors[foreground]} /> : null}
@@ -69,6 +79,6 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   plain: { minHeight: sizes.touchTarget },
-  busy: { opacity: 0.8 },
+  inactive: { opacity: 0.8 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

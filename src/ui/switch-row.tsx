@@ -43,7 +43,7 @@ export function SwitchRow({
         <Switch
           value={value}
           trackColor={{ false: colors.chartEdge, true: colors.primary }}
-          thumbColor={value ? colors.onPrimary : undefined}
+          thumbColor={colors.switchThumb}
         />
       </View>
     </Touchable>

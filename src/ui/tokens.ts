@@ -4,6 +4,7 @@ export const lightColors = {
   surfaceMuted: '#ECE9E1',
   /** A surface on top of `surfaceMuted`, such as the selected segment. */
   surfaceRaised: '#FFFFFF',
+  switchThumb: '#FFFFFF',
   border: '#E0DCD1',
   chartEdge: '#B5B0A2',
   shadow: '#1B211D24',
@@ -30,6 +31,7 @@ export const darkColors: Colors = {
   surface: '#1B211D',
   surfaceMuted: '#262D28',
   surfaceRaised: '#414B43',
+  switchThumb: '#FFFFFF',
   border: '#303832',
   chartEdge: '#535E55',
   shadow: '#00000052',
