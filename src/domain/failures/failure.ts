@@ -1,9 +1,11 @@
 import type { AnimalFailure } from '../animals/animal-failure';
+import type { CertificateFailure } from '../documents/certificate-failure';
+import type { PhotoFailure } from '../photos/photo-failure';
 import type { LimitFailure } from '../premium/limits';
 import type { CommonFailure } from './common-failure';
 
 /** An expected failure. Its `code` selects a translated message, and its other properties fill that message. */
-export type Failure = CommonFailure | AnimalFailure | LimitFailure;
+export type Failure = CommonFailure | AnimalFailure | LimitFailure | CertificateFailure | PhotoFailure;
 
 /** A failure that the form shows beside the input named `field`, a dot-separated path into the form's values. */
 export interface FieldIssue {

@@ -1,4 +1,5 @@
 import { toBaseFileName } from '../../domain/documents/file-name';
+import type { ProgressMonitor } from '../../domain/progress';
 import { buildPagedDocument, type PagedDocument } from '../../formats/html/paged-document';
 import type { Localizer } from '../../i18n/localizer';
 import type { StoragePath } from '../../services/file-store';
@@ -10,7 +11,7 @@ export async function sharePdf(
   services: Services,
   document: PrintableDocument,
   baseFileName: string,
-  signal?: AbortSignal,
+  signal?: ProgressMonitor['signal'],
 ): Promise<void> {
   // Each export has its own directory, because a receiving app may read an earlier file after the share sheet closes.
   const outputPath: StoragePath = `cache/exports/${services.cryptography.generateUuid()}/${baseFileName}.pdf`;
@@ -23,7 +24,7 @@ export async function sharePages(
   services: Services,
   { language, t }: Localizer,
   { title, pages }: Omit<PagedDocument, 'language'>,
-  signal?: AbortSignal,
+  signal?: ProgressMonitor['signal'],
 ): Promise<void> {
   const document = buildPagedDocument({ title, language, pages }, await services.pdfPrinter.loadFonts());
   await sharePdf(services, document, toBaseFileName(title, t('certificate.export.fallbackFileName')), signal);

@@ -2,7 +2,7 @@ import type { Catalog } from '../en/catalog';
 import { animals, animalsFailures } from './animals';
 import { backup, backupFailures } from './backup';
 import { breeding, breedingFailures } from './breeding';
-import { certificate } from './certificate';
+import { certificate, certificateFailures } from './certificate';
 import { common, commonFailures } from './common';
 import { customFields, customFieldsFailures } from './custom-fields';
 import { genetics, geneticsFailures } from './genetics';
@@ -51,6 +51,7 @@ export const de: Catalog = {
     ...animalsFailures,
     ...backupFailures,
     ...breedingFailures,
+    ...certificateFailures,
     ...commonFailures,
     ...customFieldsFailures,
     ...geneticsFailures,

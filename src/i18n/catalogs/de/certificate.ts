@@ -37,8 +37,16 @@ export const certificate: typeof english.certificate = {
     share: 'PDF teilen',
     sharing: 'PDF wird erstellt …',
     overflowTitle: 'Zu viel Text für eine Seite',
-    overflowMessage: 'Wähle weniger Generationen oder kürze die längsten Rassen und Farben.',
+    overflowMessage: 'Wähle weniger Generationen oder kürze die längsten Rassen, Farben und eigenen Felder.',
     fallbackFileName: 'Ahnentafel',
+    printsCoi: 'Inzucht (IK) drucken',
+    coiHint: '{{coi}}, aus allen erfassten Generationen',
+    incompleteTitle_one: 'Bei {{count, number}} Tier fehlen Angaben',
+    incompleteTitle_other: 'Bei {{count, number}} Tieren fehlen Angaben',
+    incompleteMessage:
+      'Ein Zuchtbuchamt kann eine lückenhafte Ahnentafel ablehnen. Tippe auf ein Tier, um sie zu ergänzen.',
+    missingFields: 'Fehlt: {{labels}}',
+    showAllIncomplete: 'Alle {{total, number}} anzeigen',
   },
   profile: {
     title: 'Züchter-Profil',
@@ -48,5 +56,15 @@ export const certificate: typeof english.certificate = {
     breederName: 'Dein Name',
     breederAddress: 'Adresse',
     breederContact: 'Telefon, E-Mail oder Website',
+    addLogo: 'Logo hinzufügen',
+    changeLogo: 'Logo ändern',
+    removeLogo: 'Logo entfernen',
+    logoHint: 'Am besten ein quadratisches Bild',
   },
+  inbreeding: 'Inzucht (IK)',
+};
+
+export const certificateFailures: typeof english.certificateFailures = {
+  certificateOverflow:
+    'Die Ahnentafel von {{name}} hat zu viel Text für eine Seite. Exportiere sie einzeln mit weniger Generationen.',
 };

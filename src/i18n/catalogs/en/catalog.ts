@@ -1,7 +1,7 @@
 import { animals, animalsFailures } from './animals';
 import { backup, backupFailures } from './backup';
 import { breeding, breedingFailures } from './breeding';
-import { certificate } from './certificate';
+import { certificate, certificateFailures } from './certificate';
 import { common, commonFailures } from './common';
 import { customFields, customFieldsFailures } from './custom-fields';
 import { genetics, geneticsFailures } from './genetics';
@@ -50,6 +50,7 @@ export const en = {
     ...animalsFailures,
     ...backupFailures,
     ...breedingFailures,
+    ...certificateFailures,
     ...commonFailures,
     ...customFieldsFailures,
     ...geneticsFailures,

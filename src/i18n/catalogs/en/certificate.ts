@@ -35,8 +35,15 @@ export const certificate = {
     share: 'Share PDF',
     sharing: 'Creating PDF…',
     overflowTitle: 'Too much text for one page',
-    overflowMessage: 'Choose fewer generations, or shorten the longest breeds and colours.',
+    overflowMessage: 'Choose fewer generations, or shorten the longest breeds, colours and custom fields.',
     fallbackFileName: 'Pedigree',
+    printsCoi: 'Print inbreeding (COI)',
+    coiHint: '{{coi}}, from every recorded generation',
+    incompleteTitle_one: '{{count, number}} animal is missing details',
+    incompleteTitle_other: '{{count, number}} animals are missing details',
+    incompleteMessage: 'A registrar may refuse a pedigree with gaps. Tap an animal to fill them in.',
+    missingFields: 'Missing: {{labels}}',
+    showAllIncomplete: 'Show all {{total, number}}',
   },
   profile: {
     title: 'Breeder profile',
@@ -46,5 +53,15 @@ export const certificate = {
     breederName: 'Your name',
     breederAddress: 'Address',
     breederContact: 'Phone, email or website',
+    addLogo: 'Add logo',
+    changeLogo: 'Change logo',
+    removeLogo: 'Remove logo',
+    logoHint: 'A square image prints best',
   },
+  inbreeding: 'Inbreeding (COI)',
+};
+
+export const certificateFailures = {
+  certificateOverflow:
+    'The certificate for {{name}} has too much text for one page. Export it on its own, with fewer generations.',
 };

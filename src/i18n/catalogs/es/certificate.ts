@@ -37,8 +37,15 @@ export const certificate: typeof english.certificate = {
     share: 'Compartir PDF',
     sharing: 'Creando el PDF…',
     overflowTitle: 'Demasiado texto para una página',
-    overflowMessage: 'Elige menos generaciones o acorta las razas y los colores más largos.',
+    overflowMessage: 'Elige menos generaciones o acorta las razas, los colores y los campos personalizados más largos.',
     fallbackFileName: 'Pedigrí',
+    printsCoi: 'Imprimir la consanguinidad (COI)',
+    coiHint: '{{coi}}, con todas las generaciones registradas',
+    incompleteTitle_one: 'Faltan datos de {{count, number}} animal',
+    incompleteTitle_other: 'Faltan datos de {{count, number}} animales',
+    incompleteMessage: 'Un registro puede rechazar un pedigrí incompleto. Toca un animal para completarlo.',
+    missingFields: 'Falta: {{labels}}',
+    showAllIncomplete: 'Mostrar los {{total, number}}',
   },
   profile: {
     title: 'Perfil del criador',
@@ -48,5 +55,15 @@ export const certificate: typeof english.certificate = {
     breederName: 'Tu nombre',
     breederAddress: 'Dirección',
     breederContact: 'Teléfono, correo o sitio web',
+    addLogo: 'Añadir logotipo',
+    changeLogo: 'Cambiar logotipo',
+    removeLogo: 'Quitar logotipo',
+    logoHint: 'Queda mejor una imagen cuadrada',
   },
+  inbreeding: 'Consanguinidad (COI)',
+};
+
+export const certificateFailures: typeof english.certificateFailures = {
+  certificateOverflow:
+    'El certificado de {{name}} tiene demasiado texto para una página. Expórtalo por separado, con menos generaciones.',
 };

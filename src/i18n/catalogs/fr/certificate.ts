@@ -37,8 +37,16 @@ export const certificate: typeof english.certificate = {
     share: 'Partager le PDF',
     sharing: 'Création du PDF…',
     overflowTitle: 'Trop de texte pour une page',
-    overflowMessage: 'Choisissez moins de générations ou raccourcissez les races et couleurs les plus longues.',
+    overflowMessage:
+      'Choisissez moins de générations, ou raccourcissez les races, couleurs et champs personnalisés les plus longs.',
     fallbackFileName: 'Pedigree',
+    printsCoi: 'Imprimer la consanguinité (COI)',
+    coiHint: '{{coi}}, sur toutes les générations enregistrées',
+    incompleteTitle_one: '{{count, number}} animal à compléter',
+    incompleteTitle_other: '{{count, number}} animaux à compléter',
+    incompleteMessage: 'Un livre des origines peut refuser un pedigree incomplet. Touchez un animal pour le compléter.',
+    missingFields: 'Manque : {{labels}}',
+    showAllIncomplete: 'Afficher les {{total, number}}',
   },
   profile: {
     title: 'Profil d’éleveur',
@@ -48,5 +56,15 @@ export const certificate: typeof english.certificate = {
     breederName: 'Votre nom',
     breederAddress: 'Adresse',
     breederContact: 'Téléphone, e-mail ou site web',
+    addLogo: 'Ajouter un logo',
+    changeLogo: 'Changer de logo',
+    removeLogo: 'Retirer le logo',
+    logoHint: 'Une image carrée convient le mieux',
   },
+  inbreeding: 'Consanguinité (COI)',
+};
+
+export const certificateFailures: typeof english.certificateFailures = {
+  certificateOverflow:
+    'Le certificat de {{name}} contient trop de texte pour une page. Exportez-le seul, avec moins de générations.',
 };

@@ -37,8 +37,15 @@ export const certificate: typeof english.certificate = {
     share: 'Condividi PDF',
     sharing: 'Creazione del PDF…',
     overflowTitle: 'Troppo testo per una pagina',
-    overflowMessage: 'Scegli meno generazioni o abbrevia le razze e i colori più lunghi.',
+    overflowMessage: 'Scegli meno generazioni o accorcia le razze, i colori e i campi personalizzati più lunghi.',
     fallbackFileName: 'Pedigree',
+    printsCoi: 'Stampa la consanguineità (COI)',
+    coiHint: '{{coi}}, su tutte le generazioni registrate',
+    incompleteTitle_one: 'Mancano dati per {{count, number}} animale',
+    incompleteTitle_other: 'Mancano dati per {{count, number}} animali',
+    incompleteMessage: 'Un registro può rifiutare un pedigree incompleto. Tocca un animale per completarlo.',
+    missingFields: 'Manca: {{labels}}',
+    showAllIncomplete: 'Mostra tutti ({{total, number}})',
   },
   profile: {
     title: 'Profilo allevatore',
@@ -48,5 +55,15 @@ export const certificate: typeof english.certificate = {
     breederName: 'Il tuo nome',
     breederAddress: 'Indirizzo',
     breederContact: 'Telefono, e-mail o sito web',
+    addLogo: 'Aggiungi logo',
+    changeLogo: 'Cambia logo',
+    removeLogo: 'Rimuovi logo',
+    logoHint: 'Un’immagine quadrata rende meglio',
   },
+  inbreeding: 'Consanguineità (COI)',
+};
+
+export const certificateFailures: typeof english.certificateFailures = {
+  certificateOverflow:
+    'Il certificato di {{name}} ha troppo testo per una pagina. Esportalo da solo, con meno generazioni.',
 };

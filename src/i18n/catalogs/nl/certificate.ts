@@ -37,8 +37,15 @@ export const certificate: typeof english.certificate = {
     share: 'Pdf delen',
     sharing: 'Pdf maken…',
     overflowTitle: 'Te veel tekst voor één pagina',
-    overflowMessage: 'Kies minder generaties of kort de langste rassen en kleuren in.',
+    overflowMessage: 'Kies minder generaties of kort de langste rassen, kleuren en eigen velden in.',
     fallbackFileName: 'Afstamming',
+    printsCoi: 'Inteelt (COI) afdrukken',
+    coiHint: '{{coi}}, over alle vastgelegde generaties',
+    incompleteTitle_one: 'Bij {{count, number}} dier ontbreken gegevens',
+    incompleteTitle_other: 'Bij {{count, number}} dieren ontbreken gegevens',
+    incompleteMessage: 'Een stamboek kan een onvolledige afstamming weigeren. Tik op een dier om die aan te vullen.',
+    missingFields: 'Ontbreekt: {{labels}}',
+    showAllIncomplete: 'Alle {{total, number}} tonen',
   },
   profile: {
     title: 'Profiel van fokker',
@@ -48,5 +55,15 @@ export const certificate: typeof english.certificate = {
     breederName: 'Je naam',
     breederAddress: 'Adres',
     breederContact: 'Telefoon, e-mail of website',
+    addLogo: 'Logo toevoegen',
+    changeLogo: 'Logo wijzigen',
+    removeLogo: 'Logo verwijderen',
+    logoHint: 'Een vierkante afbeelding past het best',
   },
+  inbreeding: 'Inteelt (COI)',
+};
+
+export const certificateFailures: typeof english.certificateFailures = {
+  certificateOverflow:
+    'Het certificaat van {{name}} heeft te veel tekst voor één pagina. Exporteer het apart, met minder generaties.',
 };

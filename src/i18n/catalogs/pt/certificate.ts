@@ -37,8 +37,15 @@ export const certificate: typeof english.certificate = {
     share: 'Compartilhar PDF',
     sharing: 'Criando o PDF…',
     overflowTitle: 'Texto demais para uma página',
-    overflowMessage: 'Escolha menos gerações ou encurte as raças e cores mais longas.',
+    overflowMessage: 'Escolha menos gerações ou encurte as raças, as cores e os campos personalizados mais longos.',
     fallbackFileName: 'Pedigree',
+    printsCoi: 'Imprimir a consanguinidade (COI)',
+    coiHint: '{{coi}}, com todas as gerações registradas',
+    incompleteTitle_one: 'Faltam dados de {{count, number}} animal',
+    incompleteTitle_other: 'Faltam dados de {{count, number}} animais',
+    incompleteMessage: 'Um registro pode recusar um pedigree incompleto. Toque em um animal para completá-lo.',
+    missingFields: 'Falta: {{labels}}',
+    showAllIncomplete: 'Mostrar todos os {{total, number}}',
   },
   profile: {
     title: 'Perfil do criador',
@@ -48,5 +55,15 @@ export const certificate: typeof english.certificate = {
     breederName: 'Seu nome',
     breederAddress: 'Endereço',
     breederContact: 'Telefone, e-mail ou site',
+    addLogo: 'Adicionar logotipo',
+    changeLogo: 'Trocar logotipo',
+    removeLogo: 'Remover logotipo',
+    logoHint: 'Uma imagem quadrada fica melhor',
   },
+  inbreeding: 'Consanguinidade (COI)',
+};
+
+export const certificateFailures: typeof english.certificateFailures = {
+  certificateOverflow:
+    'O certificado de {{name}} tem texto demais para uma página. Exporte-o separadamente, com menos gerações.',
 };

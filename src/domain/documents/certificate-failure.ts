@@ -1,0 +1,1 @@
+export type CertificateFailure = { readonly code: 'certificateOverflow'; readonly name: string };

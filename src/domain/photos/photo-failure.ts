@@ -1,0 +1,1 @@
+export type PhotoFailure = { readonly code: 'unreadablePhoto' | 'cameraDenied' | 'libraryDenied' };
