@@ -22,3 +22,6 @@ export interface CustomFieldValue {
    */
   readonly value: string;
 }
+
+/** The serialized values of one animal by field id. A field without a value has no entry. */
+export type CustomValues = Readonly<Record<string, string>>;

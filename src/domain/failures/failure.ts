@@ -1,11 +1,22 @@
 import type { AnimalFailure } from '../animals/animal-failure';
 import type { CertificateFailure } from '../documents/certificate-failure';
 import type { PhotoFailure } from '../photos/photo-failure';
+import type { CustomFieldFailure } from '../custom-fields/custom-field-failure';
 import type { LimitFailure } from '../premium/limits';
+import type { SpeciesFailure } from '../species/species-failure';
+import type { TagFailure } from '../tags/tag-failure';
 import type { CommonFailure } from './common-failure';
 
 /** An expected failure. Its `code` selects a translated message, and its other properties fill that message. */
-export type Failure = CommonFailure | AnimalFailure | LimitFailure | CertificateFailure | PhotoFailure;
+export type Failure =
+  | CommonFailure
+  | AnimalFailure
+  | LimitFailure
+  | CertificateFailure
+  | PhotoFailure
+  | CustomFieldFailure
+  | SpeciesFailure
+  | TagFailure;
 
 /** A failure that the form shows beside the input named `field`, a dot-separated path into the form's values. */
 export interface FieldIssue {

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import type { Tag } from '../../domain/tags/tag';
+import { suggestTagColor } from '../../domain/tags/tag-colors';
+import type { TagFields } from '../../domain/tags/tag-input';
+import { useEditForm } from '../../hooks/use-edit-form';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { useSheet } from '../../hooks/use-sheet';
+import { saveTag } from '../../operations/tags/save-tag';
+import { Section } from '../../ui/section';
+import { FormScreen } from '../forms/form-screen';
+import { FormTextField } from '../forms/form-text-input';
+import { useFormField } from '../forms/use-form-field';
+import { TagColorPicker } from './tag-color-picker';
+
+interface TagSheetProps {
+  /** Null for a new tag. */
+  tagId: string | null;
+  initialFields: TagFields;
+  onSaved?: (tag: Tag) => void;
+}
+
+/** Content for a tall sheet. */
+export function TagSheet({ tagId, initialFields, onSaved }: TagSheetProps): ReactElement {
+  const { t } = useLocalizer();
+  const { closeSheet } = useSheet();
+  const { form, submitForm, isSaving } = useEditForm({
+    defaultValues: initialFields,
+    save: (services, fields) => saveTag(services, tagId, fields),
+    onSaved: (tag) => {
+      closeSheet();
+      onSaved?.(tag);
+    },
+  });
+  const colorField = useFormField<TagFields, string>({ form, name: 'color' });
+
+  return (
+    <FormScreen title={t(tagId === null ? 'tags.newTitle' : 'tags.editTitle')} onSave={submitForm} isSaving={isSaving}>
+      <FormTextField
+        form={form}
+        name="name"
+        label={t('tags.name')}
+        placeholder={t('tags.namePlaceholder')}
+        autoFocus={tagId === null}
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <Section title={t('tags.color')}>
+        <TagColorPicker selectedColor={colorField.value} onSelect={colorField.setValue} />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export function NewTagSheet({
+  storedTags,
+  onSaved,
+}: Pick<TagSheetProps, 'onSaved'> & { storedTags: readonly Tag[] }): ReactElement {
+  return <TagSheet tagId={null} initialFields={{ name: '', color: suggestTagColor(storedTags) }} onSaved={onSaved} />;
+}

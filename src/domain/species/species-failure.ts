@@ -1,0 +1,3 @@
+export interface SpeciesFailure {
+  readonly code: 'duplicateSpeciesName' | 'speciesInUse';
+}

@@ -1,0 +1,3 @@
+export interface TagFailure {
+  readonly code: 'duplicateTagName';
+}
