@@ -1,4 +1,4 @@
-import { selectAnimalPage } from '../../database/animal-list-queries';
+import { countMatchingAnimals, selectAnimalPage, selectMatchingIds } from '../../database/animal-list-queries';
 import { selectTagsByAnimalId } from '../../database/tag-queries';
 import type { TaggedAnimalSummary } from '../../domain/animals/animal';
 import type { AnimalFilter } from '../../domain/animals/animal-filter';
@@ -24,4 +24,12 @@ export function listAnimals(services: Services, filter: AnimalFilter, offset = 0
       nextOffset: summaries.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
     };
   });
+}
+
+export function countFilteredAnimals(services: Services, filter: AnimalFilter): Promise<number> {
+  return services.database.runQuery((session) => countMatchingAnimals(session, filter));
+}
+
+export function listAnimalIds(services: Services, filter: AnimalFilter): Promise<string[]> {
+  return services.database.runQuery((session) => selectMatchingIds(session, filter));
 }

@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  type AnimalFilter,
+  clearCriteria,
+  countCriteria,
+  CRITERION_NAMES,
+  type CriterionName,
+} from '../domain/animals/animal-filter';
+import { useFilterOptions, useMatchCount } from '../hooks/use-animal-filter';
+import { useLocalizer } from '../hooks/use-localizer';
+import { useSheet } from '../hooks/use-sheet';
+import { listFilterChoices } from '../i18n/filter-text';
+import { Button } from '../ui/button';
+import { Chip } from '../ui/chip';
+import { ScrollContent } from '../ui/scroll-content';
+import { Section } from '../ui/section';
+import { spacing } from '../ui/tokens';
+import { QueryContent } from './query-content';
+import { Sheet } from './sheet';
+
+interface AnimalFilterSheetProps {
+  initialFilter: AnimalFilter;
+  /** The criteria that the keeper can change or reset. The others keep their value from `initialFilter`. */
+  criterionNames?: readonly CriterionName[];
+  /** Called at each change, so dismissing the sheet by a swipe loses nothing. */
+  onChange: (filter: AnimalFilter) => void;
+}
+
+/** Content for a tall sheet. */
+export function AnimalFilterSheet({
+  initialFilter,
+  criterionNames = CRITERION_NAMES,
+  onChange,
+}: AnimalFilterSheetProps): ReactElement {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { closeSheet } = useSheet();
+  const [filter, setFilter] = useState(initialFilter);
+  const optionsQuery = useFilterOptions(filter.treeId);
+  const matchCount = useMatchCount(filter);
+
+  function changeFilter(changedFilter: AnimalFilter): void {
+    setFilter(changedFilter);
+    onChange(changedFilter);
+  }
+
+  function getCloseLabel(): string {
+    if (matchCount === undefined) return t('common.done');
+    return matchCount === 0 ? t('common.noMatches') : t('list.filter.showAnimals', { count: matchCount });
+  }
+
+  const footer = (
+    <>
+      <Button label={getCloseLabel()} onPress={closeSheet} />
+      <Button
+        variant="plain"
+        label={t('list.filter.reset')}
+        isDisabled={countCriteria(filter, criterionNames) === 0}
+        onPress={() => changeFilter(clearCriteria(filter, criterionNames))}
+      />
+    </>
+  );
+
+  return (
+    <Sheet title={t('list.filter.title')} footer={footer}>
+      <QueryContent query={optionsQuery}>
+        {(options) => {
+          const choices = listFilterChoices(localizer, filter, options);
+          return (
+            <ScrollContent contentContainerStyle={styles.sections}>
+              {criterionNames.map((name) =>
+                choices[name].length === 0 ? null : (
+                  <Section key={name} title={t(`list.criteria.${name}`)}>
+                    <View style={styles.chips}>
+                      {choices[name].map(({ key, toggledCriteria, ...chipProps }) => (
+                        <Chip key={key} {...chipProps} onPress={() => changeFilter({ ...filter, ...toggledCriteria })} />
+                      ))}
+                    </View>
+                  </Section>
+                ),
+              )}
+            </ScrollContent>
+          );
+        }}
+      </QueryContent>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.xs },
+});

@@ -1,0 +1,1 @@
+export type SaleFailure = { readonly code: 'invalidPrice'; readonly currency: string; readonly example: string };
