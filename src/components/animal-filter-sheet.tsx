@@ -75,7 +75,11 @@ export function AnimalFilterSheet({
                   <Section key={name} title={t(`list.criteria.${name}`)}>
                     <View style={styles.chips}>
                       {choices[name].map(({ key, toggledCriteria, ...chipProps }) => (
-                        <Chip key={key} {...chipProps} onPress={() => changeFilter({ ...filter, ...toggledCriteria })} />
+                        <Chip
+                          key={key}
+                          {...chipProps}
+                          onPress={() => changeFilter({ ...filter, ...toggledCriteria })}
+                        />
                       ))}
                     </View>
                   </Section>

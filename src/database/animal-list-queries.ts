@@ -39,7 +39,17 @@ function hasAnySaleStatus(statuses: readonly SaleStatus[]): SQL {
 
 /** Returns a condition on the `animals` table. It needs no join. */
 export function toFilterCondition(filter: AnimalFilter): SQL | undefined {
-  const { treeId, searchText = '', speciesId, sexes, tagIds, saleStatuses, isDeceased, isExternal, excludedId } = filter;
+  const {
+    treeId,
+    searchText = '',
+    speciesId,
+    sexes,
+    tagIds,
+    saleStatuses,
+    isDeceased,
+    isExternal,
+    excludedId,
+  } = filter;
   return and(
     eq(animals.treeId, treeId),
     speciesId ? eq(animals.speciesId, speciesId) : undefined,
@@ -63,7 +73,11 @@ export function selectAnimalPage(
   filter: AnimalFilter,
   range: { readonly offset: number; readonly limit: number },
 ): Promise<AnimalSummary[]> {
-  return selectAnimalSummaries(session, { condition: toFilterCondition(filter), order: toFilterOrder(filter), ...range });
+  return selectAnimalSummaries(session, {
+    condition: toFilterCondition(filter),
+    order: toFilterOrder(filter),
+    ...range,
+  });
 }
 
 /** Returns the ids of all animals that match `filter`, in its order. */

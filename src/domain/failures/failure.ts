@@ -3,6 +3,7 @@ import type { CertificateFailure } from '../documents/certificate-failure';
 import type { PhotoFailure } from '../photos/photo-failure';
 import type { CustomFieldFailure } from '../custom-fields/custom-field-failure';
 import type { LimitFailure } from '../premium/limits';
+import type { SaleFailure } from '../sales/sale-failure';
 import type { SpeciesFailure } from '../species/species-failure';
 import type { TagFailure } from '../tags/tag-failure';
 import type { CommonFailure } from './common-failure';
@@ -16,7 +17,8 @@ export type Failure =
   | PhotoFailure
   | CustomFieldFailure
   | SpeciesFailure
-  | TagFailure;
+  | TagFailure
+  | SaleFailure;
 
 /** A failure that the form shows beside the input named `field`, a dot-separated path into the form's values. */
 export interface FieldIssue {
