@@ -54,7 +54,10 @@ const sourceConfig = {
     '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
     '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
-    '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(jpg|png|ttf|wasm)$'] }],
+    '@typescript-eslint/no-require-imports': [
+      'error',
+      { allow: ['\\.(jpg|png|ttf|wasm)$', '^papaparse$', '^@e965/xlsx/'] },
+    ],
     // Parameters have explicit types, also when they have a default value.
     '@typescript-eslint/no-unnecessary-type-annotations': 'off',
     // An adapter over a synchronous API is `async` so that an exception becomes a rejection.
