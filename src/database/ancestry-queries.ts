@@ -1,0 +1,71 @@
+/**
+ * Queries that read whole ancestries. They identify animals by rowid and return one JSON value, because without a JIT,
+ * transferring rows and hashing UUIDs costs more than the genetics. A rowid is valid only in the session that read it.
+ */
+import { inArray, type SQL, sql } from 'drizzle-orm';
+
+import type { AnimalSummary } from '../domain/animals/animal';
+import type { PedigreeRow } from '../domain/genetics/pedigree-graph';
+import type { DatabaseSession } from '../services/database';
+import { selectAnimalSummaries } from './animal-summary-queries';
+import { animals } from './schema';
+
+export type Rowid = number;
+
+const animalRowid = sql<Rowid>`${animals}.rowid`;
+
+function toRowidSubquery(rowids: readonly (Rowid | null)[]): SQL {
+  return sql`(SELECT value FROM json_each(${JSON.stringify(rowids)}))`;
+}
+
+async function selectJsonArray<Item>(session: DatabaseSession, query: SQL): Promise<Item[]> {
+  const [json] = await session.get<[string]>(query);
+  return JSON.parse(json) as Item[];
+}
+
+/** Returns null if `animalId` is null or names no animal. */
+export async function selectRowid(session: DatabaseSession, animalId: string | null): Promise<Rowid | null> {
+  const [row] = await session.values<[Rowid]>(sql`SELECT rowid FROM animals WHERE id = ${animalId}`);
+  return row?.[0] ?? null;
+}
+
+/** Returns the parent links of `rowids` and of all their ancestors, in no order. */
+export function selectAncestry(
+  session: DatabaseSession,
+  rowids: readonly (Rowid | null)[],
+): Promise<PedigreeRow<Rowid>[]> {
+  return selectJsonArray(
+    session,
+    sql`
+      WITH RECURSIVE ancestry(animal_rowid) AS (
+        SELECT value FROM json_each(${JSON.stringify(rowids)})
+        UNION
+        SELECT (SELECT rowid FROM animals WHERE id = child.sire_id)
+        FROM ancestry JOIN animals AS child ON child.rowid = animal_rowid
+        UNION
+        SELECT (SELECT rowid FROM animals WHERE id = child.dam_id)
+        FROM ancestry JOIN animals AS child ON child.rowid = animal_rowid
+      )
+      SELECT json_group_array(json_object(
+        'id', animal_rowid,
+        'sireId', (SELECT rowid FROM animals WHERE id = child.sire_id),
+        'damId', (SELECT rowid FROM animals WHERE id = child.dam_id)
+      ))
+      FROM ancestry CROSS JOIN animals AS child ON child.rowid = animal_rowid
+    `,
+  );
+}
+
+/** Null entries of `rowids` are ignored, and looking one up in the result gives undefined. */
+export async function selectSummariesByRowid(
+  session: DatabaseSession,
+  rowids: readonly (Rowid | null)[],
+): Promise<ReadonlyMap<Rowid | null | undefined, AnimalSummary>> {
+  const sortedRowids = [...new Set(rowids)].filter((rowid) => rowid !== null).sort((first, second) => first - second);
+  if (sortedRowids.length === 0) return new Map();
+  const summaries = await selectAnimalSummaries(session, {
+    condition: inArray(animalRowid, toRowidSubquery(sortedRowids)),
+    order: [animalRowid],
+  });
+  return new Map(summaries.map((summary, position) => [sortedRowids[position], summary]));
+}

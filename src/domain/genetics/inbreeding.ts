@@ -1,0 +1,68 @@
+/**
+ * Wright's coefficient of inbreeding (COI) by the indirect method: one relationship column for each sire, restricted
+ * to the ancestors of that sire and his mates.
+ *
+ * Sargolzaei, M., Iwaisaki, H. and Colleau, J.-J. (2005). A fast algorithm for computing inbreeding coefficients in
+ * large populations. Journal of Animal Breeding and Genetics 122, 325–331.
+ */
+import { computeGeneFractions, computeRelationships } from './gene-flow';
+import { buildPedigreeGraph, getIndex, type ParentIndexes, type PedigreeRow, UNKNOWN_INDEX } from './pedigree-graph';
+
+export interface AncestryInbreeding {
+  /** The COI of each animal, by index. */
+  readonly coefficients: Float64Array;
+  /** The Mendelian sampling variance of each animal, by index. */
+  readonly variances: Float64Array;
+}
+
+/** Omits the animals with an unknown parent, whose COI is 0. */
+function groupBySire({ sireIndexes, damIndexes }: ParentIndexes, indexes: readonly number[]): Map<number, number[]> {
+  const offspringBySire = new Map<number, number[]>();
+  for (const index of indexes) {
+    const sireIndex = sireIndexes[index];
+    if (!sireIndex || !damIndexes[index]) continue;
+    const offspring = offspringBySire.get(sireIndex);
+    if (offspring) offspring.push(index);
+    else offspringBySire.set(sireIndex, [index]);
+  }
+  return offspringBySire;
+}
+
+/** `ancestry` must contain every ancestor of its members, with parents before their offspring. */
+export function computeAncestryInbreeding(graph: ParentIndexes, ancestry: readonly number[]): AncestryInbreeding {
+  const { sireIndexes, damIndexes } = graph;
+  const offspringBySire = groupBySire(graph, ancestry);
+  const coefficients = new Float64Array(sireIndexes.length);
+  const variances = new Float64Array(sireIndexes.length);
+  const geneFractions = new Float64Array(sireIndexes.length);
+  const relationships = new Float64Array(sireIndexes.length);
+  // With this value, the variance formula also holds for one unknown parent (¾ − F/4) and for two (1).
+  coefficients[UNKNOWN_INDEX] = -1;
+
+  for (const index of ancestry) {
+    const sireCoefficient = coefficients[sireIndexes[index] ?? 0] ?? 0;
+    const damCoefficient = coefficients[damIndexes[index] ?? 0] ?? 0;
+    variances[index] = 0.5 - (sireCoefficient + damCoefficient) / 4;
+
+    const offspring = offspringBySire.get(index);
+    if (!offspring) continue;
+    const mateIndexes = offspring.map((offspringIndex) => damIndexes[offspringIndex] ?? 0);
+    computeGeneFractions(graph, index, geneFractions);
+    computeRelationships(graph, { geneFractions, variances, mateIndexes }, relationships);
+    for (const offspringIndex of offspring) {
+      coefficients[offspringIndex] = (relationships[damIndexes[offspringIndex] ?? 0] ?? 0) / 2;
+    }
+  }
+  return { coefficients, variances };
+}
+
+/**
+ * Returns the COI of each of `animals`, which can be in any order. A parent without a row is a founder. Throws an
+ * error that names the ids of a cycle.
+ */
+export function computeInbreedingCoefficients(animals: readonly PedigreeRow<string>[]): Map<string, number> {
+  const graph = buildPedigreeGraph(animals);
+  const allIndexes = [...graph.ids.keys()].slice(1);
+  const { coefficients } = computeAncestryInbreeding(graph, allIndexes);
+  return new Map(animals.map(({ id }) => [id, coefficients[getIndex(graph, id)] ?? 0]));
+}

@@ -1,0 +1,30 @@
+import { selectSummariesByRowid } from '../../database/ancestry-queries';
+import type { AnimalSummary } from '../../domain/animals/animal';
+import { findClosestCommonAncestors } from '../../domain/genetics/closest-common-ancestor';
+import { type Completeness, measureCompleteness, SUMMARY_GENERATION_COUNT } from '../../domain/genetics/completeness';
+import { analyzePairing, isInformative, type Pairing } from '../../domain/genetics/pairing';
+import type { Services } from '../../services/services';
+import { loadPairingGraph } from './load-pairing-graph';
+
+export interface Inbreeding {
+  /** The COI over every recorded generation, in [0, 1], or null if too little is known. */
+  readonly coefficient: number | null;
+  readonly completeness: Completeness;
+  readonly closestCommonAncestor: AnimalSummary | null;
+}
+
+/** Returns the inbreeding of the offspring of `pairing`. An animal, a plan and a litter each are a `Pairing`. */
+export function getInbreeding(services: Services, pairing: Pairing): Promise<Inbreeding> {
+  return services.database.runQuery(async (session) => {
+    const { graph, parents } = await loadPairingGraph(session, pairing);
+    const { coefficient, sireGeneFractions } = analyzePairing(graph, parents);
+    const ancestorIndex = findClosestCommonAncestors(graph, sireGeneFractions)[parents.damIndex] ?? 0;
+    const ancestorRowid = graph.ids[ancestorIndex] ?? null;
+    const summaries = await selectSummariesByRowid(session, [ancestorRowid]);
+    return {
+      coefficient: isInformative(graph, parents, coefficient) ? coefficient : null,
+      completeness: measureCompleteness(graph, parents, SUMMARY_GENERATION_COUNT),
+      closestCommonAncestor: summaries.get(ancestorRowid) ?? null,
+    };
+  });
+}
