@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, Pressable } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -16,6 +16,8 @@ export async function finishAnimations() {
 export async function renderPedigree(services, animalId) {
   // React Native's Jest mock has a font scale of 2, which would double the initial scale.
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+  // Gesture handler mocks its buttons with TouchableNativeFeedback, which warns on Android without a native view.
+  jest.spyOn(jest.requireActual('react-native'), 'TouchableNativeFeedback', 'get').mockReturnValue(Pressable);
   const app = await renderApp(services, `/pedigree/${animalId}`);
   fireEvent(await screen.findByTestId('pedigree-viewport'), 'layout', { nativeEvent: { layout: VIEWPORT_LAYOUT } });
   await finishAnimations();

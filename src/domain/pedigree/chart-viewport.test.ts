@@ -78,6 +78,12 @@ describe('getInitialTransform', () => {
     expect(getInitialTransform({ width: 500, height: 500 }, 1, BOUNDS)).toEqual(expected);
   });
 
+  test('fits the whole chart where it stays readable', () => {
+    const tabletBounds = { ...BOUNDS, viewportSize: { width: 720, height: 1000 } };
+
+    expect(getInitialTransform({ width: 500, height: 500 }, 1, tabletBounds).scale).toBe(0.9);
+  });
+
   test('stays readable when the initial area does not fit', () => {
     expect(getInitialTransform({ width: 800, height: 1000 }, 1, BOUNDS).scale).toBe(0.75);
   });

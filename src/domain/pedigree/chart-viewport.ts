@@ -96,10 +96,12 @@ export function getDoubleTapTransform(transform: ChartTransform, tapPoint: Point
 }
 
 /**
- * Returns the transform that shows as much of `initialAreaSize` as a readable scale allows.
+ * Returns the transform that shows the whole chart, or else as much of `initialAreaSize`, at a readable scale.
  * Nodes have a fixed size, so the system's `fontScale` enlarges the whole chart instead of its text.
  */
 export function getInitialTransform(initialAreaSize: Size, fontScale: number, bounds: ChartBounds): ChartTransform {
-  const readableScale = clampValue(getFitScale(initialAreaSize, bounds.viewportSize), [MIN_READABLE_SCALE, 1]);
+  const isReadableWhenFitted = getFitScale(bounds.chartSize, bounds.viewportSize) >= MIN_READABLE_SCALE;
+  const shownSize = isReadableWhenFitted ? bounds.chartSize : initialAreaSize;
+  const readableScale = clampValue(getFitScale(shownSize, bounds.viewportSize), [MIN_READABLE_SCALE, 1]);
   return centerChart(readableScale * clampValue(fontScale, [1, MAX_FONT_SCALE]), bounds);
 }
