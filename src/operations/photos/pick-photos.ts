@@ -1,7 +1,8 @@
 import { FailureError } from '../../domain/failures/failure';
-import type { PhotoSource } from '../../domain/photos/photo';
+import type { PhotoSource, StagedPhoto } from '../../domain/photos/photo';
 import type { PhotoPickerResult, PickedPhoto } from '../../services/photo-picker';
 import type { Services } from '../../services/services';
+import { stageLogo } from './stage-photos';
 
 /** Holds the id of the animal for which a picker is open. */
 export const PICKER_TARGET_KEY = 'photoPickerTarget';
@@ -29,7 +30,10 @@ export async function pickPhotos(
   }
 }
 
-/** Returns one image, or none if the keeper cancels. */
-export async function pickLogo({ photoPicker }: Services): Promise<readonly PickedPhoto[]> {
-  return getPickedPhotos(await photoPicker.pickFromLibrary('single'), 'library');
+/** Stages the chosen image as a logo. Returns null if the keeper cancels. */
+export async function pickLogo(services: Services): Promise<StagedPhoto | null> {
+  const pickedPhotos = getPickedPhotos(await services.photoPicker.pickFromLibrary('single'), 'library');
+  if (pickedPhotos.length === 0) return null;
+  const { stagedPhotos } = await stageLogo(services, pickedPhotos);
+  return stagedPhotos[0] ?? null;
 }

@@ -8,13 +8,14 @@ import { useEditForm } from '../../hooks/use-edit-form';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { saveBreederProfile } from '../../operations/export/save-breeder-profile';
 import { Text } from '../../ui/text';
+import { LogoField } from './logo-field';
 
 export function BreederProfileScreen(): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
-  const { kennelName, breederName, breederAddress, breederContact } = useSettings();
+  const { kennelName, breederName, breederAddress, breederContact, logoFileName } = useSettings();
   const { form, submitForm, isSaving } = useEditForm({
-    defaultValues: { kennelName, breederName, breederAddress, breederContact },
+    defaultValues: { kennelName, breederName, breederAddress, breederContact, logoFileName },
     save: saveBreederProfile,
     onSaved: () => router.back(),
   });
@@ -24,6 +25,7 @@ export function BreederProfileScreen(): ReactElement {
       <Text variant="caption" color="textMuted">
         {t('certificate.profile.hint')}
       </Text>
+      <LogoField form={form} />
       <FormTextField
         {...nextFieldProps}
         form={form}

@@ -22,8 +22,6 @@ export const photos: typeof english.photos = {
   unreadableTitle_one: '{{count, number}} Bild war nicht lesbar',
   unreadableTitle_other: '{{count, number}} Bilder waren nicht lesbar',
   unreadableMessage: 'Der Rest deiner Auswahl wurde hinzugefügt.',
-  removeNew_one: 'Neues Foto entfernen',
-  removeNew_other: 'Neue Fotos entfernen',
   deletion: {
     action: 'Foto löschen',
     title: 'Dieses Foto löschen?',
@@ -39,6 +37,7 @@ export const photos: typeof english.photos = {
     next: 'Nächstes Foto',
     missing: 'Dieses Foto ist nicht auf diesem Telefon. Ein Backup, das es enthält, bringt es zurück.',
   },
+  remove: 'Foto {{position, number}} entfernen',
 };
 
 export const photosFailures: typeof english.photosFailures = {

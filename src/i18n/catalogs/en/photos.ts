@@ -20,8 +20,6 @@ export const photos = {
   unreadableTitle_one: '{{count, number}} image could not be read',
   unreadableTitle_other: '{{count, number}} images could not be read',
   unreadableMessage: 'The rest of your selection was added.',
-  removeNew_one: 'Remove the new photo',
-  removeNew_other: 'Remove the new photos',
   deletion: {
     action: 'Delete photo',
     title: 'Delete this photo?',
@@ -37,6 +35,7 @@ export const photos = {
     next: 'Next photo',
     missing: 'This photo is not on this phone. A backup that contains it can bring it back.',
   },
+  remove: 'Remove photo {{position, number}}',
 };
 
 export const photosFailures = {

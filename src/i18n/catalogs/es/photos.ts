@@ -22,8 +22,6 @@ export const photos: typeof english.photos = {
   unreadableTitle_one: 'No se ha podido leer {{count, number}} imagen',
   unreadableTitle_other: 'No se han podido leer {{count, number}} imágenes',
   unreadableMessage: 'Se ha añadido el resto de tu selección.',
-  removeNew_one: 'Quitar la foto nueva',
-  removeNew_other: 'Quitar las fotos nuevas',
   deletion: {
     action: 'Eliminar foto',
     title: '¿Eliminar esta foto?',
@@ -39,6 +37,7 @@ export const photos: typeof english.photos = {
     next: 'Foto siguiente',
     missing: 'Esta foto no está en este teléfono. Una copia de seguridad que la contenga puede recuperarla.',
   },
+  remove: 'Quitar la foto {{position, number}}',
 };
 
 export const photosFailures: typeof english.photosFailures = {

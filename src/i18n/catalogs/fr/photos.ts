@@ -22,8 +22,6 @@ export const photos: typeof english.photos = {
   unreadableTitle_one: '{{count, number}} image est illisible',
   unreadableTitle_other: '{{count, number}} images sont illisibles',
   unreadableMessage: 'Le reste de votre sélection a été ajouté.',
-  removeNew_one: 'Retirer la nouvelle photo',
-  removeNew_other: 'Retirer les nouvelles photos',
   deletion: {
     action: 'Supprimer la photo',
     title: 'Supprimer cette photo ?',
@@ -39,6 +37,7 @@ export const photos: typeof english.photos = {
     next: 'Photo suivante',
     missing: 'Cette photo n’est pas sur ce téléphone. Une sauvegarde qui la contient peut la rétablir.',
   },
+  remove: 'Retirer la photo {{position, number}}',
 };
 
 export const photosFailures: typeof english.photosFailures = {

@@ -22,8 +22,6 @@ export const photos: typeof english.photos = {
   unreadableTitle_one: '{{count, number}} immagine è illeggibile',
   unreadableTitle_other: '{{count, number}} immagini sono illeggibili',
   unreadableMessage: 'Il resto della selezione è stato aggiunto.',
-  removeNew_one: 'Rimuovi la nuova foto',
-  removeNew_other: 'Rimuovi le nuove foto',
   deletion: {
     action: 'Elimina foto',
     title: 'Eliminare questa foto?',
@@ -39,6 +37,7 @@ export const photos: typeof english.photos = {
     next: 'Foto successiva',
     missing: 'Questa foto non è su questo telefono. Un backup che la contiene può ripristinarla.',
   },
+  remove: 'Rimuovi la foto {{position, number}}',
 };
 
 export const photosFailures: typeof english.photosFailures = {

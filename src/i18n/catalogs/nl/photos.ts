@@ -22,8 +22,6 @@ export const photos: typeof english.photos = {
   unreadableTitle_one: '{{count, number}} afbeelding was onleesbaar',
   unreadableTitle_other: '{{count, number}} afbeeldingen waren onleesbaar',
   unreadableMessage: 'De rest van je selectie is toegevoegd.',
-  removeNew_one: 'Nieuwe foto verwijderen',
-  removeNew_other: 'Nieuwe foto’s verwijderen',
   deletion: {
     action: 'Foto verwijderen',
     title: 'Deze foto verwijderen?',
@@ -39,6 +37,7 @@ export const photos: typeof english.photos = {
     next: 'Volgende foto',
     missing: 'Deze foto staat niet op deze telefoon. Een back-up waarin ze staat kan haar terugzetten.',
   },
+  remove: 'Foto {{position, number}} verwijderen',
 };
 
 export const photosFailures: typeof english.photosFailures = {

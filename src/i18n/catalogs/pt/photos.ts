@@ -22,8 +22,6 @@ export const photos: typeof english.photos = {
   unreadableTitle_one: 'Não foi possível ler {{count, number}} imagem',
   unreadableTitle_other: 'Não foi possível ler {{count, number}} imagens',
   unreadableMessage: 'O restante da sua seleção foi adicionado.',
-  removeNew_one: 'Remover a nova foto',
-  removeNew_other: 'Remover as novas fotos',
   deletion: {
     action: 'Excluir foto',
     title: 'Excluir esta foto?',
@@ -39,6 +37,7 @@ export const photos: typeof english.photos = {
     next: 'Próxima foto',
     missing: 'Esta foto não está neste celular. Um backup que a contenha pode recuperá-la.',
   },
+  remove: 'Remover a foto {{position, number}}',
 };
 
 export const photosFailures: typeof english.photosFailures = {

@@ -1,0 +1,1 @@
+export { PhotoOrderScreen as default } from '../screens/photos/photo-order-screen';

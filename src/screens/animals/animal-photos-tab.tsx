@@ -1,0 +1,104 @@
+import { useRouter } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryContent } from '../../components/query-content';
+import { PHOTO_SOURCES } from '../../domain/photos/photo';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { type PhotoImport, usePhotoImport } from '../../hooks/use-photo-import';
+import { usePhotos } from '../../hooks/use-photos';
+import { useServices } from '../../hooks/use-services';
+import { addPhotos } from '../../operations/photos/add-photos';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { IconTile } from '../../ui/icon-tile';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { PhotoGrid } from './photo-grid';
+import { PhotoImportProgress } from './photo-import-progress';
+
+const SOURCE_ICONS = { camera: Camera, library: Images };
+
+function PhotoSourceButtons({ photoImport }: { photoImport: PhotoImport }): ReactElement {
+  const { t } = useLocalizer();
+  if (photoImport.progress !== null) return <PhotoImportProgress photoImport={photoImport} />;
+  return (
+    <View style={styles.buttons}>
+      {PHOTO_SOURCES.map((source) => (
+        <View key={source} style={styles.button}>
+          <Button
+            variant="secondary"
+            icon={SOURCE_ICONS[source]}
+            label={t(`photos.sources.${source}`)}
+            isDisabled={photoImport.isPending}
+            onPress={() => photoImport.openPicker(source)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function NoPhotosCard(): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <Card style={styles.emptyCard}>
+      <IconTile icon={Images} tone="neutral" size={64} />
+      <Text role="heading" variant="title" style={styles.emptyText}>
+        {t('photos.emptyTitle')}
+      </Text>
+      <Text color="textMuted" style={styles.emptyText}>
+        {t('photos.emptyMessage')}
+      </Text>
+    </Card>
+  );
+}
+
+function PhotosSection({ animalId }: { animalId: string }): ReactElement {
+  const { t } = useLocalizer();
+  const router = useRouter();
+  const reorderAction = {
+    label: t('photos.reorder.action'),
+    onPress: (): void => router.navigate({ pathname: '/photo-order', params: { animalId } }),
+  };
+  return (
+    <QueryContent query={usePhotos(animalId)}>
+      {(photos) =>
+        photos.length === 0 ? (
+          <NoPhotosCard />
+        ) : (
+          <Section title={t('photos.count', { count: photos.length })} action={photos.length > 1 ? reorderAction : undefined}>
+            <PhotoGrid photos={photos} />
+          </Section>
+        )
+      }
+    </QueryContent>
+  );
+}
+
+/** Stays mounted while another tab is active, so that switching tabs does not cancel a running import. */
+export function AnimalPhotosTab({ animalId, isActive }: { animalId: string; isActive: boolean }): ReactElement | null {
+  const { haptics } = useServices();
+  const photoImport = usePhotoImport({
+    animalId,
+    processPhotos: (services, monitor, pickedPhotos) => addPhotos(services, monitor, animalId, pickedPhotos),
+    onSuccess: () => haptics.playFeedback('success'),
+  });
+  if (!isActive) return null;
+  return (
+    <>
+      <PhotoSourceButtons photoImport={photoImport} />
+      <PhotosSection animalId={animalId} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+  emptyCard: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xl },
+  emptyText: { maxWidth: 288, textAlign: 'center' },
+});
