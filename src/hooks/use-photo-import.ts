@@ -10,7 +10,11 @@ import { usePhotoDialogs } from './use-photo-dialogs';
 interface PhotoImportOptions<Result> {
   /** Null for an animal that is not saved yet. */
   readonly animalId: string | null;
-  readonly processPhotos: (services: Services, monitor: ProgressMonitor, photos: readonly PickedPhoto[]) => Promise<Result>;
+  readonly processPhotos: (
+    services: Services,
+    monitor: ProgressMonitor,
+    photos: readonly PickedPhoto[],
+  ) => Promise<Result>;
   readonly onSuccess: (result: Result) => void;
 }
 

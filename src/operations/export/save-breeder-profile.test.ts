@@ -2,7 +2,13 @@ import { createTestCollection } from '../../../test/builders';
 import { getSettings } from '../settings/get-settings';
 import { saveBreederProfile } from './save-breeder-profile';
 
-const PROFILE = { kennelName: 'Willowbrook', breederName: null, breederAddress: null, breederContact: null, logoFileName: null };
+const PROFILE = {
+  kennelName: 'Willowbrook',
+  breederName: null,
+  breederAddress: null,
+  breederContact: null,
+  logoFileName: null,
+};
 
 test('stores trimmed text', async () => {
   const { services } = await createTestCollection();

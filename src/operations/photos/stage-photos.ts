@@ -22,14 +22,23 @@ export interface StagingResult {
 
 interface ImageEncoder {
   readonly extension: string;
-  readonly writeFiles: (imageProcessor: ImageProcessor, sourcePath: StoragePath, fileName: string) => Promise<ImageSize>;
+  readonly writeFiles: (
+    imageProcessor: ImageProcessor,
+    sourcePath: StoragePath,
+    fileName: string,
+  ) => Promise<ImageSize>;
 }
 
 const PHOTO_ENCODER: ImageEncoder = {
   extension: 'jpg',
   writeFiles: async ({ encodeImage }, sourcePath, fileName) => {
     const destinationPath = getPhotoPath(PHOTO_STAGING_DIRECTORY, fileName);
-    const size = await encodeImage({ sourcePath, destinationPath, maxEdgePixels: MAX_PHOTO_EDGE_PIXELS, format: 'jpeg' });
+    const size = await encodeImage({
+      sourcePath,
+      destinationPath,
+      maxEdgePixels: MAX_PHOTO_EDGE_PIXELS,
+      format: 'jpeg',
+    });
     await encodeImage({
       sourcePath: destinationPath,
       destinationPath: getThumbnailPath(PHOTO_STAGING_DIRECTORY, fileName),

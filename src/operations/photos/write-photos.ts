@@ -19,7 +19,10 @@ export async function runTransactionWithPhotos<Result>(
   try {
     for (const fileName of fileNames) {
       for (const getPath of [getPhotoPath, getThumbnailPath]) {
-        await fileStore.copyFile(getPath(PHOTO_STAGING_DIRECTORY, fileName), getPath(database.getDataDirectory(), fileName));
+        await fileStore.copyFile(
+          getPath(PHOTO_STAGING_DIRECTORY, fileName),
+          getPath(database.getDataDirectory(), fileName),
+        );
       }
     }
     return await database.runTransaction(writeRows);

@@ -10,6 +10,7 @@ import { AnimalActionTiles } from './animal-action-tiles';
 import { AnimalHeaderActions } from './animal-header-actions';
 import { AnimalHeading } from './animal-heading';
 import { AnimalTabs } from './animal-tabs';
+import { PrimaryPhoto } from './primary-photo';
 
 export function AnimalDetailScreen(): ReactElement {
   const { animalId } = useLocalSearchParams<{ animalId: string }>();
@@ -19,6 +20,7 @@ export function AnimalDetailScreen(): ReactElement {
       <QueryContent query={query}>
         {(animal) => (
           <ScrollContent>
+            <PrimaryPhoto animal={animal} />
             <AnimalHeading animal={animal} />
             <AnimalActionTiles animal={animal} />
             <AnimalTabs animal={animal} />

@@ -14,7 +14,7 @@ function StoredAnimalForm({ animalId }: { animalId: string }): ReactElement {
   const query = useAnimalDetail(animalId);
   return (
     <FormLoader title={t('animals.edit.editTitle')} query={query}>
-      {(animal) => <AnimalForm animalId={animalId} initialFields={animal} />}
+      {(animal) => <AnimalForm animalId={animalId} initialFields={animal} photoFileName={animal.photoFileName} />}
     </FormLoader>
   );
 }

@@ -8,45 +8,53 @@ import { FormTextField, FormTextRow, nextFieldProps } from '../../components/for
 import type { AnimalFields } from '../../domain/animals/animal';
 import { useEditForm } from '../../hooks/use-edit-form';
 import { useLocalizer } from '../../hooks/use-localizer';
-import { saveAnimal } from '../../operations/animals/save-animal';
+import { type AnimalInput, saveAnimal } from '../../operations/animals/save-animal';
 import { RowGroup } from '../../ui/row-group';
 import { Section } from '../../ui/section';
 import { ParentFields } from './parent-fields';
+import { PhotoField } from './photo-field';
 import { SexField } from './sex-field';
 import { StatusFields } from './status-fields';
+import { useFormPhotos } from './use-form-photos';
 
 interface AnimalFormProps {
   /** Null for a new animal. */
   animalId: string | null;
   initialFields: AnimalFields;
+  /** The stored primary photo. */
+  photoFileName?: string | null;
 }
 
-export function AnimalForm({ animalId, initialFields }: AnimalFormProps): ReactElement {
+export function AnimalForm({ animalId, initialFields, photoFileName = null }: AnimalFormProps): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
   const isNew = animalId === null;
+  const defaultValues: AnimalInput = { ...initialFields, stagedPhotos: [] };
   const { form, submitForm, isSaving } = useEditForm({
-    defaultValues: initialFields,
+    defaultValues,
     save: (services, fields) => saveAnimal(services, animalId, fields),
     onSaved: () => router.back(),
   });
+  const photos = useFormPhotos(form, animalId);
 
   return (
     <FormScreen
       title={t(isNew ? 'animals.edit.newTitle' : 'animals.edit.editTitle')}
       onSave={submitForm}
-      isSaving={isSaving}
+      isSaving={isSaving || photos.isPending}
     >
-      <FormTextField
-        {...nextFieldProps}
-        form={form}
-        name="name"
-        label={t('animals.field.name')}
-        variant="name"
-        autoFocus={isNew}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <PhotoField photos={photos} storedFileName={photoFileName}>
+        <FormTextField
+          {...nextFieldProps}
+          form={form}
+          name="name"
+          label={t('animals.field.name')}
+          variant="name"
+          autoFocus={isNew}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+      </PhotoField>
       <SexField form={form} />
       <RowGroup>
         <FormSpeciesRow form={form} name="speciesId" />

@@ -21,7 +21,7 @@ export function AnimalHeading({ animal }: { animal: AnimalDetail }): ReactElemen
   const today = useToday();
   return (
     <View style={styles.heading}>
-      <AnimalAvatar animal={animal} size={96} />
+      {animal.photoFileName === null ? <AnimalAvatar animal={animal} size={96} /> : null}
       <View style={styles.text}>
         <View style={styles.nameRow}>
           <Text

@@ -70,7 +70,10 @@ function PhotosSection({ animalId }: { animalId: string }): ReactElement {
         photos.length === 0 ? (
           <NoPhotosCard />
         ) : (
-          <Section title={t('photos.count', { count: photos.length })} action={photos.length > 1 ? reorderAction : undefined}>
+          <Section
+            title={t('photos.count', { count: photos.length })}
+            action={photos.length > 1 ? reorderAction : undefined}
+          >
             <PhotoGrid photos={photos} />
           </Section>
         )

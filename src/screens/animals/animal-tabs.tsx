@@ -4,6 +4,7 @@ import { useLocalizer } from '../../hooks/use-localizer';
 import type { AnimalDetail } from '../../operations/animals/get-animal-detail';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { AnimalInfoTab } from './animal-info-tab';
+import { AnimalPhotosTab } from './animal-photos-tab';
 
 const TAB_NAMES = ['info', 'photos', 'sales', 'history'] as const;
 
@@ -20,6 +21,7 @@ export function AnimalTabs({ animal }: { animal: AnimalDetail }): ReactElement {
         onChange={setActiveTab}
       />
       {activeTab === 'info' ? <AnimalInfoTab animal={animal} /> : null}
+      <AnimalPhotosTab animalId={animal.id} isActive={activeTab === 'photos'} />
     </>
   );
 }

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { FormParentRow } from '../../components/forms/form-parent-row';
-import type { AnimalFields } from '../../domain/animals/animal';
 import { useLocalizer } from '../../hooks/use-localizer';
+import type { AnimalInput } from '../../operations/animals/save-animal';
 import { RowGroup } from '../../ui/row-group';
 import { Section } from '../../ui/section';
 
 interface ParentFieldsProps {
-  form: UseFormReturn<AnimalFields>;
+  form: UseFormReturn<AnimalInput>;
   animalId: string | null;
 }
 

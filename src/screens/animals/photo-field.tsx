@@ -81,7 +81,10 @@ export function PhotoField({ photos, storedFileName, children }: PhotoFieldProps
           style={styles.thumbnails}
           contentContainerStyle={styles.thumbnailsContent}
           renderItem={({ item, index }) => (
-            <Touchable aria-label={t('photos.remove', { position: index + 1 })} onPress={() => photos.removePhoto(item.fileName)}>
+            <Touchable
+              aria-label={t('photos.remove', { position: index + 1 })}
+              onPress={() => photos.removePhoto(item.fileName)}
+            >
               <Avatar imageUri={getStagedUri(item)} icon={Camera} size={THUMBNAIL_SIZE} />
               <CornerBadge icon={X} />
             </Touchable>
@@ -96,7 +99,14 @@ const styles = StyleSheet.create({
   field: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   sibling: { flex: 1 },
-  badge: { position: 'absolute', right: -spacing.xs, bottom: -spacing.xs, padding: spacing.xs, borderWidth: 2, borderRadius: radii.pill },
+  badge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    padding: spacing.xs,
+    borderWidth: 2,
+    borderRadius: radii.pill,
+  },
   thumbnails: { marginHorizontal: -spacing.lg },
   thumbnailsContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -44,7 +44,11 @@ export function PhotoGrid({ photos }: { photos: readonly AnimalPhoto[] }): React
         ))}
       </View>
       {photos.length > visibleCount ? (
-        <Button variant="plain" label={t('photos.showMore')} onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
+        <Button
+          variant="plain"
+          label={t('photos.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
       ) : null}
     </>
   );
@@ -54,5 +58,11 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '33.33%', padding: spacing.xs },
   photo: { aspectRatio: 1, overflow: 'hidden', borderRadius: radii.button, borderCurve: 'continuous' },
-  primaryBadge: { position: 'absolute', left: spacing.sm, top: spacing.sm, padding: spacing.xs, borderRadius: radii.pill },
+  primaryBadge: {
+    position: 'absolute',
+    left: spacing.sm,
+    top: spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+  },
 });

@@ -4,14 +4,14 @@ import type { UseFormReturn } from 'react-hook-form';
 import { FormDateRow } from '../../components/forms/form-date-row';
 import { FormSwitchRow } from '../../components/forms/form-switch-row';
 import { useFormField } from '../../components/forms/use-form-field';
-import type { AnimalFields } from '../../domain/animals/animal';
 import { useLocalizer } from '../../hooks/use-localizer';
+import type { AnimalInput } from '../../operations/animals/save-animal';
 import { RowGroup } from '../../ui/row-group';
 import { SwitchRow } from '../../ui/switch-row';
 
-export function StatusFields({ form }: { form: UseFormReturn<AnimalFields> }): ReactElement {
+export function StatusFields({ form }: { form: UseFormReturn<AnimalInput> }): ReactElement {
   const { t } = useLocalizer();
-  const deceasedField = useFormField<AnimalFields, boolean>({ form, name: 'isDeceased' });
+  const deceasedField = useFormField<AnimalInput, boolean>({ form, name: 'isDeceased' });
 
   function changeDeceased(isDeceased: boolean): void {
     deceasedField.setValue(isDeceased);

@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 
-import { type FormFieldProps, useFormField } from '../../components/forms/use-form-field';
+import { useFormField } from '../../components/forms/use-form-field';
 import type { StagedPhoto } from '../../domain/photos/photo';
 import { type PhotoImport, usePhotoImport } from '../../hooks/use-photo-import';
 import { useRoutePayload, useRoutePayloads } from '../../hooks/use-route-payloads';
 import { useStagedFiles } from '../../hooks/use-staged-files';
+import type { AnimalInput } from '../../operations/animals/save-animal';
 import { stagePhotos } from '../../operations/photos/stage-photos';
 
 export interface FormPhotos extends PhotoImport {
@@ -15,13 +16,13 @@ export interface FormPhotos extends PhotoImport {
 }
 
 /** Keeps picked photos in a form field until the form is saved. It starts with those that the route recovered. */
-export function useFormPhotos<Values extends FieldValues>(
-  fieldProps: FormFieldProps<Values>,
-  animalId: string | null,
-): FormPhotos {
+export function useFormPhotos(form: UseFormReturn<AnimalInput>, animalId: string | null): FormPhotos {
   const { recoveryKey } = useLocalSearchParams<{ recoveryKey?: string }>();
   const recoveredPhotos = useRoutePayload(useRoutePayloads().recoveredPhotos, recoveryKey);
-  const { value: stagedPhotos, setValue } = useFormField<Values, readonly StagedPhoto[]>(fieldProps);
+  const { value: stagedPhotos, setValue } = useFormField<AnimalInput, readonly StagedPhoto[]>({
+    form,
+    name: 'stagedPhotos',
+  });
   const registerStagedFiles = useStagedFiles();
 
   function appendPhotos(newPhotos: readonly StagedPhoto[]): void {

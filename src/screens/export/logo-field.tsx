@@ -27,7 +27,12 @@ function LogoPreview({ fileName, isStaged }: { fileName: string; isStaged: boole
   const directory = isStaged ? PHOTO_STAGING_DIRECTORY : database.getDataDirectory();
   return (
     <View style={styles.preview}>
-      <Image source={{ uri: fileStore.getUri(getPhotoPath(directory, fileName)) }} contentFit="contain" accessibilityIgnoresInvertColors style={styles.logo} />
+      <Image
+        source={{ uri: fileStore.getUri(getPhotoPath(directory, fileName)) }}
+        contentFit="contain"
+        accessibilityIgnoresInvertColors
+        style={styles.logo}
+      />
     </View>
   );
 }
@@ -52,13 +57,21 @@ export function LogoField({ form }: { form: UseFormReturn<BreederProfile> }): Re
   return (
     <RowGroup>
       <ListRow
-        leading={fileName ? <LogoPreview fileName={fileName} isStaged={isStaged} /> : <IconTile icon={ImagePlus} size={LOGO_SIZE} />}
+        leading={
+          fileName ? (
+            <LogoPreview fileName={fileName} isStaged={isStaged} />
+          ) : (
+            <IconTile icon={ImagePlus} size={LOGO_SIZE} />
+          )
+        }
         title={t(fileName ? 'certificate.profile.changeLogo' : 'certificate.profile.addLogo')}
         subtitle={t('certificate.profile.logoHint')}
         trailing={picking.isPending ? <ActivityIndicator color={colors.primary} /> : null}
         onPress={() => picking.run()}
       />
-      {fileName ? <ListRow isDestructive title={t('certificate.profile.removeLogo')} onPress={() => setValue(null)} /> : null}
+      {fileName ? (
+        <ListRow isDestructive title={t('certificate.profile.removeLogo')} onPress={() => setValue(null)} />
+      ) : null}
     </RowGroup>
   );
 }

@@ -72,7 +72,13 @@ export function PhotoViewer({ photos, photo, onIndexChange }: PhotoViewerProps):
         {describeCaptureDate(localizer, photo) ?? BLANK_CAPTION}
       </Text>
       <View style={styles.controls}>
-        <IconButton icon={ChevronLeft} color="text" label={t('photos.viewer.previous')} isDisabled={index === 0} onPress={() => galleryRef.current?.setIndex(index - 1)} />
+        <IconButton
+          icon={ChevronLeft}
+          color="text"
+          label={t('photos.viewer.previous')}
+          isDisabled={index === 0}
+          onPress={() => galleryRef.current?.setIndex(index - 1)}
+        />
         <View style={styles.primaryButton}>
           <Button
             variant="secondary"
@@ -82,7 +88,13 @@ export function PhotoViewer({ photos, photo, onIndexChange }: PhotoViewerProps):
             onPress={() => primarySelection.run(photo.id)}
           />
         </View>
-        <IconButton icon={ChevronRight} color="text" label={t('photos.viewer.next')} isDisabled={index === photos.length - 1} onPress={() => galleryRef.current?.setIndex(index + 1)} />
+        <IconButton
+          icon={ChevronRight}
+          color="text"
+          label={t('photos.viewer.next')}
+          isDisabled={index === photos.length - 1}
+          onPress={() => galleryRef.current?.setIndex(index + 1)}
+        />
       </View>
     </>
   );
@@ -104,6 +116,12 @@ export function PhotoViewer({ photos, photo, onIndexChange }: PhotoViewerProps):
 
 const styles = StyleSheet.create({
   caption: { textAlign: 'center', paddingBottom: spacing.xs },
-  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.xs, marginHorizontal: -spacing.md },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    marginHorizontal: -spacing.md,
+  },
   primaryButton: { flexShrink: 1 },
 });
