@@ -15,6 +15,10 @@ export async function selectCustomFields(session: DatabaseSession, speciesId: st
   return (await selectAllCustomFields(session)).filter((field) => field.speciesId === speciesId);
 }
 
+export function selectCustomField(session: DatabaseSession, fieldId: string): Promise<CustomField | undefined> {
+  return session.select().from(customFields).where(eq(customFields.id, fieldId)).get();
+}
+
 export async function insertCustomField(transaction: DatabaseSession, field: CustomField): Promise<void> {
   await transaction.insert(customFields).values(field);
 }
@@ -87,6 +91,16 @@ export function selectDistinctFieldValues(
     .where(eq(customFieldValues.fieldId, fieldId))
     .groupBy(customFieldValues.value)
     .all();
+}
+
+/** Stops reading after `limit` distinct values. */
+export async function selectFirstDistinctValues(session: DatabaseSession, fieldId: string, limit: number): Promise<string[]> {
+  const rows = await session
+    .selectDistinct({ value: customFieldValues.value })
+    .from(customFieldValues)
+    .where(eq(customFieldValues.fieldId, fieldId))
+    .limit(limit);
+  return rows.map(({ value }) => value);
 }
 
 export interface ValueChange {
