@@ -11,6 +11,7 @@ import { Section } from '../../ui/section';
 import { FormScreen } from '../forms/form-screen';
 import { FormTextField } from '../forms/form-text-input';
 import { useFormField } from '../forms/use-form-field';
+import { DeleteTagButton } from './delete-tag-button';
 import { TagColorPicker } from './tag-color-picker';
 
 interface TagSheetProps {
@@ -24,7 +25,7 @@ interface TagSheetProps {
 export function TagSheet({ tagId, initialFields, onSaved }: TagSheetProps): ReactElement {
   const { t } = useLocalizer();
   const { closeSheet } = useSheet();
-  const { form, submitForm, isSaving } = useEditForm({
+  const { form, submitForm, isSaving, discardForm } = useEditForm({
     defaultValues: initialFields,
     save: (services, fields) => saveTag(services, tagId, fields),
     onSaved: (tag) => {
@@ -48,6 +49,7 @@ export function TagSheet({ tagId, initialFields, onSaved }: TagSheetProps): Reac
       <Section title={t('tags.color')}>
         <TagColorPicker selectedColor={colorField.value} onSelect={colorField.setValue} />
       </Section>
+      {tagId === null ? null : <DeleteTagButton tagId={tagId} onDeleted={discardForm} />}
     </FormScreen>
   );
 }

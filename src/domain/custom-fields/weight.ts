@@ -2,7 +2,7 @@ import type { WeightUnit } from '../settings/settings';
 import { formatDecimalText, parseDecimalText } from '../text/decimal-text';
 
 const GRAMS_PER_UNIT = { g: 1, kg: 1000, lb: 453.59237, oz: 28.349523125 } as const;
-type MassUnit = keyof typeof GRAMS_PER_UNIT;
+export type MassUnit = keyof typeof GRAMS_PER_UNIT;
 
 const OUNCES_PER_POUND = 16;
 const MAX_WEIGHT_GRAMS = 100_000_000;
@@ -55,5 +55,22 @@ export function formatWeight(grams: number, unit: WeightUnit, decimalSeparator: 
   const parts = splitWeight(grams, unit).filter(([amount]) => amount > 0);
   return (parts.length > 0 ? parts : splitWeight(grams, 'g'))
     .map(([amount, partUnit]) => `${formatDecimalText(String(amount), decimalSeparator)} ${partUnit}`)
+    .join(' ');
+}
+
+/** Returns the amount before `unit` in text such as `3 lb 8 oz`, or an empty string. */
+export function getAmountText(weightText: string, unit: MassUnit): string {
+  const words = weightText.split(' ');
+  return words[words.lastIndexOf(unit) - 1] ?? '';
+}
+
+/** Returns `weightText` with `amountText` as its amount of `unit`. Pounds and ounces keep each other's amount. */
+export function replaceAmountText(weightText: string, unit: MassUnit, amountText: string): string {
+  const units: MassUnit[] = unit === 'lb' || unit === 'oz' ? ['lb', 'oz'] : [unit];
+  return units
+    .flatMap((partUnit) => {
+      const amount = partUnit === unit ? amountText.replace(/\s/g, '') : getAmountText(weightText, partUnit);
+      return amount === '' ? [] : [amount, partUnit];
+    })
     .join(' ');
 }

@@ -23,9 +23,9 @@ async function writeSpeciesChanges(
   // A built-in species stores no name while it has its translated one, so that it follows a change of language.
   const { builtInKey } = storedSpecies;
   const isTranslatedName = builtInKey !== null && name === getSpeciesName(localizer, { builtInKey, name: null });
-  const changes = { name: isTranslatedName ? null : name, gestationDays };
-  await updateSpecies(transaction, speciesId, changes);
-  return { ...storedSpecies, ...changes };
+  const species = { ...storedSpecies, name: isTranslatedName ? null : name, gestationDays };
+  await updateSpecies(transaction, species);
+  return species;
 }
 
 /** Creates a species if `speciesId` is null, and updates that species otherwise. */

@@ -1,4 +1,5 @@
 import { countAnimalsByTagId, selectAllTags } from '../../database/tag-queries';
+import { requireRecord } from '../../domain/failures/failure';
 import type { Tag } from '../../domain/tags/tag';
 import type { Services } from '../../services/services';
 
@@ -14,4 +15,8 @@ export function listTags(services: Services): Promise<Tag[]> {
 export async function listTagUsage(services: Services): Promise<TagUsage[]> {
   const animalCounts = await services.database.runQuery(countAnimalsByTagId);
   return (await listTags(services)).map((tag) => ({ ...tag, animalCount: animalCounts.get(tag.id) ?? 0 }));
+}
+
+export async function getTagUsage(services: Services, tagId: string): Promise<TagUsage> {
+  return requireRecord((await listTagUsage(services)).find(({ id }) => id === tagId));
 }

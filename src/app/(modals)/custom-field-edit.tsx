@@ -1,0 +1,1 @@
+export { CustomFieldEditScreen as default } from '../../screens/custom-fields/custom-field-edit-screen';

@@ -1,0 +1,1 @@
+export { CustomFieldListScreen as default } from '../screens/custom-fields/custom-field-list-screen';

@@ -1,0 +1,1 @@
+export { SpeciesEditScreen as default } from '../screens/species/species-edit-screen';

@@ -1,0 +1,1 @@
+export { SpeciesListScreen as default } from '../screens/species/species-list-screen';

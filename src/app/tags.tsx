@@ -1,0 +1,1 @@
+export { TagListScreen as default } from '../screens/tags/tag-list-screen';
