@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { type DefaultValues, type FieldValues, get, type Path, useForm, type UseFormReturn } from 'react-hook-form';
 
 import { type FieldIssue,ValidationError } from '../domain/failures/failure';
@@ -21,6 +22,10 @@ interface EditForm<Values extends FieldValues> {
   readonly form: UseFormReturn<Values>;
   readonly submitForm: () => void;
   readonly isSaving: boolean;
+  /** Shows the error of a check that precedes `submitForm` in the same way as an error of `save`. */
+  readonly showSaveError: (error: Error) => void;
+  /** Closes the form without asking, such as after its record is deleted. */
+  readonly discardForm: () => void;
 }
 
 /** A form that shows the issues of a `ValidationError` beside their fields and asks before discarding changes. */
@@ -29,6 +34,7 @@ export function useEditForm<Values extends FieldValues, Result>({
   save,
   onSaved,
 }: EditFormOptions<Values, Result>): EditForm<Values> {
+  const router = useRouter();
   const { haptics } = useServices();
   const localizer = useLocalizer();
   const { showError } = useDialogs();
@@ -48,16 +54,18 @@ export function useEditForm<Values extends FieldValues, Result>({
     });
   }
 
+  function showSaveError(error: Error): void {
+    if (error instanceof ValidationError && error.issues.every(hasField)) showIssues(error.issues);
+    else showError(error);
+  }
+
   const saving = useOperation(save, {
     onSuccess: (result) => {
       haptics.playFeedback('success');
       disableDiscardGuard();
       onSaved(result);
     },
-    onError: (error) => {
-      if (error instanceof ValidationError && error.issues.every(hasField)) showIssues(error.issues);
-      else showError(error);
-    },
+    onError: showSaveError,
   });
 
   function submitForm(): void {
@@ -65,5 +73,10 @@ export function useEditForm<Values extends FieldValues, Result>({
     saving.run(form.getValues());
   }
 
-  return { form, submitForm, isSaving: saving.isPending };
+  function discardForm(): void {
+    disableDiscardGuard();
+    router.back();
+  }
+
+  return { form, submitForm, isSaving: saving.isPending, showSaveError, discardForm };
 }

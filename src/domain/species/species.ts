@@ -42,3 +42,14 @@ export interface Species {
   readonly name: string | null;
   readonly gestationDays: number | null;
 }
+
+export interface SpeciesUsage extends Species {
+  /** Across all trees. */
+  readonly animalCount: number;
+  /** The number of trees whose default species it is. */
+  readonly treeCount: number;
+}
+
+export function isSpeciesInUse({ animalCount, treeCount }: SpeciesUsage): boolean {
+  return animalCount > 0 || treeCount > 0;
+}

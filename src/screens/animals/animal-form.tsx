@@ -6,21 +6,25 @@ import { FormScreen } from '../../components/forms/form-screen';
 import { FormSpeciesRow } from '../../components/forms/form-species-row';
 import { FormTextField, FormTextRow, nextFieldProps } from '../../components/forms/form-text-input';
 import type { AnimalFields } from '../../domain/animals/animal';
+import { useCustomTexts } from '../../hooks/use-custom-fields';
 import { useEditForm } from '../../hooks/use-edit-form';
 import { useLocalizer } from '../../hooks/use-localizer';
+import type { AnimalDetail } from '../../operations/animals/get-animal-detail';
 import { type AnimalInput, saveAnimal } from '../../operations/animals/save-animal';
 import { RowGroup } from '../../ui/row-group';
-import { Section } from '../../ui/section';
+import { DetailFields } from './detail-fields';
 import { ParentFields } from './parent-fields';
 import { PhotoField } from './photo-field';
 import { SexField } from './sex-field';
 import { StatusFields } from './status-fields';
+import { TagField } from './tag-field';
 import { useFormPhotos } from './use-form-photos';
+import { useSpeciesChangeGuard } from './use-species-change-guard';
 
 interface AnimalFormProps {
   /** Null for a new animal. */
   animalId: string | null;
-  initialFields: AnimalFields;
+  initialFields: AnimalFields & Partial<Pick<AnimalDetail, 'tags' | 'customValues'>>;
   /** The stored primary photo. */
   photoFileName?: string | null;
 }
@@ -29,18 +33,21 @@ export function AnimalForm({ animalId, initialFields, photoFileName = null }: An
   const { t } = useLocalizer();
   const router = useRouter();
   const isNew = animalId === null;
-  const defaultValues: AnimalInput = { ...initialFields, stagedPhotos: [] };
+  const tagIds = initialFields.tags?.map((tag) => tag.id) ?? [];
+  const customTexts = useCustomTexts(initialFields.customValues);
+  const defaultValues: AnimalInput = { ...initialFields, stagedPhotos: [], tagIds, customTexts };
   const { form, submitForm, isSaving } = useEditForm({
     defaultValues,
     save: (services, fields) => saveAnimal(services, animalId, fields),
     onSaved: () => router.back(),
   });
   const photos = useFormPhotos(form, animalId);
+  const requestSave = useSpeciesChangeGuard(form, submitForm);
 
   return (
     <FormScreen
       title={t(isNew ? 'animals.edit.newTitle' : 'animals.edit.editTitle')}
-      onSave={submitForm}
+      onSave={requestSave}
       isSaving={isSaving || photos.isPending}
     >
       <PhotoField photos={photos} storedFileName={photoFileName}>
@@ -62,17 +69,8 @@ export function AnimalForm({ animalId, initialFields, photoFileName = null }: An
         <FormDateRow form={form} name="birthDate" label={t('animals.field.birthDate')} />
       </RowGroup>
       <ParentFields form={form} animalId={animalId} />
-      <Section title={t('animals.edit.moreDetails')}>
-        <RowGroup>
-          <FormTextRow form={form} name="color" label={t('animals.field.color')} />
-          <FormTextRow
-            form={form}
-            name="registrationNo"
-            label={t('animals.field.registrationNo')}
-            autoCapitalize="characters"
-          />
-        </RowGroup>
-      </Section>
+      <TagField form={form} />
+      <DetailFields form={form} />
       <StatusFields form={form} />
       <FormTextField
         form={form}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useCustomFields } from '../../hooks/use-custom-fields';
 import { useLocalizer } from '../../hooks/use-localizer';
+import { formatCustomValue } from '../../i18n/custom-value-text';
 import { getSpeciesName } from '../../i18n/species-name';
 import type { AnimalDetail } from '../../operations/animals/get-animal-detail';
 import { Card } from '../../ui/card';
@@ -14,6 +16,7 @@ import { ParentsSection } from './parents-section';
 export function AnimalInfoTab({ animal }: { animal: AnimalDetail }): ReactElement {
   const localizer = useLocalizer();
   const { t, formatDate } = localizer;
+  const customFields = useCustomFields(animal.speciesId);
   const details = [
     { label: t('animals.field.species'), value: getSpeciesName(localizer, animal.species) },
     { label: t('animals.field.breed'), value: animal.breed },
@@ -30,6 +33,10 @@ export function AnimalInfoTab({ animal }: { animal: AnimalDetail }): ReactElemen
       <Section title={t('animals.detail.details')}>
         <RowGroup>
           {details.map(({ label, value }) => (value ? <ListRow key={label} title={label} value={value} /> : null))}
+          {customFields.map((field) => {
+            const value = animal.customValues[field.id];
+            return value ? <ListRow key={field.id} title={field.label} value={formatCustomValue(localizer, field, value)} /> : null;
+          })}
         </RowGroup>
       </Section>
       {animal.notes ? (

@@ -3,7 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { useFormField } from '../../components/forms/use-form-field';
 import { TagChips } from '../../components/tags/tag-chips';
-import type { AnimalInput } from '../../domain/animals/animal-input';
+import type { AnimalInput } from '../../operations/animals/save-animal';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { Section } from '../../ui/section';
 

@@ -1,6 +1,6 @@
 import type { UseFormReturn } from 'react-hook-form';
 
-import type { AnimalInput } from '../../domain/animals/animal-input';
+import type { AnimalInput } from '../../operations/animals/save-animal';
 import { findDiscardedFields } from '../../domain/custom-fields/custom-texts';
 import { useAppState } from '../../hooks/use-app-state';
 import { useDialogs } from '../../hooks/use-dialogs';

@@ -1,0 +1,29 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useLocalizer } from '../hooks/use-localizer';
+import { IconTile } from '../ui/icon-tile';
+import { ListRow } from '../ui/list-row';
+import { RowGroup } from '../ui/row-group';
+import { spacing } from '../ui/tokens';
+
+interface CreateFromSearchRowProps {
+  name: string;
+  subtitle: string;
+  onPress: () => void;
+}
+
+/** Below a picker's search bar: offers to create a record that has the typed `name`. */
+export function CreateFromSearchRow({ name, subtitle, onPress }: CreateFromSearchRowProps): ReactElement {
+  const { t } = useLocalizer();
+  return (
+    <RowGroup style={styles.group}>
+      <ListRow title={t('animals.picker.create', { name })} subtitle={subtitle} leading={<IconTile icon={Plus} size={40} />} onPress={onPress} />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});
