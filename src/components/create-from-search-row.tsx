@@ -19,7 +19,12 @@ export function CreateFromSearchRow({ name, subtitle, onPress }: CreateFromSearc
   const { t } = useLocalizer();
   return (
     <RowGroup style={styles.group}>
-      <ListRow title={t('animals.picker.create', { name })} subtitle={subtitle} leading={<IconTile icon={Plus} size={40} />} onPress={onPress} />
+      <ListRow
+        title={t('animals.picker.create', { name })}
+        subtitle={subtitle}
+        leading={<IconTile icon={Plus} size={40} />}
+        onPress={onPress}
+      />
     </RowGroup>
   );
 }

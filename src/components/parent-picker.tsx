@@ -1,7 +1,5 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement,useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
 import type { ParentRole } from '../domain/animals/animal';
 import { getParentFilter } from '../domain/animals/animal-filter';
@@ -13,11 +11,8 @@ import { useSheet } from '../hooks/use-sheet';
 import { describeIdentity } from '../i18n/animal-text';
 import { saveAnimal } from '../operations/animals/save-animal';
 import { EmptyState } from '../ui/empty-state';
-import { IconTile } from '../ui/icon-tile';
-import { ListRow } from '../ui/list-row';
-import { RowGroup } from '../ui/row-group';
-import { spacing } from '../ui/tokens';
 import { AnimalRow } from './animal-row';
+import { CreateFromSearchRow } from './create-from-search-row';
 import { GroupedList } from './grouped-list';
 import { QueryContent } from './query-content';
 import { SearchBar } from './search-bar';
@@ -54,14 +49,11 @@ export function ParentPicker({ child, role, onSelect }: ParentPickerProps): Reac
         autoCapitalize="words"
       />
       {name === '' ? null : (
-        <RowGroup style={styles.creation}>
-          <ListRow
-            title={t('animals.picker.create', { name })}
-            subtitle={t('animals.picker.createHint')}
-            leading={<IconTile icon={Plus} size={40} />}
-            onPress={() => creation.run(null, { ...createBlankParentFields(child, role), name })}
-          />
-        </RowGroup>
+        <CreateFromSearchRow
+          name={name}
+          subtitle={t('animals.picker.createHint')}
+          onPress={() => creation.run(null, { ...createBlankParentFields(child, role), name })}
+        />
       )}
       <QueryContent query={query}>
         {(animals) =>
@@ -91,7 +83,3 @@ export function ParentPicker({ child, role, onSelect }: ParentPickerProps): Reac
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  creation: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-});

@@ -44,7 +44,12 @@ export function SpeciesPicker({ selectedId, onSelect }: SpeciesPickerProps): Rea
 
   return (
     <Sheet title={t('animals.field.species')}>
-      <SearchBar value={searchText} onChangeText={setSearchText} placeholder={t('animals.picker.searchPlaceholder')} autoCapitalize="sentences" />
+      <SearchBar
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('animals.picker.searchPlaceholder')}
+        autoCapitalize="sentences"
+      />
       {isNewName ? (
         <CreateFromSearchRow
           name={searchText.trim()}

@@ -94,7 +94,11 @@ export function selectDistinctFieldValues(
 }
 
 /** Stops reading after `limit` distinct values. */
-export async function selectFirstDistinctValues(session: DatabaseSession, fieldId: string, limit: number): Promise<string[]> {
+export async function selectFirstDistinctValues(
+  session: DatabaseSession,
+  fieldId: string,
+  limit: number,
+): Promise<string[]> {
   const rows = await session
     .selectDistinct({ value: customFieldValues.value })
     .from(customFieldValues)

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { type DefaultValues, type FieldValues, get, type Path, useForm, type UseFormReturn } from 'react-hook-form';
 
-import { type FieldIssue,ValidationError } from '../domain/failures/failure';
+import { type FieldIssue, ValidationError } from '../domain/failures/failure';
 import { describeFailure } from '../i18n/describe-failure';
 import type { Services } from '../services/services';
 import { useDialogs } from './use-dialogs';

@@ -33,7 +33,11 @@ export function FormChoiceRow<Values extends FieldValues>({
 
   return (
     <FieldFrame ref={setFocusTarget} errorMessage={errorMessage}>
-      <ListRow title={label} value={choices.find((choice) => choice.value === value)?.title ?? ''} onPress={openChoices} />
+      <ListRow
+        title={label}
+        value={choices.find((choice) => choice.value === value)?.title ?? ''}
+        onPress={openChoices}
+      />
     </FieldFrame>
   );
 }

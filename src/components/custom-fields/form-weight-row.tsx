@@ -18,7 +18,10 @@ interface FormWeightRowProps<Values extends FieldValues> extends FormFieldProps<
 }
 
 /** A weight in the keeper's unit, with a second input for ounces. The field's value includes the units: `3 lb 8 oz`. */
-export function FormWeightRow<Values extends FieldValues>({ label, ...fieldProps }: FormWeightRowProps<Values>): ReactElement {
+export function FormWeightRow<Values extends FieldValues>({
+  label,
+  ...fieldProps
+}: FormWeightRowProps<Values>): ReactElement {
   const { t, weightUnit } = useLocalizer();
   const { fontScale } = useWindowDimensions();
   const { value, setValue, errorMessage, setFocusTarget } = useFormField(fieldProps);
@@ -49,7 +52,15 @@ export function FormWeightRow<Values extends FieldValues>({ label, ...fieldProps
       ) : null}
     </View>
   );
-  return <InputRow {...getInputProps(weightUnit)} ref={setFocusTarget} label={label} errorMessage={errorMessage} trailing={units} />;
+  return (
+    <InputRow
+      {...getInputProps(weightUnit)}
+      ref={setFocusTarget}
+      label={label}
+      errorMessage={errorMessage}
+      trailing={units}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -44,7 +44,9 @@ function findChoiceIssues(texts: readonly (string | null)[]): FieldIssue[] {
   const choiceCount = texts.filter((text) => text !== null).length;
   if (choiceCount === 0) return [{ field: 'choices.0.text', failure: { code: 'choiceRequired' } }];
   if (choiceCount > MAX_CHOICE_COUNT) {
-    return [{ field: `choices.${texts.length - 1}.text`, failure: { code: 'tooManyChoices', limit: MAX_CHOICE_COUNT } }];
+    return [
+      { field: `choices.${texts.length - 1}.text`, failure: { code: 'tooManyChoices', limit: MAX_CHOICE_COUNT } },
+    ];
   }
   return texts.flatMap((text, index): FieldIssue[] =>
     text !== null && texts.indexOf(text) < index

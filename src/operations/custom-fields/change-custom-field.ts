@@ -30,7 +30,8 @@ interface FieldChangePlan {
 function findEditedChoice({ choices }: CustomFieldInput, value: string): string | null {
   const filledChoices = choices.filter(({ text }) => text.trim() !== '');
   const choice =
-    filledChoices.find(({ storedText }) => storedText === value) ?? filledChoices.find(({ text }) => text.trim() === value);
+    filledChoices.find(({ storedText }) => storedText === value) ??
+    filledChoices.find(({ text }) => text.trim() === value);
   return choice?.text.trim() ?? null;
 }
 
@@ -61,9 +62,17 @@ async function planFieldChange(
 }
 
 /** Counts the values that `changeCustomField` would delete. Invalid input throws as it does there. */
-export async function countDiscardedValues(services: Services, localizer: Localizer, change: FieldChange): Promise<number> {
-  const { valueChanges } = await services.database.runQuery((session) => planFieldChange(services, session, localizer, change));
-  return valueChanges.filter(({ newValue }) => newValue === null).reduce((sum, { animalCount }) => sum + animalCount, 0);
+export async function countDiscardedValues(
+  services: Services,
+  localizer: Localizer,
+  change: FieldChange,
+): Promise<number> {
+  const { valueChanges } = await services.database.runQuery((session) =>
+    planFieldChange(services, session, localizer, change),
+  );
+  return valueChanges
+    .filter(({ newValue }) => newValue === null)
+    .reduce((sum, { animalCount }) => sum + animalCount, 0);
 }
 
 /** Updates a definition. Its values are converted where that loses nothing, and deleted otherwise. */

@@ -36,12 +36,21 @@ interface Conversion {
 }
 
 /** Returns `value` of `source` serialized for `target`, or null if that would lose or guess anything. */
-export function convertCustomValue(localizer: Localizer, { source, target, today }: Conversion, value: string): string | null {
+export function convertCustomValue(
+  localizer: Localizer,
+  { source, target, today }: Conversion,
+  value: string,
+): string | null {
   if (!canConvertBetween([source.type, target.type])) return null;
   if (target.type === 'number' && LEADING_ZERO_PATTERN.test(value)) return null;
 
   const { deviceLocale, datePattern } = localizer;
-  const format = { decimalSeparator: deviceLocale.decimalSeparator, weightUnit: null, dateOrder: datePattern.order, today };
+  const format = {
+    decimalSeparator: deviceLocale.decimalSeparator,
+    weightUnit: null,
+    dateOrder: datePattern.order,
+    today,
+  };
   const results = listExactTexts(localizer, source, value).map((text) => parseCustomValue(target, text, format));
   return results.find((result) => 'value' in result)?.value ?? null;
 }

@@ -8,8 +8,14 @@ import type { Localizer } from '../../i18n/localizer';
 import type { Services } from '../../services/services';
 import { canAddCertificateField, writeNewCustomField } from './write-custom-field';
 
-export function createCustomField(services: Services, speciesId: string, input: CustomFieldInput): Promise<CustomField> {
-  return services.database.runTransaction((transaction) => writeNewCustomField(services, transaction, speciesId, input));
+export function createCustomField(
+  services: Services,
+  speciesId: string,
+  input: CustomFieldInput,
+): Promise<CustomField> {
+  return services.database.runTransaction((transaction) =>
+    writeNewCustomField(services, transaction, speciesId, input),
+  );
 }
 
 export function createStarterField(

@@ -7,7 +7,11 @@ import type { Services } from '../../services/services';
 import { listExactTexts } from './convert-custom-value';
 
 /** Returns the choices with which `field` keeps every value as a choice field, or none if that takes too many. */
-export async function suggestChoices(services: Services, localizer: Localizer, field: CustomField): Promise<ChoiceInput[]> {
+export async function suggestChoices(
+  services: Services,
+  localizer: Localizer,
+  field: CustomField,
+): Promise<ChoiceInput[]> {
   const values = await services.database.runQuery((session) =>
     selectFirstDistinctValues(session, field.id, MAX_CHOICE_COUNT + 1),
   );

@@ -19,7 +19,10 @@ export function canAddCertificateField(fields: readonly CustomField[]): boolean 
 }
 
 /** Parses `input` and checks it against `otherFields`, the remaining fields of its species. */
-export function validateCustomField(input: CustomFieldInput, otherFields: readonly CustomField[]): CustomFieldDefinition {
+export function validateCustomField(
+  input: CustomFieldInput,
+  otherFields: readonly CustomField[],
+): CustomFieldDefinition {
   const definition = parseCustomFieldInput(input);
   if (otherFields.some(({ label }) => toNameKey(label) === toNameKey(definition.label))) {
     throw new ValidationError({ field: 'label', failure: { code: 'duplicateFieldLabel' } });

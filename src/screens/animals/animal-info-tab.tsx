@@ -35,7 +35,9 @@ export function AnimalInfoTab({ animal }: { animal: AnimalDetail }): ReactElemen
           {details.map(({ label, value }) => (value ? <ListRow key={label} title={label} value={value} /> : null))}
           {customFields.map((field) => {
             const value = animal.customValues[field.id];
-            return value ? <ListRow key={field.id} title={field.label} value={formatCustomValue(localizer, field, value)} /> : null;
+            return value ? (
+              <ListRow key={field.id} title={field.label} value={formatCustomValue(localizer, field, value)} />
+            ) : null;
           })}
         </RowGroup>
       </Section>

@@ -28,7 +28,12 @@ export function DetailFields({ form }: { form: UseFormReturn<AnimalInput> }): Re
     <Section title={t('animals.edit.moreDetails')}>
       <RowGroup>
         <FormTextRow form={form} name="color" label={t('animals.field.color')} />
-        <FormTextRow form={form} name="registrationNo" label={t('animals.field.registrationNo')} autoCapitalize="characters" />
+        <FormTextRow
+          form={form}
+          name="registrationNo"
+          label={t('animals.field.registrationNo')}
+          autoCapitalize="characters"
+        />
         {customFields.map((field) => (
           <CustomValueRow key={field.id} form={form} field={field} />
         ))}

@@ -33,7 +33,12 @@ export function CertificateField({ form, otherFields }: CertificateFieldProps): 
     <Section title={t('customFields.form.certificate')} footnote={footnote}>
       <RowGroup>
         <FieldFrame ref={setFocusTarget} errorMessage={errorMessage}>
-          <SwitchRow title={t('customFields.form.showOnCertificate')} value={value} onValueChange={setValue} isDisabled={isLimitReached} />
+          <SwitchRow
+            title={t('customFields.form.showOnCertificate')}
+            value={value}
+            onValueChange={setValue}
+            isDisabled={isLimitReached}
+          />
         </FieldFrame>
       </RowGroup>
     </Section>

@@ -35,7 +35,11 @@ export function CustomFieldEditScreen(): ReactElement {
     },
     onSaved: () => router.back(),
   });
-  const lossCheck = useOperation(countDiscardedValues, { isReadOnly: true, onSuccess: confirmLoss, onError: showSaveError });
+  const lossCheck = useOperation(countDiscardedValues, {
+    isReadOnly: true,
+    onSuccess: confirmLoss,
+    onError: showSaveError,
+  });
 
   function confirmLoss(count: number): void {
     if (count === 0) {

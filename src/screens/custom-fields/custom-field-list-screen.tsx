@@ -46,7 +46,9 @@ export function CustomFieldListScreen(): ReactElement {
           leading={<Icon icon={getSpeciesIcon(species.builtInKey)} color="primary" />}
           title={t('animals.field.species')}
           value={getSpeciesName(localizer, species)}
-          onPress={() => openSheet(<SpeciesPicker selectedId={speciesId} onSelect={({ id }) => setSpeciesId(id)} />, 'tall')}
+          onPress={() =>
+            openSheet(<SpeciesPicker selectedId={speciesId} onSelect={({ id }) => setSpeciesId(id)} />, 'tall')
+          }
         />
       </RowGroup>
       {fields.length === 0 ? (

@@ -20,7 +20,11 @@ export function CustomFieldRow({ field }: { field: CustomField }): ReactElement 
     field.showOnCertificate ? t('customFields.onCertificate') : null,
   ];
   return (
-    <Touchable feedback="highlight" onPress={() => router.navigate({ pathname: '/custom-field-edit', params })} style={rowStyles.row}>
+    <Touchable
+      feedback="highlight"
+      onPress={() => router.navigate({ pathname: '/custom-field-edit', params })}
+      style={rowStyles.row}
+    >
       <IconTile icon={FIELD_TYPE_ICONS[field.type]} size={40} />
       <RowText title={field.label} titleVariant="bodyMedium" subtitle={joinDetails(details)} />
     </Touchable>

@@ -22,6 +22,11 @@ export function DeleteFieldButton({ field, onDeleted }: { field: CustomField; on
       }),
   });
   return (
-    <Button label={t('customFields.deletion.action')} variant="danger" isBusy={deletion.isPending} onPress={() => impactCheck.run(field.id)} />
+    <Button
+      label={t('customFields.deletion.action')}
+      variant="danger"
+      isBusy={deletion.isPending}
+      onPress={() => impactCheck.run(field.id)}
+    />
   );
 }

@@ -24,7 +24,9 @@ export function StarterSection({ speciesId, onCreated }: StarterSectionProps): R
   const { t } = localizer;
   const { haptics } = useServices();
   const labelKeys = useCustomFields(speciesId).map(({ label }) => toNameKey(label));
-  const starters = STARTER_FIELDS.filter(({ key }) => !labelKeys.includes(toNameKey(t(`customFields.starters.${key}`))));
+  const starters = STARTER_FIELDS.filter(
+    ({ key }) => !labelKeys.includes(toNameKey(t(`customFields.starters.${key}`))),
+  );
   const creation = useOperation(createStarterField, {
     onSuccess: () => {
       haptics.playFeedback('success');

@@ -1,9 +1,10 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { FormIntegerRow } from '../../components/forms/form-integer-row';
 import { FormLoader } from '../../components/forms/form-loader';
 import { FormScreen } from '../../components/forms/form-screen';
-import { FormTextField, FormTextRow, nextFieldProps } from '../../components/forms/form-text-input';
+import { FormTextField, nextFieldProps } from '../../components/forms/form-text-input';
 import type { SpeciesUsage } from '../../domain/species/species';
 import { useEditForm } from '../../hooks/use-edit-form';
 import { useLocalizer } from '../../hooks/use-localizer';
@@ -37,10 +38,22 @@ function SpeciesForm({ title, initialSpecies }: SpeciesFormProps): ReactElement 
 
   return (
     <FormScreen title={title} onSave={submitForm} isSaving={isSaving}>
-      <FormTextField {...nextFieldProps} form={form} name="name" label={t('species.name')} variant="name" autoFocus={!species} />
+      <FormTextField
+        {...nextFieldProps}
+        form={form}
+        name="name"
+        label={t('species.name')}
+        variant="name"
+        autoFocus={!species}
+      />
       <Section title={t('species.gestation')} footnote={t('species.gestationHint')}>
         <RowGroup>
-          <FormTextRow form={form} name="gestationDays" label={t('species.gestationDays')} />
+          <FormIntegerRow
+            form={form}
+            name="gestationDays"
+            label={t('species.gestationDays')}
+            placeholder={t('customFields.notRecorded')}
+          />
         </RowGroup>
       </Section>
       {species ? (

@@ -29,7 +29,10 @@ export function SpeciesListScreen(): ReactElement {
         {(allSpecies) => (
           <ScrollContent>
             <SpeciesSection title={t('species.ownTitle')} speciesList={allSpecies.filter(isOwnSpecies)} />
-            <SpeciesSection title={t('species.otherTitle')} speciesList={allSpecies.filter((species) => !isOwnSpecies(species))} />
+            <SpeciesSection
+              title={t('species.otherTitle')}
+              speciesList={allSpecies.filter((species) => !isOwnSpecies(species))}
+            />
           </ScrollContent>
         )}
       </QueryContent>

@@ -28,7 +28,13 @@ export function SpeciesSection({ title, speciesList }: SpeciesSectionProps): Rea
         {sortByName(speciesList, (species) => getSpeciesName(localizer, species)).map((species) => (
           <ListRow
             key={species.id}
-            leading={<IconTile icon={getSpeciesIcon(species.builtInKey)} tone={isSpeciesInUse(species) ? 'primary' : 'neutral'} size={40} />}
+            leading={
+              <IconTile
+                icon={getSpeciesIcon(species.builtInKey)}
+                tone={isSpeciesInUse(species) ? 'primary' : 'neutral'}
+                size={40}
+              />
+            }
             title={getSpeciesName(localizer, species)}
             titleVariant="bodyMedium"
             subtitle={joinDetails([

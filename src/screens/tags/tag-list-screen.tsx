@@ -35,7 +35,11 @@ export function TagListScreen(): ReactElement {
   }
 
   const addButton = (
-    <Button icon={Plus} label={t('tags.newTitle')} onPress={() => openSheet(<NewTagSheet storedTags={query.data ?? []} />, 'tall')} />
+    <Button
+      icon={Plus}
+      label={t('tags.newTitle')}
+      onPress={() => openSheet(<NewTagSheet storedTags={query.data ?? []} />, 'tall')}
+    />
   );
 
   return (
