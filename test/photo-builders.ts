@@ -20,7 +20,10 @@ export async function createPhotoFixture(width = 40, height = 30): Promise<Photo
   return { bytes: await image.png().toBuffer() };
 }
 
-export function pickFixtures(services: TestServices, fixtures: readonly PhotoFixture[]): Promise<readonly PickedPhoto[]> {
+export function pickFixtures(
+  services: TestServices,
+  fixtures: readonly PhotoFixture[],
+): Promise<readonly PickedPhoto[]> {
   services.photoPicker.setNextPhotos(fixtures);
   return pickPhotos(services, null, 'library');
 }

@@ -13,7 +13,7 @@ import { MILESTONE_ANCHORS } from '../domain/breeding/milestone';
 import { PLAN_STATUSES } from '../domain/breeding/plan-status';
 import { CUSTOM_FIELD_TYPES } from '../domain/custom-fields/custom-field';
 import { SALE_STATUSES } from '../domain/sales/sale';
-import { DATE_FORMATS, type GenerationCount,LANGUAGES, PAPER_SIZES, WEIGHT_UNITS } from '../domain/settings/settings';
+import { DATE_FORMATS, type GenerationCount, LANGUAGES, PAPER_SIZES, WEIGHT_UNITS } from '../domain/settings/settings';
 import { BUILT_IN_SPECIES_KEYS } from '../domain/species/species';
 
 export const species = sqliteTable('species', {
@@ -39,6 +39,7 @@ export const settings = sqliteTable('settings', {
   weightUnit: text('weight_unit', { enum: WEIGHT_UNITS }).notNull(),
   paperSize: text('paper_size', { enum: PAPER_SIZES }).notNull(),
   defaultGenerationCount: integer('default_generation_count').$type<GenerationCount>().notNull(),
+  showCoiOnCertificate: integer('show_coi_on_certificate', { mode: 'boolean' }).notNull().default(false),
   hasCompletedOnboarding: integer('has_completed_onboarding', { mode: 'boolean' }).notNull().default(false),
   activeTreeId: text('active_tree_id').references(() => trees.id, { onDelete: 'set null' }),
   breederName: text('breeder_name'),

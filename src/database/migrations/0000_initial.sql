@@ -167,6 +167,7 @@ CREATE TABLE `settings` (
 	`weight_unit` text NOT NULL,
 	`paper_size` text NOT NULL,
 	`default_generation_count` integer NOT NULL,
+	`show_coi_on_certificate` integer DEFAULT false NOT NULL,
 	`has_completed_onboarding` integer DEFAULT false NOT NULL,
 	`active_tree_id` text,
 	`breeder_name` text,

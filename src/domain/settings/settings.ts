@@ -22,6 +22,7 @@ export interface Preferences {
   readonly weightUnit: WeightUnit;
   readonly paperSize: PaperSize;
   readonly defaultGenerationCount: GenerationCount;
+  readonly showCoiOnCertificate: boolean;
 }
 
 export interface BreederProfile {
@@ -50,5 +51,6 @@ export function getDefaultPreferences({ preferredLanguageCodes, regionCode }: De
     weightUnit: regionCode === 'US' ? 'lb' : 'kg',
     paperSize: regionCode !== null && LETTER_PAPER_REGIONS.has(regionCode) ? 'letter' : 'a4',
     defaultGenerationCount: 4,
+    showCoiOnCertificate: false,
   };
 }

@@ -6,7 +6,7 @@ import type { Density } from '../layout/density';
 import type { CreateElements, LayOutContent } from '../layout/lay-out-row';
 import { layOutParagraphs, type Paragraph, stackParagraphs } from '../layout/paragraphs';
 import { describeAncestor, type Generation } from './ancestor-text';
-import type { Certificate, CertificateAnimal } from './certificate';
+import { type Certificate, type CertificateAnimal, DETAILED_GENERATION_COUNT } from './certificate';
 import { COLORS_BY_SEX, PRINT_COLORS } from './certificate-colors';
 import { layOutPortrait, MINIMUM_PORTRAIT_SIZE } from './portrait';
 
@@ -60,7 +60,8 @@ function layOutPortraitBesideText(cell: AncestorCell, frame: Frame, density: Den
 /** Parents always have a portrait. Generations 2 and 3 have portraits if any animal in the column has a photo. */
 function selectCellLayout(generation: Generation, cells: readonly AncestorCell[]): LayOutCell {
   if (generation === 1) return layOutPortraitAboveText;
-  const hasPortraits = generation <= 3 && cells.some((cell) => cell.animal?.photoDataUri !== undefined);
+  const hasPortraits =
+    generation <= DETAILED_GENERATION_COUNT && cells.some((cell) => cell.animal?.photoDataUri !== undefined);
   return hasPortraits ? layOutPortraitBesideText : layOutTextOnly;
 }
 

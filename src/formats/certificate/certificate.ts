@@ -9,6 +9,9 @@ import type { GenerationCount } from '../../domain/settings/settings';
  */
 export const MAX_EXTRA_FACT_COUNT = 4;
 
+/** The generations that print photos and `extraFacts`. */
+export const DETAILED_GENERATION_COUNT = 3;
+
 /** Translated and formatted for printing. */
 export interface CertificateFact {
   readonly label: string;

@@ -1,5 +1,10 @@
 import { createTestCollection } from '../../../test/builders';
-import { createPhotoFixture, interruptCamera, listImageFileDirectories, pickFixtures } from '../../../test/photo-builders';
+import {
+  createPhotoFixture,
+  interruptCamera,
+  listImageFileDirectories,
+  pickFixtures,
+} from '../../../test/photo-builders';
 import { UNMONITORED } from '../../domain/progress';
 import { listPhotos } from './list-photos';
 import { pickPhotos } from './pick-photos';

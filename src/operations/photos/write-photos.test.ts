@@ -1,5 +1,10 @@
 import { createTestCollection } from '../../../test/builders';
-import { addTestPhotos, createPhotoFixture, listImageFileDirectories, pickFixtures } from '../../../test/photo-builders';
+import {
+  addTestPhotos,
+  createPhotoFixture,
+  listImageFileDirectories,
+  pickFixtures,
+} from '../../../test/photo-builders';
 import { animals } from '../../database/schema';
 import { UNMONITORED } from '../../domain/progress';
 import { saveAnimal } from '../animals/save-animal';

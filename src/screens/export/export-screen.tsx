@@ -14,26 +14,36 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollContent } from '../../ui/scroll-content';
 import { BreederProfileRow } from './breeder-profile-row';
 import { CertificatePreview } from './certificate-preview';
+import { CoiSwitchRow } from './coi-switch-row';
 import { GenerationsSection } from './generations-section';
+import { IncompleteAnimalList } from './incomplete-animal-list';
 import { PaperSizeSection } from './paper-size-section';
 import { ShareButton } from './share-button';
 
-/** Exports the certificate of `animalId`. Without a valid `generationCount` parameter it starts at the default. */
+type ExportParameter = 'animalId' | 'sireId' | 'damId' | 'generationCount';
+
+/**
+ * Exports the certificate of `animalId`, or the trial pedigree of a litter of `sireId` and `damId`.
+ * Without a valid `generationCount` parameter it starts at the default.
+ */
 export function ExportScreen(): ReactElement {
-  const { animalId, generationCount: requestedCount } = useLocalSearchParams<{
-    animalId: string;
-    generationCount?: string;
-  }>();
+  const {
+    animalId = '',
+    sireId,
+    damId,
+    generationCount: requestedCount,
+  } = useLocalSearchParams<Partial<Record<ExportParameter, string>>>();
+  const subject = sireId && damId ? { sireId, damId } : { animalId };
   const localizer = useLocalizer();
   const { t } = localizer;
   const router = useRouter();
-  const { defaultGenerationCount, language, dateFormat } = useSettings();
+  const { defaultGenerationCount, language, dateFormat, weightUnit } = useSettings();
   const [generationCount, setGenerationCount] = useState(
     GENERATION_COUNTS.find((count) => String(count) === requestedCount) ?? defaultGenerationCount,
   );
   const query = useOperationQuery(
-    ['certificate', animalId, generationCount, language, dateFormat],
-    (services) => prepareCertificate(services, localizer, { animalId, generationCount }),
+    ['certificate', subject, generationCount, language, dateFormat, weightUnit],
+    (services) => prepareCertificate(services, localizer, { ...subject, generationCount }),
     { keepsPreviousData: true },
   );
 
@@ -47,8 +57,10 @@ export function ExportScreen(): ReactElement {
         {(certificate) => (
           <ScrollContent>
             <CertificatePreview {...certificate} />
+            <IncompleteAnimalList animals={certificate.incompleteAnimals} />
             <GenerationsSection generationCount={generationCount} onChange={setGenerationCount} />
             <PaperSizeSection />
+            <CoiSwitchRow pairing={certificate.pedigree.animal} />
             <BreederProfileRow />
           </ScrollContent>
         )}

@@ -44,6 +44,7 @@ export const certificate = {
     incompleteMessage: 'A registrar may refuse a pedigree with gaps. Tap an animal to fill them in.',
     missingFields: 'Missing: {{labels}}',
     showAllIncomplete: 'Show all {{total, number}}',
+    coiUnknown: 'Too little is known to print it here',
   },
   profile: {
     title: 'Breeder profile',

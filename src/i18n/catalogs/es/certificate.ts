@@ -46,6 +46,7 @@ export const certificate: typeof english.certificate = {
     incompleteMessage: 'Un registro puede rechazar un pedigrí incompleto. Toca un animal para completarlo.',
     missingFields: 'Falta: {{labels}}',
     showAllIncomplete: 'Mostrar los {{total, number}}',
+    coiUnknown: 'Faltan datos para imprimirla aquí',
   },
   profile: {
     title: 'Perfil del criador',

@@ -47,6 +47,7 @@ export const certificate: typeof english.certificate = {
     incompleteMessage: 'Un livre des origines peut refuser un pedigree incomplet. Touchez un animal pour le compléter.',
     missingFields: 'Manque : {{labels}}',
     showAllIncomplete: 'Afficher les {{total, number}}',
+    coiUnknown: 'Trop peu de données pour l’imprimer ici',
   },
   profile: {
     title: 'Profil d’éleveur',

@@ -46,6 +46,7 @@ export const certificate: typeof english.certificate = {
     incompleteMessage: 'Un registro può rifiutare un pedigree incompleto. Tocca un animale per completarlo.',
     missingFields: 'Manca: {{labels}}',
     showAllIncomplete: 'Mostra tutti ({{total, number}})',
+    coiUnknown: 'Dati insufficienti per stamparla qui',
   },
   profile: {
     title: 'Profilo allevatore',

@@ -46,6 +46,7 @@ export const certificate: typeof english.certificate = {
     incompleteMessage: 'Een stamboek kan een onvolledige afstamming weigeren. Tik op een dier om die aan te vullen.',
     missingFields: 'Ontbreekt: {{labels}}',
     showAllIncomplete: 'Alle {{total, number}} tonen',
+    coiUnknown: 'Hier is daarvoor te weinig bekend',
   },
   profile: {
     title: 'Profiel van fokker',

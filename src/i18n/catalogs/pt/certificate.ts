@@ -46,6 +46,7 @@ export const certificate: typeof english.certificate = {
     incompleteMessage: 'Um registro pode recusar um pedigree incompleto. Toque em um animal para completá-lo.',
     missingFields: 'Falta: {{labels}}',
     showAllIncomplete: 'Mostrar todos os {{total, number}}',
+    coiUnknown: 'Faltam dados para imprimi-la aqui',
   },
   profile: {
     title: 'Perfil do criador',
