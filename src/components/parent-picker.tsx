@@ -67,6 +67,7 @@ export function ParentPicker({ child, role, onSelect }: ParentPickerProps): Reac
           ) : (
             <GroupedList
               items={animals}
+              scrollResetKey={searchText}
               onEndReached={loadNextPage}
               renderRow={(animal) => (
                 <AnimalRow

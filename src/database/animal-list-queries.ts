@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, exists, inArray, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { AnimalSummary } from '../domain/animals/animal';
-import type { AnimalFilter, AnimalSortOrder } from '../domain/animals/animal-filter';
+import { type AnimalFilter, type AnimalSortOrder, countCriteria } from '../domain/animals/animal-filter';
 import { SALE_STATUSES, type SaleStatus } from '../domain/sales/sale';
 import type { Species } from '../domain/species/species';
 import { toSearchTerms } from '../domain/text/search-key';
@@ -9,18 +9,37 @@ import type { DatabaseSession } from '../services/database';
 import { selectAnimalSummaries } from './animal-summary-queries';
 import { animals, animalTags, customFields, customFieldValues, sales, species } from './schema';
 
+/** Up to this many matches are sorted directly. With more, scanning the sort order's index fills a page sooner. */
+const MAX_SORTED_MATCH_COUNT = 1000;
+
 const rowId = sql`${animals}.rowid`;
 
-const ORDER_TERMS: Record<AnimalSortOrder, SQL[]> = {
-  name: [asc(animals.sortKey), asc(rowId)],
-  age: [desc(animals.birthDate), asc(animals.sortKey), asc(rowId)],
-  newest: [desc(animals.createdAt), desc(rowId)],
+/** The `terms` of each order are the columns of its index, so a scan of the index needs no sorting. */
+const ORDERINGS: Record<AnimalSortOrder, { indexName: string; terms: SQL[] }> = {
+  name: { indexName: 'animals_by_name', terms: [asc(animals.sortKey), asc(rowId)] },
+  age: {
+    indexName: 'animals_by_age',
+    terms: [
+      desc(animals.birthDate),
+      asc(animals.isDeceased),
+      asc(animals.isExternal),
+      asc(animals.sortKey),
+      asc(rowId),
+    ],
+  },
+  newest: {
+    indexName: 'animals_by_creation',
+    terms: [desc(animals.createdAt), desc(animals.isDeceased), desc(animals.isExternal), desc(rowId)],
+  },
 };
 
 function matchesSearchTerm(term: string): SQL {
-  return sql`(instr(${animals.searchKey}, ${term}) > 0 OR ${animals.id} IN (
-    SELECT animal_id FROM ${customFieldValues}
-    WHERE field_id IN (SELECT id FROM ${customFields} WHERE type IN ('text', 'choice')) AND instr(search_key, ${term}) > 0
+  // GLOB scans faster than `instr`. Brackets make its wildcards literal.
+  const pattern = `*${term.replace(/[*?[]/g, '[$&]')}*`;
+  return sql`(${animals.searchKey} GLOB ${pattern} OR ${rowId} IN (
+    SELECT animal.rowid FROM ${customFieldValues} AS custom CROSS JOIN ${animals} AS animal ON animal.id = custom.animal_id
+    WHERE custom.field_id IN (SELECT id FROM ${customFields} WHERE type IN ('text', 'choice'))
+      AND custom.search_key GLOB ${pattern}
   ))`;
 }
 
@@ -65,19 +84,41 @@ export function toFilterCondition(filter: AnimalFilter): SQL | undefined {
 
 /** Returns the ORDER BY terms of `filter`. */
 export function toFilterOrder({ sortOrder = 'name' }: AnimalFilter): SQL[] {
-  return ORDER_TERMS[sortOrder];
+  return ORDERINGS[sortOrder].terms;
 }
 
-export function selectAnimalPage(
+/** Names the index because, without statistics, SQLite's planner takes every index on `tree_id` for equally good. */
+function toRowIdQuery(filter: AnimalFilter, indexName: string): SQL {
+  return sql`SELECT ${rowId} AS row_id FROM ${animals} INDEXED BY ${sql.identifier(indexName)}
+    WHERE ${toFilterCondition(filter)}`;
+}
+
+/** Tags and sale statuses give ids to look up. Every other filter scans the tree. */
+function toUnorderedRowIdQuery(filter: AnimalFilter): SQL {
+  const hasIdCriteria = countCriteria(filter, ['tagIds', 'saleStatuses']) > 0;
+  return toRowIdQuery(filter, hasIdCriteria ? 'animals_by_id' : 'animals_by_search_key');
+}
+
+/** Returns the query for the row ids of `filter` that is the fastest to sort. */
+async function planRowIdQuery(session: DatabaseSession, filter: AnimalFilter): Promise<SQL> {
+  const [matchCount, rowIdsJson] = await session.get<[number, string]>(sql`
+    SELECT count(*), json_group_array(row_id)
+    FROM (${toUnorderedRowIdQuery(filter)} LIMIT ${MAX_SORTED_MATCH_COUNT + 1})`);
+  return matchCount > MAX_SORTED_MATCH_COUNT
+    ? toRowIdQuery(filter, ORDERINGS[filter.sortOrder ?? 'name'].indexName)
+    : sql`SELECT ${rowId} FROM ${animals} WHERE ${rowId} IN (SELECT value FROM json_each(${rowIdsJson}))`;
+}
+
+export async function selectAnimalPage(
   session: DatabaseSession,
   filter: AnimalFilter,
-  range: { readonly offset: number; readonly limit: number },
+  { offset, limit }: { readonly offset: number; readonly limit: number },
 ): Promise<AnimalSummary[]> {
-  return selectAnimalSummaries(session, {
-    condition: toFilterCondition(filter),
-    order: toFilterOrder(filter),
-    ...range,
-  });
+  const order = toFilterOrder(filter);
+  const rowIdQuery = await planRowIdQuery(session, filter);
+  // The subquery applies `offset`, so the skipped rows are never joined.
+  const condition = sql`${rowId} IN (${rowIdQuery} ORDER BY ${sql.join(order, sql`, `)} LIMIT ${limit} OFFSET ${offset})`;
+  return selectAnimalSummaries(session, { condition, order });
 }
 
 /** Returns the ids of all animals that match `filter`, in its order. */
@@ -91,7 +132,8 @@ export async function selectMatchingIds(session: DatabaseSession, filter: Animal
 }
 
 export async function countMatchingAnimals(session: DatabaseSession, filter: AnimalFilter): Promise<number> {
-  return session.$count(animals, toFilterCondition(filter));
+  const [matchCount] = await session.get<[number]>(sql`SELECT count(*) FROM (${toUnorderedRowIdQuery(filter)})`);
+  return matchCount;
 }
 
 /** Returns the species of which `treeId` has an animal. */

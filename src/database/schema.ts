@@ -1,3 +1,4 @@
+import { desc } from 'drizzle-orm';
 import {
   type AnySQLiteColumn,
   index,
@@ -81,7 +82,20 @@ export const animals = sqliteTable(
   },
   (table) => [
     index('animals_by_name').on(table.treeId, table.sortKey),
-    index('animals_by_species').on(table.speciesId),
+    // Deceased and external animals cluster among the oldest, so these two indexes test both flags without a row lookup.
+    index('animals_by_age').on(table.treeId, desc(table.birthDate), table.isDeceased, table.isExternal, table.sortKey),
+    index('animals_by_creation').on(table.treeId, table.createdAt, table.isDeceased, table.isExternal),
+    // These two cover the columns that an `AnimalFilter` tests.
+    index('animals_by_search_key').on(
+      table.treeId,
+      table.searchKey,
+      table.sex,
+      table.isDeceased,
+      table.isExternal,
+      table.speciesId,
+    ),
+    index('animals_by_id').on(table.treeId, table.id, table.sex, table.isDeceased, table.isExternal),
+    index('animals_by_species').on(table.speciesId, table.treeId),
     index('animals_by_sire').on(table.sireId),
     index('animals_by_dam').on(table.damId),
     index('animals_by_litter').on(table.litterId),
@@ -133,7 +147,7 @@ export const customFieldValues = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.animalId, table.fieldId] }),
-    index('custom_field_values_by_field').on(table.fieldId, table.searchKey),
+    index('custom_field_values_by_field').on(table.fieldId, table.searchKey, table.animalId),
   ],
 );
 

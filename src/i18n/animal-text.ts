@@ -8,6 +8,11 @@ export function joinDetails(parts: readonly (string | null | undefined | false)[
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Replaces each space with a no-break space, for a date or an age that must stay on one line. */
+export function preventLineBreaks(text: string | null): string | null {
+  return text?.replace(/ /g, '\u00a0') ?? null;
+}
+
 /** Returns "Deceased", the age of a living animal, or null if its age is unknown. */
 export function describeAge(
   { t }: Localizer,
@@ -25,7 +30,7 @@ export function describeAge(
 export function describeIdentity({ formatDate }: Localizer, animal: AnimalSummary): string {
   return joinDetails([
     animal.registrationNo,
-    animal.birthDate && formatDate(animal.birthDate),
+    preventLineBreaks(animal.birthDate && formatDate(animal.birthDate)),
     animal.color ?? animal.breed,
   ]);
 }

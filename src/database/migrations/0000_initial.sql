@@ -39,7 +39,11 @@ CREATE TABLE `animals` (
 );
 --> statement-breakpoint
 CREATE INDEX `animals_by_name` ON `animals` (`tree_id`,`sort_key`);--> statement-breakpoint
-CREATE INDEX `animals_by_species` ON `animals` (`species_id`);--> statement-breakpoint
+CREATE INDEX `animals_by_age` ON `animals` (`tree_id`,"birth_date" desc,`is_deceased`,`is_external`,`sort_key`);--> statement-breakpoint
+CREATE INDEX `animals_by_creation` ON `animals` (`tree_id`,`created_at`,`is_deceased`,`is_external`);--> statement-breakpoint
+CREATE INDEX `animals_by_search_key` ON `animals` (`tree_id`,`search_key`,`sex`,`is_deceased`,`is_external`,`species_id`);--> statement-breakpoint
+CREATE INDEX `animals_by_id` ON `animals` (`tree_id`,`id`,`sex`,`is_deceased`,`is_external`);--> statement-breakpoint
+CREATE INDEX `animals_by_species` ON `animals` (`species_id`,`tree_id`);--> statement-breakpoint
 CREATE INDEX `animals_by_sire` ON `animals` (`sire_id`);--> statement-breakpoint
 CREATE INDEX `animals_by_dam` ON `animals` (`dam_id`);--> statement-breakpoint
 CREATE INDEX `animals_by_litter` ON `animals` (`litter_id`);--> statement-breakpoint
@@ -73,7 +77,7 @@ CREATE TABLE `custom_field_values` (
 	FOREIGN KEY (`field_id`) REFERENCES `custom_fields`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `custom_field_values_by_field` ON `custom_field_values` (`field_id`,`search_key`);--> statement-breakpoint
+CREATE INDEX `custom_field_values_by_field` ON `custom_field_values` (`field_id`,`search_key`,`animal_id`);--> statement-breakpoint
 CREATE TABLE `custom_fields` (
 	`id` text PRIMARY KEY NOT NULL,
 	`species_id` text NOT NULL,

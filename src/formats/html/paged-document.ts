@@ -10,7 +10,7 @@ import type {
 import type { Language } from '../../domain/settings/settings';
 import type { DocumentFonts, PrintableDocument } from '../../services/pdf-printer';
 import { SEX_SYMBOL_WIDTH_EM } from '../layout/paragraphs';
-import { buildHtmlDocument } from './html-document';
+import { buildHtmlDocument, type HtmlDocumentContent } from './html-document';
 import { buildHtml, type SafeHtml } from './safe-html';
 
 export interface PagedDocument {
@@ -92,12 +92,16 @@ function buildElementHtml(element: PageElement): SafeHtml {
  * Renders one sheet with absolute positions only, so no print engine can reflow it. The sheet is as wide as the paper
  * because WebKit scales the widest content to the paper's width, which makes a CSS point a printed point.
  */
-function buildPageHtml({ width, height, elements }: PageLayout): SafeHtml {
+export function buildPageHtml({ width, height, elements }: PageLayout): SafeHtml {
   const size = `width:${formatPoints(width)};height:${formatPoints(height - PAGE_HEIGHT_TOLERANCE)}`;
   return buildHtml`<section class="page" style="${size}">${elements.map(buildElementHtml)}</section>`;
 }
 
+/** `content.body` holds the results of `buildPageHtml`. */
+export function joinPages(content: Omit<HtmlDocumentContent, 'styleSheet'>): PrintableDocument {
+  return buildHtmlDocument({ ...content, styleSheet: PAGE_STYLE_SHEET });
+}
+
 export function buildPagedDocument({ title, language, pages }: PagedDocument, fonts: DocumentFonts): PrintableDocument {
-  const body = pages.map(buildPageHtml);
-  return buildHtmlDocument({ title, language, pageSize: pages[0], fonts, styleSheet: PAGE_STYLE_SHEET, body });
+  return joinPages({ title, language, pageSize: pages[0], fonts, body: pages.map(buildPageHtml) });
 }

@@ -34,6 +34,7 @@ export function OffspringSection({ parentId }: { parentId: string }): ReactEleme
                   key={animal.id}
                   animal={animal}
                   avatarSize={40}
+                  hasSaleBadge
                   onPress={() => router.navigate(`/animal/${animal.id}`)}
                 />
               ))}
