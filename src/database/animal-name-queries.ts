@@ -1,4 +1,4 @@
-import { and, asc, eq, ne, sql } from 'drizzle-orm';
+import { and, asc, eq, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { AnimalSummary } from '../domain/animals/animal';
 import type { AnimalFilter } from '../domain/animals/animal-filter';
@@ -7,6 +7,11 @@ import type { DatabaseSession } from '../services/database';
 import { toFilterCondition } from './animal-list-queries';
 import { selectAnimalSummaries } from './animal-summary-queries';
 import { animals } from './schema';
+
+/** The first `instr` rejects most rows before the slower concatenation. */
+function hasWordStartingWith(prefix: string): SQL {
+  return sql`instr(${animals.sortKey}, ${prefix}) > 0 AND instr(' ' || ${animals.sortKey}, ${` ${prefix}`}) > 0`;
+}
 
 /**
  * Returns the animals of `filter` that are called `name`, then those in whose name each word of `name` starts a word.
@@ -19,7 +24,7 @@ export async function selectAnimalsByName(
   limit: number,
 ): Promise<AnimalSummary[]> {
   const sortKey = toSortKey(name);
-  const wordConditions = sortKey.split(' ').map((word) => sql`instr(' ' || ${animals.sortKey}, ${` ${word}`}) > 0`);
+  const wordConditions = sortKey.split(' ').map(hasWordStartingWith);
   const exactMatches = await selectAnimalSummaries(session, {
     condition: and(eq(animals.sortKey, sortKey), toFilterCondition(filter)),
     limit,
