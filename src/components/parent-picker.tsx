@@ -22,16 +22,19 @@ export interface ParentPickerProps {
   /** The animal, plan or litter that needs a parent. `id` is absent unless it is a stored animal. */
   child: { id?: string; treeId: string; speciesId: string };
   role: ParentRole;
+  /** Lists every species of the tree. A new parent still takes `child.speciesId`. */
+  includesAllSpecies?: boolean;
   onSelect: (parentId: string) => void;
 }
 
 /** Content for a tall sheet: searches the possible parents, and creates one from the typed name. */
-export function ParentPicker({ child, role, onSelect }: ParentPickerProps): ReactElement {
+export function ParentPicker({ child, role, includesAllSpecies = false, onSelect }: ParentPickerProps): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { closeSheet } = useSheet();
   const [searchText, setSearchText] = useState('');
-  const { query, loadNextPage } = useAnimalList({ ...getParentFilter(child, role), searchText });
+  const speciesId = includesAllSpecies ? undefined : child.speciesId;
+  const { query, loadNextPage } = useAnimalList({ ...getParentFilter({ ...child, speciesId }, role), searchText });
   const creation = useOperation(saveAnimal, { onSuccess: selectParent });
   const name = searchText.trim();
 

@@ -1,9 +1,9 @@
-import { asc, desc, eq, inArray, type SQL,sql } from 'drizzle-orm';
+import { asc, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { AnimalSummary } from '../domain/animals/animal';
 import type { DatabaseSession } from '../services/database';
 import { animals, photos, sales, species } from './schema';
-import { toIdSubquery } from './sql-fragments';
+import { NO_LIMIT, toIdSubquery } from './sql-fragments';
 
 const summaryColumns = {
   id: animals.id,
@@ -24,8 +24,6 @@ const summaryColumns = {
   photoFileName: photos.fileName,
   saleStatus: sales.status,
 };
-
-const NO_LIMIT = -1;
 
 interface SummaryQuery {
   readonly condition: SQL | undefined;

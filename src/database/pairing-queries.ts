@@ -5,7 +5,7 @@ import { ACTIVE_PLAN_STATUSES } from '../domain/breeding/plan-status';
 import type { DatabaseSession } from '../services/database';
 import { breedingPlans, litters } from './schema';
 
-function hasParent(table: typeof breedingPlans | typeof litters, animalId: string): SQL | undefined {
+export function hasParent(table: typeof breedingPlans | typeof litters, animalId: string): SQL | undefined {
   return or(eq(table.sireId, animalId), eq(table.damId, animalId));
 }
 

@@ -1,5 +1,5 @@
-import { type DateOrder, type DatePattern,formatNumericDate } from '../domain/dates/date-text';
-import { toLocalNoon } from '../domain/dates/iso-date';
+import { type DateOrder, type DatePattern, formatNumericDate } from '../domain/dates/date-text';
+import { countDaysBetween, type IsoDate, toLocalNoon } from '../domain/dates/iso-date';
 import { getDatePrecision, getEarliestDay, type PartialDate } from '../domain/dates/partial-date';
 import type { DateFormat } from '../domain/settings/settings';
 
@@ -48,4 +48,21 @@ export function createDateFormatter(
     year: String,
   };
   return (date) => formattersByPrecision[getDatePrecision(date)](date);
+}
+
+const MAX_DAYS_WITHOUT_YEAR = 180;
+const MAX_DAYS_WITH_WEEKDAY = 7;
+
+/** Returns a formatter that omits the year of a date near `today`, and adds the weekday to one in the coming week. */
+export function createNearDateFormatter(
+  languageTag: string,
+  formatDate: (date: PartialDate) => string,
+): (date: IsoDate, today: IsoDate) => string {
+  const formatDayAndMonth = createCalendarFormatter(languageTag, { month: 'short', day: 'numeric' });
+  const formatWithWeekday = createCalendarFormatter(languageTag, { weekday: 'short', month: 'short', day: 'numeric' });
+  return (date, today) => {
+    const dayCount = countDaysBetween(today, date);
+    if (Math.abs(dayCount) > MAX_DAYS_WITHOUT_YEAR) return formatDate(date);
+    return dayCount >= 0 && dayCount <= MAX_DAYS_WITH_WEEKDAY ? formatWithWeekday(date) : formatDayAndMonth(date);
+  };
 }

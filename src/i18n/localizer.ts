@@ -1,8 +1,9 @@
-import { type DatePattern,joinDateParts } from '../domain/dates/date-text';
+import { type DatePattern, joinDateParts } from '../domain/dates/date-text';
+import type { IsoDate } from '../domain/dates/iso-date';
 import type { PartialDate } from '../domain/dates/partial-date';
 import type { DeviceLocale } from '../domain/settings/device-locale';
 import type { Language, Preferences, WeightUnit } from '../domain/settings/settings';
-import { createDateFormatter, getDatePattern } from './date-formatter';
+import { createDateFormatter, createNearDateFormatter, getDatePattern } from './date-formatter';
 import { createTranslator, type Translate } from './translator';
 
 /** Translates and formats for one combination of preferences and device locale. */
@@ -18,6 +19,8 @@ export interface Localizer {
   readonly dateHint: string;
   readonly t: Translate;
   readonly formatDate: (date: PartialDate) => string;
+  /** A shorter form of `formatDate` for schedules. A numeric date format is not shortened. */
+  readonly formatNearDate: (date: IsoDate, today: IsoDate) => string;
   readonly formatNumber: (value: number) => string;
 }
 
@@ -39,10 +42,12 @@ export function createLocalizer(
     formatDate: createDateFormatter(dateFormat, datePattern, languageTag),
     formatNumber: (value: number): string => numberFormat.format(value),
   };
+  const formatNearDate =
+    dateFormat === 'device' ? createNearDateFormatter(languageTag, formatters.formatDate) : formatters.formatDate;
   const t = createTranslator(language, formatters);
   const dateHint = joinDateParts(
     { day: t('common.date.dayHint'), month: t('common.date.monthHint'), year: t('common.date.yearHint') },
     datePattern,
   );
-  return { language, languageTag, deviceLocale, weightUnit, datePattern, dateHint, t, ...formatters };
+  return { language, languageTag, deviceLocale, weightUnit, datePattern, dateHint, t, formatNearDate, ...formatters };
 }

@@ -13,7 +13,7 @@ import { AddRow } from '../add-row';
 import { AnimalRow } from '../animal-row';
 import { ParentPicker, type ParentPickerProps } from '../parent-picker';
 import { FieldFrame } from './field-frame';
-import { type FormFieldProps,useFormField } from './use-form-field';
+import { type FormFieldProps, useFormField } from './use-form-field';
 
 type FormParentRowProps<Values extends FieldValues> = FormFieldProps<Values> & Omit<ParentPickerProps, 'onSelect'>;
 
@@ -21,6 +21,7 @@ type FormParentRowProps<Values extends FieldValues> = FormFieldProps<Values> & O
 export function FormParentRow<Values extends FieldValues>({
   child,
   role,
+  includesAllSpecies,
   ...fieldProps
 }: FormParentRowProps<Values>): ReactElement {
   const localizer = useLocalizer();
@@ -30,7 +31,10 @@ export function FormParentRow<Values extends FieldValues>({
   const { data: parent } = useAnimalSummary(parentId);
 
   function openPicker(): void {
-    openSheet(<ParentPicker child={child} role={role} onSelect={setValue} />, 'tall');
+    openSheet(
+      <ParentPicker child={child} role={role} includesAllSpecies={includesAllSpecies} onSelect={setValue} />,
+      'tall',
+    );
   }
 
   return (

@@ -1,7 +1,8 @@
 import type { AnimalFailure } from '../animals/animal-failure';
+import type { BreedingFailure } from '../breeding/breeding-failure';
+import type { CustomFieldFailure } from '../custom-fields/custom-field-failure';
 import type { CertificateFailure } from '../documents/certificate-failure';
 import type { PhotoFailure } from '../photos/photo-failure';
-import type { CustomFieldFailure } from '../custom-fields/custom-field-failure';
 import type { LimitFailure } from '../premium/limits';
 import type { SaleFailure } from '../sales/sale-failure';
 import type { SpeciesFailure } from '../species/species-failure';
@@ -12,6 +13,7 @@ import type { CommonFailure } from './common-failure';
 export type Failure =
   | CommonFailure
   | AnimalFailure
+  | BreedingFailure
   | LimitFailure
   | CertificateFailure
   | PhotoFailure

@@ -5,6 +5,7 @@ import { requireRecord } from '../../domain/failures/failure';
 import type { DatabaseSession } from '../../services/database';
 import type { Services } from '../../services/services';
 import { getTimestamp, getToday } from '../current-time';
+import { resolveLitterId } from '../litters/resolve-litter-id';
 import { assertAllowance } from '../premium/allowance';
 import { checkChangedParentage, checkNewParentage } from './check-parentage';
 
@@ -38,9 +39,11 @@ export async function writeAnimalChanges(
   changes: Partial<AnimalFields>,
 ): Promise<Animal> {
   const storedAnimal = requireRecord(await selectAnimal(transaction, animalId));
+  const fields = parseAnimalFields({ ...storedAnimal, ...changes }, getToday(services));
   const animal: Animal = {
     ...storedAnimal,
-    ...parseAnimalFields({ ...storedAnimal, ...changes }, getToday(services)),
+    ...fields,
+    litterId: await resolveLitterId(transaction, storedAnimal, fields.damId),
     updatedAt: getTimestamp(services),
   };
   await checkChangedParentage(transaction, storedAnimal, animal);

@@ -1,9 +1,11 @@
 import { useRouter } from 'expo-router';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { ActionSheet, type SheetAction } from '../../components/action-sheet';
+import { usePlanCreation } from '../../components/breeding/use-plan-creation';
 import type { AnimalSummary } from '../../domain/animals/animal';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useSheet } from '../../hooks/use-sheet';
@@ -16,8 +18,10 @@ export function AnimalHeaderActions({ animal }: { animal: AnimalSummary }): Reac
   const router = useRouter();
   const { openSheet } = useSheet();
   const requestDeletion = useAnimalDeletion(animal);
+  const createPlan = usePlanCreation(animal);
 
   const menuActions: SheetAction[] = [
+    { label: t('breeding.action.add'), icon: CalendarHeart, onPress: createPlan },
     { label: t('animals.deletion.action'), icon: Trash, isDestructive: true, onPress: requestDeletion },
   ];
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AnimalAvatar } from '../../components/animal-avatar';
+import { DueBadge } from '../../components/breeding/due-badge';
 import { SexIcon } from '../../components/sex-icon';
 import { TagLabels } from '../../components/tag-labels';
 import { useLocalizer } from '../../hooks/use-localizer';
@@ -41,6 +42,7 @@ export function AnimalHeading({ animal }: { animal: AnimalDetail }): ReactElemen
         </Text>
         <TagLabels tags={animal.tags} />
         <View style={styles.badges}>
+          <DueBadge animalId={animal.id} />
           {animal.isExternal ? <Badge tone="neutral" label={localizer.t('animals.field.isExternal')} /> : null}
         </View>
       </View>

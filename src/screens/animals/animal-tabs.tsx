@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useLocalizer } from '../../hooks/use-localizer';
 import type { AnimalDetail } from '../../operations/animals/get-animal-detail';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { AnimalHistoryTab } from './animal-history-tab';
 import { AnimalInfoTab } from './animal-info-tab';
 import { AnimalPhotosTab } from './animal-photos-tab';
 
@@ -22,6 +23,7 @@ export function AnimalTabs({ animal }: { animal: AnimalDetail }): ReactElement {
       />
       {activeTab === 'info' ? <AnimalInfoTab animal={animal} /> : null}
       <AnimalPhotosTab animalId={animal.id} isActive={activeTab === 'photos'} />
+      {activeTab === 'history' ? <AnimalHistoryTab animal={animal} /> : null}
     </>
   );
 }

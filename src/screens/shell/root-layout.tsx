@@ -1,11 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement,useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { createQueryClient } from '../../hooks/query-client';
 import { createRoutePayloads, RoutePayloadsContext } from '../../hooks/use-route-payloads';
+import { ReminderCoordinator } from './reminder-coordinator';
 import { RootStack } from './root-stack';
 import { StartupGate } from './startup-gate';
 import { TodayProvider } from './today-provider';
@@ -22,6 +23,7 @@ export function RootLayout(): ReactElement {
             <TodayProvider>
               <StartupGate>
                 <RootStack />
+                <ReminderCoordinator />
               </StartupGate>
             </TodayProvider>
           </RoutePayloadsContext>

@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
-import { type BottomTabNavigationOptions,Tabs } from 'expo-router/js-tabs';
+import { type BottomTabNavigationOptions, Tabs } from 'expo-router/js-tabs';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Network from 'lucide-react-native/icons/network';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Settings from 'lucide-react-native/icons/settings';
@@ -41,6 +42,7 @@ export function TabLayout(): ReactElement {
       }}
     >
       <Tabs.Screen name="index" options={createTabOptions(t('common.tabs.animals'), PawPrint)} />
+      <Tabs.Screen name="breeding" options={createTabOptions(t('common.tabs.breeding'), CalendarHeart)} />
       <Tabs.Screen name="trees" options={createTabOptions(t('common.tabs.trees'), Network)} />
       <Tabs.Screen name="settings" options={createTabOptions(t('common.tabs.settings'), Settings)} />
     </Tabs>

@@ -1,3 +1,70 @@
-export const litters = {};
+export const litters = {
+  title: 'Litters',
+  detailTitle: 'Litter',
+  emptyTitle: 'No litters yet',
+  emptyMessage: 'Record a birth, with or without a plan, and add all the offspring at once.',
+  bornCount_one: '{{count, number}} born',
+  bornCount_other: '{{count, number}} born',
+  aliveCount_one: '{{count, number}} alive',
+  aliveCount_other: '{{count, number}} alive',
+  unrecordedCount_one: '{{count, number}} not recorded yet',
+  unrecordedCount_other: '{{count, number}} not recorded yet',
+  recorded: 'Recorded',
+  exporting: 'Creating the certificates',
+  field: {
+    birthDate: 'Birth date',
+    bornCount: 'Born',
+    aliveCount: 'Alive',
+  },
+  action: {
+    record: 'Record litter',
+    edit: 'Edit litter',
+    addOffspring: 'Add offspring',
+    openPlan: 'Open breeding plan',
+    export: 'Export all certificates',
+  },
+  form: {
+    increase: '{{label}}: one more',
+    decrease: '{{label}}: one fewer',
+    createsOffspring: 'Add them as animals',
+    offspringCount: 'How many',
+    offspringLabel: 'Offspring {{position, number}}: {{label}}',
+    offspringHint: 'Keep the suggested names or type your own. Parents, species, breed and birth date are filled in.',
+    existingCount_one:
+      '{{count, number}} animal with this dam and birth date is already recorded and joins the litter.',
+    existingCount_other:
+      '{{count, number}} animals with this dam and birth date are already recorded and join the litter.',
+    lockedCount_one: 'Add {{count, number}} more with Premium',
+    lockedCount_other: 'Add {{count, number}} more with Premium',
+    lockedHint: 'The free version holds {{limit, number}} animals. You can save now and add the rest later.',
+  },
+  correction: {
+    title_one: 'Update {{count, number}} animal too?',
+    title_other: 'Update {{count, number}} animals too?',
+    message: 'The animals of this litter can take the corrected birth date or sire.',
+    damMessage: 'The dam has changed. Animals that keep their previous dam leave this litter.',
+    litterOnly: 'Litter only',
+    litterAndAnimals: 'Update animals',
+  },
+  deletion: {
+    action: 'Delete litter',
+    title: 'Delete this litter?',
+    message: 'Its counts and notes are deleted. Its animals stay in the tree.',
+  },
+  history: {
+    birthLitter: 'Born in',
+    parentLitters: 'Litters as a parent',
+    plans: 'Breeding plans',
+    meanBorn: 'Average born',
+    showMore: 'Show more',
+    emptyTitle: 'No litters or plans yet',
+    emptyMessage: 'The litter this animal was born in, and its own litters and plans, appear here.',
+  },
+};
 
-export const littersFailures = {};
+export const littersFailures = {
+  planHasLitter: 'This plan already has a litter.',
+  birthBeforeMating: 'Cannot be before the mating ({{matingDate, date}}).',
+  aliveExceedsBorn: 'Cannot be more than the number born ({{bornCount, number}}).',
+  animalsExceedBorn: 'The number born cannot be less than the litter’s animals ({{animalCount, number}}).',
+};

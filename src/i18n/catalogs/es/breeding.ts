@@ -1,5 +1,164 @@
 import type * as english from '../en/breeding';
 
-export const breeding: typeof english.breeding = {};
+export const breeding: typeof english.breeding = {
+  activeCount_one: '{{count, number}} plan activo',
+  activeCount_other: '{{count, number}} planes activos',
+  lists: {
+    active: 'Activos',
+    litters: 'Camadas',
+    finished: 'Finalizados',
+  },
+  agenda: {
+    thisWeek: 'Esta semana',
+    later: 'Más adelante',
+    emptyTitle: 'No hay planes activos',
+    emptyMessage: 'Planifica una monta para contar los días hasta el parto y ver qué toca cada semana.',
+  },
+  finished: {
+    emptyTitle: 'No hay planes finalizados',
+    emptyMessage: 'Los planes con parto, fallidos o cancelados se guardan aquí con su diario.',
+  },
+  status: {
+    planned: 'Planificado',
+    mated: 'Cubierta',
+    pregnant: 'Gestante',
+    delivered: 'Parida',
+    failed: 'Fallido',
+    cancelled: 'Cancelado',
+    overdue: 'Con retraso',
+  },
+  mating: {
+    notYet: 'Aún sin cubrir',
+    none: 'Sin fecha de monta',
+    plannedFor: 'Previsto: {{date}}',
+    matedOn: 'Monta: {{date}}',
+    dated: 'Fecha de monta: {{date}}',
+  },
+  due: {
+    today: 'Parto hoy',
+    future: 'Parto: {{date}}',
+    past: 'Se esperaba el {{date}}',
+    inDays_one: 'Parto en {{count, number}} día',
+    inDays_other: 'Parto en {{count, number}} días',
+    overdueDays_one: '{{count, number}} día de retraso',
+    overdueDays_other: '{{count, number}} días de retraso',
+  },
+  countdown: {
+    remaining_one: 'día restante',
+    remaining_other: 'días restantes',
+    overdue_one: 'día de retraso',
+    overdue_other: 'días de retraso',
+    day: 'Día {{elapsedDays, number}} de {{gestationDays, number}}',
+  },
+  timeline: {
+    today: 'Hoy',
+    yesterday: 'Ayer',
+    noDate: 'Sin definir',
+    late: 'Con retraso · {{date}}',
+  },
+  field: {
+    matingDate: 'Fecha de monta',
+    gestationDays: 'Días de gestación',
+    dueDate: 'Parto previsto',
+  },
+  form: {
+    newTitle: 'Nuevo plan',
+    editTitle: 'Editar plan',
+    dates: 'Fechas',
+    gestationHint:
+      'Valor habitual ({{speciesName}}): {{gestationDays, number}}. Otro número solo se aplica a este plan.',
+    firstGestationHint:
+      'Indica los días entre la monta y el parto. Se guardan como valor habitual de la especie ({{speciesName}}).',
+  },
+  action: {
+    add: 'Planificar una monta',
+    recordMating: 'Registrar monta',
+    confirmPregnancy: 'Confirmar gestación',
+    repeat: 'Repetir esta pareja',
+  },
+  finish: {
+    failed: {
+      action: 'Marcar como fallido',
+      title: '¿Marcar este plan como fallido?',
+    },
+    cancelled: {
+      action: 'Cancelar plan',
+      title: '¿Cancelar este plan?',
+    },
+    message: 'Pasa a Finalizados con su diario y no se puede reabrir. Podrás repetir la pareja.',
+    keep: 'Mantener activo',
+  },
+  deletion: {
+    action: 'Eliminar plan',
+    title: '¿Eliminar este plan?',
+    notes_one: 'Se eliminará {{count, number}} nota del diario.',
+    notes_other: 'Se eliminarán {{count, number}} notas del diario.',
+    litter: 'La camada y sus animales se conservan.',
+  },
+  journal: {
+    title: 'Diario',
+    add: 'Añadir nota',
+    newTitle: 'Nueva nota',
+    editTitle: 'Editar nota',
+    text: 'Nota',
+    date: 'Fecha',
+    emptyTitle: 'Escribe la primera nota',
+    examples: 'Apetito, peso, conducta, veterinario',
+    lockedTitle: 'Las notas están bloqueadas',
+    lockedMessage: 'Añade notas con fecha con Premium.',
+    delete: 'Eliminar nota',
+    deleteTitle: '¿Eliminar esta nota?',
+  },
+  reminders: {
+    title: 'Recordatorios',
+    hint: 'La mañana del parto previsto y de cada hito',
+    channelName: 'Recordatorios de cría',
+    blockedTitle: 'Notificaciones desactivadas',
+    blockedMessage: 'No recibirás recordatorios hasta que permitas las notificaciones de esta app.',
+    openSettings: 'Abrir Ajustes',
+    allow: 'Permitir notificaciones',
+    body: {
+      mating: 'La monta está prevista para hoy.',
+      due: 'El parto está previsto para hoy.',
+      milestone: 'Hoy: {{label}}',
+    },
+  },
+  milestones: {
+    title: 'Hitos',
+    manage: 'Editar hitos',
+    add: 'Añadir hito',
+    addStarters: 'Usar estos hitos',
+    newTitle: 'Nuevo hito',
+    editTitle: 'Editar hito',
+    emptyTitle: 'Aún no hay hitos',
+    explanation: 'Cada plan y camada de esta especie muestra sus hitos con fecha, listos para marcar.',
+    label: 'Tarea',
+    anchorLabel: 'Se cuenta desde',
+    anchor: {
+      mating: 'Tras la monta',
+      birth: 'Tras el parto',
+    },
+    offset: {
+      mating: 'Día {{dayOffset, number}} tras la monta',
+      birth: 'Día {{dayOffset, number}} tras el parto',
+    },
+    dayOffset: 'Número de días',
+    day: 'Día {{dayOffset, number}}',
+    delete: 'Eliminar hito',
+    deleteMessage: 'Se quitará de todos los planes y camadas de esta especie.',
+    starter: {
+      pregnancyCheck: 'Palpación',
+      nestBox: 'Poner el nidal',
+      weaning: 'Destete',
+    },
+  },
+};
 
-export const breedingFailures: typeof english.breedingFailures = {};
+export const breedingFailures: typeof english.breedingFailures = {
+  invalidPlanTransition: 'Este paso no es posible en el estado actual del plan.',
+  parentsFollowLitter: 'Este plan tiene una camada. Cambia los padres en la camada y el plan se actualizará.',
+  damRequired: 'Elige a la madre.',
+  pairedInOtherTree: '{{parentName}} está en otro árbol.',
+  damDiedBeforeMating: 'No puede ser posterior a la muerte de la madre {{parentName}} ({{deathDate, date}}).',
+  matingAfterBirth: 'No puede ser posterior al nacimiento de la camada ({{birthDate, date}}).',
+};

@@ -1,5 +1,164 @@
 import type * as english from '../en/breeding';
 
-export const breeding: typeof english.breeding = {};
+export const breeding: typeof english.breeding = {
+  activeCount_one: '{{count, number}} piano attivo',
+  activeCount_other: '{{count, number}} piani attivi',
+  lists: {
+    active: 'Attivi',
+    litters: 'Cucciolate',
+    finished: 'Conclusi',
+  },
+  agenda: {
+    thisWeek: 'Questa settimana',
+    later: 'Più avanti',
+    emptyTitle: 'Nessun piano attivo',
+    emptyMessage: 'Pianifica un accoppiamento per contare i giorni al parto e vedere cosa fare ogni settimana.',
+  },
+  finished: {
+    emptyTitle: 'Nessun piano concluso',
+    emptyMessage: 'I piani portati a termine, falliti o annullati restano qui con il loro diario.',
+  },
+  status: {
+    planned: 'Pianificato',
+    mated: 'Coperta',
+    pregnant: 'Gravida',
+    delivered: 'Ha partorito',
+    failed: 'Fallito',
+    cancelled: 'Annullato',
+    overdue: 'Oltre il termine',
+  },
+  mating: {
+    notYet: 'Non ancora coperta',
+    none: 'Nessuna data di monta',
+    plannedFor: 'Previsto: {{date}}',
+    matedOn: 'Monta: {{date}}',
+    dated: 'Data di monta: {{date}}',
+  },
+  due: {
+    today: 'Parto oggi',
+    future: 'Parto: {{date}}',
+    past: 'Era previsto: {{date}}',
+    inDays_one: 'Parto tra {{count, number}} giorno',
+    inDays_other: 'Parto tra {{count, number}} giorni',
+    overdueDays_one: '{{count, number}} giorno oltre il termine',
+    overdueDays_other: '{{count, number}} giorni oltre il termine',
+  },
+  countdown: {
+    remaining_one: 'giorno al parto',
+    remaining_other: 'giorni al parto',
+    overdue_one: 'giorno di ritardo',
+    overdue_other: 'giorni di ritardo',
+    day: 'Giorno {{elapsedDays, number}} di {{gestationDays, number}}',
+  },
+  timeline: {
+    today: 'Oggi',
+    yesterday: 'Ieri',
+    noDate: 'Non definita',
+    late: 'In ritardo · {{date}}',
+  },
+  field: {
+    matingDate: 'Data di monta',
+    gestationDays: 'Giorni di gestazione',
+    dueDate: 'Parto previsto',
+  },
+  form: {
+    newTitle: 'Nuovo piano',
+    editTitle: 'Modifica piano',
+    dates: 'Date',
+    gestationHint:
+      'Valore predefinito ({{speciesName}}): {{gestationDays, number}}. Un altro numero vale solo per questo piano.',
+    firstGestationHint:
+      'Indica i giorni tra la monta e il parto. Diventano il valore predefinito della specie ({{speciesName}}).',
+  },
+  action: {
+    add: 'Pianifica un accoppiamento',
+    recordMating: 'Registra monta',
+    confirmPregnancy: 'Conferma gravidanza',
+    repeat: 'Ripeti questa coppia',
+  },
+  finish: {
+    failed: {
+      action: 'Segna come fallito',
+      title: 'Segnare questo piano come fallito?',
+    },
+    cancelled: {
+      action: 'Annulla piano',
+      title: 'Annullare questo piano?',
+    },
+    message: 'Passa in Conclusi con il suo diario e non può essere riaperto. Potrai ripetere la coppia.',
+    keep: 'Lascia attivo',
+  },
+  deletion: {
+    action: 'Elimina piano',
+    title: 'Eliminare questo piano?',
+    notes_one: 'Verrà eliminata {{count, number}} nota del diario.',
+    notes_other: 'Verranno eliminate {{count, number}} note del diario.',
+    litter: 'La cucciolata e i suoi animali restano.',
+  },
+  journal: {
+    title: 'Diario',
+    add: 'Aggiungi nota',
+    newTitle: 'Nuova nota',
+    editTitle: 'Modifica nota',
+    text: 'Nota',
+    date: 'Data',
+    emptyTitle: 'Scrivi la prima nota',
+    examples: 'Appetito, peso, comportamento, veterinario',
+    lockedTitle: 'Le note sono bloccate',
+    lockedMessage: 'Aggiungi note datate con Premium.',
+    delete: 'Elimina nota',
+    deleteTitle: 'Eliminare questa nota?',
+  },
+  reminders: {
+    title: 'Promemoria',
+    hint: 'La mattina del parto previsto e di ogni tappa',
+    channelName: 'Promemoria di allevamento',
+    blockedTitle: 'Notifiche disattivate',
+    blockedMessage: 'Non riceverai promemoria finché non consenti le notifiche di questa app.',
+    openSettings: 'Apri Impostazioni',
+    allow: 'Consenti notifiche',
+    body: {
+      mating: 'La monta è prevista per oggi.',
+      due: 'Il parto è previsto per oggi.',
+      milestone: 'Oggi: {{label}}',
+    },
+  },
+  milestones: {
+    title: 'Tappe',
+    manage: 'Modifica tappe',
+    add: 'Aggiungi tappa',
+    addStarters: 'Usa queste tappe',
+    newTitle: 'Nuova tappa',
+    editTitle: 'Modifica tappa',
+    emptyTitle: 'Ancora nessuna tappa',
+    explanation: 'Ogni piano e cucciolata di questa specie mostra le tappe con la data, pronte da spuntare.',
+    label: 'Cosa fare',
+    anchorLabel: 'A partire da',
+    anchor: {
+      mating: 'Dopo la monta',
+      birth: 'Dopo la nascita',
+    },
+    offset: {
+      mating: 'Giorno {{dayOffset, number}} dopo la monta',
+      birth: 'Giorno {{dayOffset, number}} dopo la nascita',
+    },
+    dayOffset: 'Numero di giorni',
+    day: 'Giorno {{dayOffset, number}}',
+    delete: 'Elimina tappa',
+    deleteMessage: 'Verrà rimossa da tutti i piani e le cucciolate di questa specie.',
+    starter: {
+      pregnancyCheck: 'Palpazione',
+      nestBox: 'Inserire il nido',
+      weaning: 'Svezzamento',
+    },
+  },
+};
 
-export const breedingFailures: typeof english.breedingFailures = {};
+export const breedingFailures: typeof english.breedingFailures = {
+  invalidPlanTransition: 'Questo passaggio non è possibile nello stato attuale del piano.',
+  parentsFollowLitter: 'Questo piano ha una cucciolata. Cambia i genitori nella cucciolata e il piano si aggiornerà.',
+  damRequired: 'Scegli la madre.',
+  pairedInOtherTree: '{{parentName}} è in un altro albero.',
+  damDiedBeforeMating: 'Non può essere dopo la morte della madre {{parentName}} ({{deathDate, date}}).',
+  matingAfterBirth: 'Non può essere dopo la nascita della cucciolata ({{birthDate, date}}).',
+};

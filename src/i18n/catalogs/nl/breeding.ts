@@ -1,5 +1,163 @@
 import type * as english from '../en/breeding';
 
-export const breeding: typeof english.breeding = {};
+export const breeding: typeof english.breeding = {
+  activeCount_one: '{{count, number}} actief plan',
+  activeCount_other: '{{count, number}} actieve plannen',
+  lists: {
+    active: 'Actief',
+    litters: 'Nesten',
+    finished: 'Afgerond',
+  },
+  agenda: {
+    thisWeek: 'Deze week',
+    later: 'Later',
+    emptyTitle: 'Geen actieve fokplannen',
+    emptyMessage: 'Plan een dekking, tel af tot de geboorte en zie wat er elke week moet gebeuren.',
+  },
+  finished: {
+    emptyTitle: 'Geen afgeronde fokplannen',
+    emptyMessage: 'Plannen met een nest en mislukte of geannuleerde plannen blijven hier met hun dagboek bewaard.',
+  },
+  status: {
+    planned: 'Gepland',
+    mated: 'Gedekt',
+    pregnant: 'Drachtig',
+    delivered: 'Geworpen',
+    failed: 'Mislukt',
+    cancelled: 'Geannuleerd',
+    overdue: 'Over tijd',
+  },
+  mating: {
+    notYet: 'Nog niet gedekt',
+    none: 'Geen dekdatum',
+    plannedFor: 'Gepland op {{date}}',
+    matedOn: 'Gedekt {{date}}',
+    dated: 'Dekdatum {{date}}',
+  },
+  due: {
+    today: 'Vandaag verwacht',
+    future: 'Verwacht {{date}}',
+    past: 'Was verwacht {{date}}',
+    inDays_one: 'Verwacht over {{count, number}} dag',
+    inDays_other: 'Verwacht over {{count, number}} dagen',
+    overdueDays_one: '{{count, number}} dag over tijd',
+    overdueDays_other: '{{count, number}} dagen over tijd',
+  },
+  countdown: {
+    remaining_one: 'dag te gaan',
+    remaining_other: 'dagen te gaan',
+    overdue_one: 'dag over tijd',
+    overdue_other: 'dagen over tijd',
+    day: 'Dag {{elapsedDays, number}} van {{gestationDays, number}}',
+  },
+  timeline: {
+    today: 'Vandaag',
+    yesterday: 'Gisteren',
+    noDate: 'Niet ingevuld',
+    late: 'Te laat · {{date}}',
+  },
+  field: {
+    matingDate: 'Dekdatum',
+    gestationDays: 'Draagtijd in dagen',
+    dueDate: 'Uitgerekend',
+  },
+  form: {
+    newTitle: 'Nieuw fokplan',
+    editTitle: 'Plan bewerken',
+    dates: 'Datums',
+    gestationHint:
+      'Standaard voor {{speciesName}}: {{gestationDays, number}}. Een ander getal geldt alleen voor dit plan.',
+    firstGestationHint: 'Vul de dagen van dekking tot geboorte in. Ze worden de standaard voor {{speciesName}}.',
+  },
+  action: {
+    add: 'Dekking plannen',
+    recordMating: 'Dekking vastleggen',
+    confirmPregnancy: 'Dracht bevestigen',
+    repeat: 'Paar opnieuw plannen',
+  },
+  finish: {
+    failed: {
+      action: 'Markeren als mislukt',
+      title: 'Dit plan markeren als mislukt?',
+    },
+    cancelled: {
+      action: 'Plan annuleren',
+      title: 'Dit plan annuleren?',
+    },
+    message: 'Het gaat met het dagboek naar Afgerond en kan niet worden heropend. Je kunt het paar opnieuw plannen.',
+    keep: 'Actief houden',
+  },
+  deletion: {
+    action: 'Plan verwijderen',
+    title: 'Dit plan verwijderen?',
+    notes_one: '{{count, number}} dagboeknotitie wordt verwijderd.',
+    notes_other: '{{count, number}} dagboeknotities worden verwijderd.',
+    litter: 'Het nest en de dieren blijven bewaard.',
+  },
+  journal: {
+    title: 'Dagboek',
+    add: 'Notitie toevoegen',
+    newTitle: 'Nieuwe notitie',
+    editTitle: 'Notitie bewerken',
+    text: 'Notitie',
+    date: 'Datum',
+    emptyTitle: 'Schrijf de eerste notitie',
+    examples: 'Eetlust, gewicht, gedrag, dierenarts',
+    lockedTitle: 'Notities zijn vergrendeld',
+    lockedMessage: 'Voeg notities met datum toe met Premium.',
+    delete: 'Notitie verwijderen',
+    deleteTitle: 'Deze notitie verwijderen?',
+  },
+  reminders: {
+    title: 'Herinneringen',
+    hint: 'Op de ochtend van de uitgerekende dag en van elke mijlpaal',
+    channelName: 'Fokherinneringen',
+    blockedTitle: 'Meldingen staan uit',
+    blockedMessage: 'Je krijgt pas herinneringen als je meldingen voor deze app toestaat.',
+    openSettings: 'Open Instellingen',
+    allow: 'Meldingen toestaan',
+    body: {
+      mating: 'De dekking staat voor vandaag gepland.',
+      due: 'Het nest wordt vandaag verwacht.',
+      milestone: 'Vandaag: {{label}}',
+    },
+  },
+  milestones: {
+    title: 'Mijlpalen',
+    manage: 'Mijlpalen bewerken',
+    add: 'Mijlpaal toevoegen',
+    addStarters: 'Deze mijlpalen gebruiken',
+    newTitle: 'Nieuwe mijlpaal',
+    editTitle: 'Mijlpaal bewerken',
+    emptyTitle: 'Nog geen mijlpalen',
+    explanation: 'Elk plan en nest van deze soort toont de mijlpalen met datum, klaar om af te vinken.',
+    label: 'Taak',
+    anchorLabel: 'Geteld vanaf',
+    anchor: {
+      mating: 'Na de dekking',
+      birth: 'Na de geboorte',
+    },
+    offset: {
+      mating: 'Dag {{dayOffset, number}} na de dekking',
+      birth: 'Dag {{dayOffset, number}} na de geboorte',
+    },
+    dayOffset: 'Aantal dagen',
+    day: 'Dag {{dayOffset, number}}',
+    delete: 'Mijlpaal verwijderen',
+    deleteMessage: 'Hij verdwijnt uit alle plannen en nesten van deze soort.',
+    starter: {
+      pregnancyCheck: 'Drachtcontrole',
+      nestBox: 'Nestkast plaatsen',
+      weaning: 'Spenen',
+    },
+  },
+};
 
-export const breedingFailures: typeof english.breedingFailures = {};
+export const breedingFailures: typeof english.breedingFailures = {
+  invalidPlanTransition: 'Deze stap kan niet vanuit de huidige status van het plan.',
+  parentsFollowLitter: 'Dit plan heeft een nest. Wijzig de ouders bij het nest, dan volgt het plan.',
+  damRequired: 'Kies de moeder.',
+  pairedInOtherTree: '{{parentName}} staat in een andere stamboom.',
+  damDiedBeforeMating: 'Kan niet na het overlijden van moeder {{parentName}} zijn ({{deathDate, date}}).',
+  matingAfterBirth: 'Kan niet na de geboorte van het nest zijn ({{birthDate, date}}).',
+};

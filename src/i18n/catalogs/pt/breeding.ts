@@ -1,5 +1,163 @@
 import type * as english from '../en/breeding';
 
-export const breeding: typeof english.breeding = {};
+export const breeding: typeof english.breeding = {
+  activeCount_one: '{{count, number}} plano ativo',
+  activeCount_other: '{{count, number}} planos ativos',
+  lists: {
+    active: 'Ativos',
+    litters: 'Ninhadas',
+    finished: 'Encerrados',
+  },
+  agenda: {
+    thisWeek: 'Esta semana',
+    later: 'Mais adiante',
+    emptyTitle: 'Nenhum plano ativo',
+    emptyMessage: 'Planeje um acasalamento para contar os dias até o parto e ver o que fazer a cada semana.',
+  },
+  finished: {
+    emptyTitle: 'Nenhum plano encerrado',
+    emptyMessage: 'Os planos com parto, sem sucesso ou cancelados ficam aqui com seus diários.',
+  },
+  status: {
+    planned: 'Planejado',
+    mated: 'Coberta',
+    pregnant: 'Prenhe',
+    delivered: 'Parida',
+    failed: 'Sem sucesso',
+    cancelled: 'Cancelado',
+    overdue: 'Atrasado',
+  },
+  mating: {
+    notYet: 'Ainda não coberta',
+    none: 'Sem data de cobertura',
+    plannedFor: 'Planejado para {{date}}',
+    matedOn: 'Coberta em {{date}}',
+    dated: 'Data da cobertura: {{date}}',
+  },
+  due: {
+    today: 'Parto hoje',
+    future: 'Parto: {{date}}',
+    past: 'Era para {{date}}',
+    inDays_one: 'Parto em {{count, number}} dia',
+    inDays_other: 'Parto em {{count, number}} dias',
+    overdueDays_one: '{{count, number}} dia de atraso',
+    overdueDays_other: '{{count, number}} dias de atraso',
+  },
+  countdown: {
+    remaining_one: 'dia restante',
+    remaining_other: 'dias restantes',
+    overdue_one: 'dia de atraso',
+    overdue_other: 'dias de atraso',
+    day: 'Dia {{elapsedDays, number}} de {{gestationDays, number}}',
+  },
+  timeline: {
+    today: 'Hoje',
+    yesterday: 'Ontem',
+    noDate: 'Não definida',
+    late: 'Atrasado · {{date}}',
+  },
+  field: {
+    matingDate: 'Data da cobertura',
+    gestationDays: 'Dias de gestação',
+    dueDate: 'Parto previsto',
+  },
+  form: {
+    newTitle: 'Novo plano',
+    editTitle: 'Editar plano',
+    dates: 'Datas',
+    gestationHint: 'Padrão ({{speciesName}}): {{gestationDays, number}}. Outro número vale só para este plano.',
+    firstGestationHint:
+      'Informe os dias entre a cobertura e o parto. Eles viram o padrão da espécie ({{speciesName}}).',
+  },
+  action: {
+    add: 'Planejar acasalamento',
+    recordMating: 'Registrar cobertura',
+    confirmPregnancy: 'Confirmar prenhez',
+    repeat: 'Repetir este casal',
+  },
+  finish: {
+    failed: {
+      action: 'Marcar como sem sucesso',
+      title: 'Marcar este plano como sem sucesso?',
+    },
+    cancelled: {
+      action: 'Cancelar plano',
+      title: 'Cancelar este plano?',
+    },
+    message: 'Ele vai para Encerrados com o diário e não pode ser reaberto. Você poderá repetir o casal.',
+    keep: 'Manter ativo',
+  },
+  deletion: {
+    action: 'Excluir plano',
+    title: 'Excluir este plano?',
+    notes_one: '{{count, number}} nota do diário será excluída.',
+    notes_other: '{{count, number}} notas do diário serão excluídas.',
+    litter: 'A ninhada e seus animais permanecem.',
+  },
+  journal: {
+    title: 'Diário',
+    add: 'Adicionar nota',
+    newTitle: 'Nova nota',
+    editTitle: 'Editar nota',
+    text: 'Nota',
+    date: 'Data',
+    emptyTitle: 'Escreva a primeira nota',
+    examples: 'Apetite, peso, comportamento, veterinário',
+    lockedTitle: 'As notas estão bloqueadas',
+    lockedMessage: 'Adicione notas datadas com o Premium.',
+    delete: 'Excluir nota',
+    deleteTitle: 'Excluir esta nota?',
+  },
+  reminders: {
+    title: 'Lembretes',
+    hint: 'Na manhã do parto previsto e de cada marco',
+    channelName: 'Lembretes de criação',
+    blockedTitle: 'Notificações desativadas',
+    blockedMessage: 'Você só receberá lembretes depois de permitir as notificações deste app.',
+    openSettings: 'Abrir Ajustes',
+    allow: 'Permitir notificações',
+    body: {
+      mating: 'A cobertura está planejada para hoje.',
+      due: 'O parto está previsto para hoje.',
+      milestone: 'Hoje: {{label}}',
+    },
+  },
+  milestones: {
+    title: 'Marcos',
+    manage: 'Editar marcos',
+    add: 'Adicionar marco',
+    addStarters: 'Usar estes marcos',
+    newTitle: 'Novo marco',
+    editTitle: 'Editar marco',
+    emptyTitle: 'Nenhum marco ainda',
+    explanation: 'Cada plano e ninhada desta espécie mostra os marcos com data, prontos para concluir.',
+    label: 'Tarefa',
+    anchorLabel: 'Contado a partir de',
+    anchor: {
+      mating: 'Após a cobertura',
+      birth: 'Após o parto',
+    },
+    offset: {
+      mating: 'Dia {{dayOffset, number}} após a cobertura',
+      birth: 'Dia {{dayOffset, number}} após o parto',
+    },
+    dayOffset: 'Número de dias',
+    day: 'Dia {{dayOffset, number}}',
+    delete: 'Excluir marco',
+    deleteMessage: 'Ele será removido de todos os planos e ninhadas desta espécie.',
+    starter: {
+      pregnancyCheck: 'Palpação',
+      nestBox: 'Colocar o ninho',
+      weaning: 'Desmame',
+    },
+  },
+};
 
-export const breedingFailures: typeof english.breedingFailures = {};
+export const breedingFailures: typeof english.breedingFailures = {
+  invalidPlanTransition: 'Este passo não é possível na situação atual do plano.',
+  parentsFollowLitter: 'Este plano tem uma ninhada. Altere os pais na ninhada e o plano acompanha.',
+  damRequired: 'Escolha a mãe.',
+  pairedInOtherTree: '{{parentName}} está em outra árvore.',
+  damDiedBeforeMating: 'Não pode ser depois da morte da mãe {{parentName}} ({{deathDate, date}}).',
+  matingAfterBirth: 'Não pode ser depois do nascimento da ninhada ({{birthDate, date}}).',
+};

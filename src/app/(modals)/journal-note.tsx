@@ -1,0 +1,1 @@
+export { JournalNoteScreen as default } from '../../screens/breeding/journal-note-screen';

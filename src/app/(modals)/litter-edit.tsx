@@ -1,0 +1,1 @@
+export { LitterEditScreen as default } from '../../screens/litters/litter-edit-screen';

@@ -1,0 +1,1 @@
+export { LitterOffspringScreen as default } from '../../screens/litters/litter-offspring-screen';

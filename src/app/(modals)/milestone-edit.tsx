@@ -1,0 +1,1 @@
+export { MilestoneEditScreen as default } from '../../screens/milestones/milestone-edit-screen';

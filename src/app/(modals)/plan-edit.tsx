@@ -1,0 +1,1 @@
+export { PlanEditScreen as default } from '../../screens/breeding/plan-edit-screen';

@@ -1,0 +1,1 @@
+export { PlanMatingScreen as default } from '../../screens/breeding/plan-mating-screen';

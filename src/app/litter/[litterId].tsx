@@ -1,0 +1,1 @@
+export { LitterDetailScreen as default } from '../../screens/litters/litter-detail-screen';

@@ -1,0 +1,1 @@
+export { MilestoneListScreen as default } from '../../screens/milestones/milestone-list-screen';

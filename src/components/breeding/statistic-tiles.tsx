@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../ui/card';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+
+interface Statistic {
+  readonly label: string;
+  readonly value: string;
+}
+
+export function StatisticTiles({ statistics }: { statistics: readonly Statistic[] }): ReactElement {
+  const isStacked = useIsLargeText();
+  return (
+    <View style={[styles.tiles, !isStacked && styles.row]}>
+      {statistics.map(({ label, value }) => (
+        <Card
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          style={[styles.tile, !isStacked && styles.column]}
+        >
+          <Text variant="title">{value}</Text>
+          <Text variant="caption" color="textMuted" style={styles.label}>
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  tile: { alignItems: 'center', gap: 0, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  column: { flex: 1 },
+  label: { textAlign: 'center' },
+});

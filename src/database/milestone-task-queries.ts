@@ -1,0 +1,109 @@
+import { and, asc, eq, gte, inArray, isNull, lte, type SQL, sql } from 'drizzle-orm';
+
+import {
+  MAX_MILESTONE_DAY_OFFSET,
+  type MilestoneAnchor,
+  type MilestoneTask,
+  type PendingTask,
+} from '../domain/breeding/milestone';
+import { EXPECTING_PLAN_STATUSES } from '../domain/breeding/plan-status';
+import { addCalendarDays, type IsoDate } from '../domain/dates/iso-date';
+import type { DatabaseSession } from '../services/database';
+import { animals, breedingPlans, litters, milestoneCompletions, milestones } from './schema';
+
+/** For each anchor: the table of the records that own its tasks, and the columns that differ between the two tables. */
+const OWNER_BY_ANCHOR = {
+  mating: {
+    table: breedingPlans,
+    anchorDate: breedingPlans.matingDate,
+    planId: breedingPlans.id,
+    completionOwnerId: milestoneCompletions.planId,
+  },
+  birth: {
+    table: litters,
+    anchorDate: litters.birthDate,
+    planId: litters.planId,
+    completionOwnerId: milestoneCompletions.litterId,
+  },
+} as const;
+
+type TaskRow = Omit<PendingTask, 'date'> & MilestoneTask;
+
+function toTaskDate(anchor: MilestoneAnchor): SQL<IsoDate | null> {
+  return sql`date(${OWNER_BY_ANCHOR[anchor].anchorDate}, ${milestones.dayOffset} || ' days')`;
+}
+
+/** Applies the milestones of the dam's species to each plan or litter that meets `condition`. */
+function selectTaskRows(
+  session: DatabaseSession,
+  anchor: MilestoneAnchor,
+  condition: SQL | undefined,
+): Promise<TaskRow[]> {
+  const { table, planId, completionOwnerId } = OWNER_BY_ANCHOR[anchor];
+  // CROSS JOIN fixes SQLite's join order, which could otherwise start with every animal of a species.
+  return session
+    .select({
+      milestoneId: milestones.id,
+      label: milestones.label,
+      dayOffset: milestones.dayOffset,
+      date: toTaskDate(anchor),
+      completedDate: milestoneCompletions.completedDate,
+      ownerId: table.id,
+      damId: table.damId,
+      sireId: table.sireId,
+      planId,
+    })
+    .from(table)
+    .crossJoin(animals)
+    .crossJoin(milestones)
+    .leftJoin(
+      milestoneCompletions,
+      and(eq(completionOwnerId, table.id), eq(milestoneCompletions.milestoneId, milestones.id)),
+    )
+    .where(
+      and(
+        eq(animals.id, table.damId),
+        eq(milestones.speciesId, animals.speciesId),
+        eq(milestones.anchor, anchor),
+        condition,
+      ),
+    )
+    .orderBy(asc(milestones.dayOffset), asc(milestones.label))
+    .all();
+}
+
+/** Returns the `mating` tasks of the plan `ownerId`, or the `birth` tasks of the litter `ownerId`, earliest first. */
+export function selectTasks(
+  session: DatabaseSession,
+  anchor: MilestoneAnchor,
+  ownerId: string,
+): Promise<MilestoneTask[]> {
+  return selectTaskRows(session, anchor, eq(OWNER_BY_ANCHOR[anchor].table.id, ownerId));
+}
+
+interface PendingTaskQuery {
+  readonly startDate: IsoDate;
+  readonly endDate?: IsoDate;
+  readonly treeId?: string;
+  readonly hasReminder?: true;
+}
+
+/** Returns the pending `mating` tasks of mated and pregnant plans, or the pending `birth` tasks of litters. */
+export async function selectPendingTasks(
+  session: DatabaseSession,
+  anchor: MilestoneAnchor,
+  { startDate, endDate, treeId, hasReminder }: PendingTaskQuery,
+): Promise<PendingTask[]> {
+  const { table, anchorDate, planId } = OWNER_BY_ANCHOR[anchor];
+  const condition = and(
+    gte(anchorDate, addCalendarDays(startDate, -MAX_MILESTONE_DAY_OFFSET)),
+    gte(toTaskDate(anchor), startDate),
+    isNull(milestoneCompletions.completedDate),
+    anchor === 'mating' ? inArray(breedingPlans.status, EXPECTING_PLAN_STATUSES) : undefined,
+    endDate === undefined ? undefined : lte(toTaskDate(anchor), endDate),
+    treeId === undefined ? undefined : eq(table.treeId, treeId),
+    hasReminder && sql`(SELECT has_reminder FROM ${breedingPlans} AS owner_plan WHERE owner_plan.id = ${planId})`,
+  );
+  const rows = await selectTaskRows(session, anchor, condition);
+  return rows.filter((row): row is PendingTask => row.date !== null);
+}

@@ -1,0 +1,5 @@
+/** The rows of one page of a list. */
+export interface PageRange {
+  readonly offset: number;
+  readonly limit: number;
+}
