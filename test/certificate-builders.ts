@@ -1,8 +1,11 @@
+import { insertCustomField, replaceCustomValues } from '../src/database/custom-field-queries';
 import type { Animal, AnimalFields } from '../src/domain/animals/animal';
+import type { CustomValues } from '../src/domain/custom-fields/custom-field';
 import { getGeneration, getParentRole, listPositions } from '../src/domain/pedigree/pedigree-positions';
 import type { GenerationCount, Language } from '../src/domain/settings/settings';
 import type { Certificate, CertificateAnimal } from '../src/formats/certificate/certificate';
 import { createLocalizer, type Localizer } from '../src/i18n/localizer';
+import type { Services } from '../src/services/services';
 import type { TestCollection } from './builders';
 
 /** Repeats or truncates `text` to exactly `length` characters. */
@@ -82,4 +85,22 @@ export function addPedigree(
     return addAnimal(`Animal ${position}`, { sireId, damId, ...fields });
   }
   return addWithAncestors(1);
+}
+
+/** Adds the printed fields `earNumber` and `weight`, and the private field `temperament`. */
+export function addRabbitFields(services: Services, speciesId: string): Promise<void> {
+  const fields = [
+    { id: 'earNumber', label: 'Ear number', type: 'text', showOnCertificate: true },
+    { id: 'weight', label: 'Weight', type: 'weight', showOnCertificate: true },
+    { id: 'temperament', label: 'Temperament', type: 'text', showOnCertificate: false },
+  ] as const;
+  return services.database.runTransaction(async (transaction) => {
+    for (const [sortOrder, field] of fields.entries()) {
+      await insertCustomField(transaction, { ...field, speciesId, sortOrder, unit: null, choices: null });
+    }
+  });
+}
+
+export function setCustomValues(services: Services, animalId: string, values: CustomValues): Promise<void> {
+  return services.database.runTransaction((transaction) => replaceCustomValues(transaction, animalId, values));
 }

@@ -26,3 +26,12 @@ export function readPdf(bytes: Uint8Array): PdfContents {
     pageHeightPoints: parseInfoNumber(info, /^Page size:\s+[\d.]+ x ([\d.]+)/m),
   };
 }
+
+/** Returns the size in pixels of each embedded image. Requires poppler's `pdfimages` on PATH. */
+export function listPdfImageSizes(bytes: Uint8Array): { width: number; height: number }[] {
+  const table = execFileSync('pdfimages', ['-list', '-'], { input: bytes, encoding: 'utf8' });
+  return [...table.matchAll(/ image +(\d+) +(\d+)/g)].map(([, width, height]) => ({
+    width: Number(width),
+    height: Number(height),
+  }));
+}

@@ -34,7 +34,7 @@ export interface PreparedCertificate {
 async function getCoiFacts(services: Services, localizer: Localizer, pairing: Pairing): Promise<CertificateFact[]> {
   const { coefficient } = await getInbreeding(services, pairing);
   if (coefficient === null) return [];
-  return [{ label: localizer.t('certificate.inbreeding'), value: formatCoi(localizer, coefficient) }];
+  return [{ label: localizer.t('genetics.coi.animal.title'), value: formatCoi(localizer, coefficient) }];
 }
 
 /** Lays out a certificate with the saved preferences and breeder profile, to preview or to share. */

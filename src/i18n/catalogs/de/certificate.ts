@@ -62,7 +62,6 @@ export const certificate: typeof english.certificate = {
     removeLogo: 'Logo entfernen',
     logoHint: 'Am besten ein quadratisches Bild',
   },
-  inbreeding: 'Inzucht (IK)',
 };
 
 export const certificateFailures: typeof english.certificateFailures = {

@@ -59,7 +59,6 @@ export const certificate = {
     removeLogo: 'Remove logo',
     logoHint: 'A square image prints best',
   },
-  inbreeding: 'Inbreeding (COI)',
 };
 
 export const certificateFailures = {

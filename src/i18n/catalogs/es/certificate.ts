@@ -61,7 +61,6 @@ export const certificate: typeof english.certificate = {
     removeLogo: 'Quitar logotipo',
     logoHint: 'Queda mejor una imagen cuadrada',
   },
-  inbreeding: 'Consanguinidad (COI)',
 };
 
 export const certificateFailures: typeof english.certificateFailures = {

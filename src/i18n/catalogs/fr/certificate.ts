@@ -62,7 +62,6 @@ export const certificate: typeof english.certificate = {
     removeLogo: 'Retirer le logo',
     logoHint: 'Une image carrée convient le mieux',
   },
-  inbreeding: 'Consanguinité (COI)',
 };
 
 export const certificateFailures: typeof english.certificateFailures = {

@@ -61,7 +61,6 @@ export const certificate: typeof english.certificate = {
     removeLogo: 'Rimuovi logo',
     logoHint: 'Un’immagine quadrata rende meglio',
   },
-  inbreeding: 'Consanguineità (COI)',
 };
 
 export const certificateFailures: typeof english.certificateFailures = {

@@ -61,7 +61,6 @@ export const certificate: typeof english.certificate = {
     removeLogo: 'Logo verwijderen',
     logoHint: 'Een vierkante afbeelding past het best',
   },
-  inbreeding: 'Inteelt (COI)',
 };
 
 export const certificateFailures: typeof english.certificateFailures = {

@@ -61,7 +61,6 @@ export const certificate: typeof english.certificate = {
     removeLogo: 'Remover logotipo',
     logoHint: 'Uma imagem quadrada fica melhor',
   },
-  inbreeding: 'Consanguinidade (COI)',
 };
 
 export const certificateFailures: typeof english.certificateFailures = {
