@@ -6,6 +6,7 @@ import { selectAllSpecies } from '../../src/database/species-queries';
 import { insertTree } from '../../src/database/tree-queries';
 import type { IsoDate } from '../../src/domain/dates/iso-date';
 import { requireRecord } from '../../src/domain/failures/failure';
+import { dismissBackupReminder } from '../../src/operations/backup/backup-state';
 import { getToday } from '../../src/operations/current-time';
 import type { DatabaseSession } from '../../src/services/database';
 import type { Services } from '../../src/services/services';
@@ -66,5 +67,6 @@ export async function loadSampleCollection(services: Services): Promise<void> {
       activeTreeId: toSampleId(RABBIT_TREE.key),
     });
     await writeSamplePhotoFiles(services);
+    await dismissBackupReminder(services);
   });
 }

@@ -39,7 +39,8 @@ export function createDatabase(): Database {
         const previousConnection = activeDatabase?.connection;
         const { path, connection } = await openDataDirectory();
         activeDatabase = { path, connection, session: createSession(connection) };
-        await previousConnection?.close();
+        // The new connection is active, so a failure to close the previous one must not be reported as its failure.
+        if (previousConnection) await Promise.allSettled([previousConnection.close()]);
       }),
     getDataDirectory: () => getActiveDatabase().path,
   };

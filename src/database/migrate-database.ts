@@ -17,7 +17,7 @@ export async function readSchemaVersion(connection: SqliteConnection): Promise<n
 /** Applies all pending `migrations` in one transaction, and leaves foreign keys on. */
 export async function migrateDatabase(
   connection: SqliteConnection,
-  migrations = MIGRATIONS,
+  migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<void> {
   const schemaVersion = await readSchemaVersion(connection);
   if (schemaVersion > migrations.length) throw new FailureError({ code: 'databaseTooNew' });

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { Clock } from '../services/clock';
 import type { PlatformServices } from '../services/services';
 import { createDeviceAppEnvironment } from './device-app-environment';
+import { createDeviceCloudBackup } from './device-cloud-backup';
 import { createDeviceCryptography } from './device-cryptography';
 import { DialogDatePicker, InlineDatePicker } from './device-date-picker';
 import { createDeviceDialogs } from './device-dialogs';
@@ -22,6 +23,7 @@ export function createDeviceServices(): PlatformServices {
   return {
     appEnvironment: createDeviceAppEnvironment(),
     clock,
+    cloudBackup: createDeviceCloudBackup(),
     cryptography: createDeviceCryptography(),
     DatePicker: Platform.OS === 'android' ? DialogDatePicker : InlineDatePicker,
     deviceStateStore: createSecureStateStore(),

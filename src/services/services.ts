@@ -1,5 +1,6 @@
 import type { AppEnvironment } from './app-environment';
 import type { Clock } from './clock';
+import type { CloudBackup } from './cloud-backup';
 import type { Cryptography } from './cryptography';
 import type { Database } from './database';
 import type { DatePickerComponent } from './date-picker';
@@ -20,6 +21,7 @@ import type { SqliteDriver } from './sqlite-driver';
 export interface PlatformServices {
   readonly appEnvironment: AppEnvironment;
   readonly clock: Clock;
+  readonly cloudBackup: CloudBackup;
   readonly cryptography: Cryptography;
   readonly DatePicker: DatePickerComponent;
   readonly deviceStateStore: DeviceStateStore;

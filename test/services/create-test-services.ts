@@ -7,6 +7,7 @@ import { createDatabase } from '../../src/database/create-database';
 import type { Services } from '../../src/services/services';
 import { FakeAppEnvironment } from './fake-app-environment';
 import { FakeClock } from './fake-clock';
+import { FakeCloudBackup } from './fake-cloud-backup';
 import { createFakeDatePicker, type DatePickerController } from './fake-date-picker';
 import { FakeDialogs } from './fake-dialogs';
 import { FakeDocumentPicker } from './fake-document-picker';
@@ -25,6 +26,7 @@ import { createSharpImageProcessor } from './sharp-image-processor';
 export interface TestServices extends Services {
   readonly appEnvironment: FakeAppEnvironment;
   readonly clock: FakeClock;
+  readonly cloudBackup: FakeCloudBackup;
   readonly datePickerController: DatePickerController;
   readonly dialogs: FakeDialogs;
   readonly documentPicker: FakeDocumentPicker;
@@ -48,6 +50,7 @@ export function createTestServices(): TestServices {
     ...createFakeDatePicker(),
     appEnvironment: new FakeAppEnvironment(),
     clock,
+    cloudBackup: new FakeCloudBackup(),
     cryptography: createNodeCryptography(),
     database: createDatabase(),
     deviceStateStore: createInMemoryDeviceStateStore(),

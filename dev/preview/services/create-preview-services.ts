@@ -22,6 +22,7 @@ export async function createPreviewServices(): Promise<PlatformServices> {
   return {
     appEnvironment: createBrowserAppEnvironment(dialogs),
     clock: { getCurrentTime: () => new Date() },
+    cloudBackup: { coverage: 'allFiles', setIncluded: () => Promise.resolve() },
     cryptography: createBrowserCryptography(),
     DatePicker: BrowserDatePicker,
     deviceStateStore: createLocalStorageStateStore(),

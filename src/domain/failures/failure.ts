@@ -1,4 +1,5 @@
 import type { AnimalFailure } from '../animals/animal-failure';
+import type { BackupFailure } from '../backup/backup-failure';
 import type { BreedingFailure } from '../breeding/breeding-failure';
 import type { CustomFieldFailure } from '../custom-fields/custom-field-failure';
 import type { CertificateFailure } from '../documents/certificate-failure';
@@ -13,6 +14,7 @@ import type { CommonFailure } from './common-failure';
 export type Failure =
   | CommonFailure
   | AnimalFailure
+  | BackupFailure
   | BreedingFailure
   | LimitFailure
   | CertificateFailure

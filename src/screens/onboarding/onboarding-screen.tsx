@@ -33,11 +33,14 @@ export function OnboardingScreen(): ReactElement {
   const speciesId = useWatch({ control: form.control, name: 'defaultSpeciesId' });
   if (wasCompletedAtMount) return <Redirect href="/" />;
 
+  const footer = (
+    <>
+      <Button label={t('onboarding.createTree')} isBusy={isSaving} onPress={submitForm} />
+      <Button variant="plain" label={t('backup.restore.fromBackup')} onPress={() => router.navigate('/restore')} />
+    </>
+  );
   return (
-    <Screen
-      header={<LanguageButton />}
-      footer={<Button label={t('onboarding.createTree')} isBusy={isSaving} onPress={submitForm} />}
-    >
+    <Screen header={<LanguageButton />} footer={footer}>
       <ScrollContent contentContainerStyle={styles.content}>
         <PedigreeIllustration speciesKey={allSpecies.find(({ id }) => id === speciesId)?.builtInKey ?? null} />
         <HeroHeading title={t('onboarding.title')} message={t('onboarding.subtitle')} />

@@ -15,7 +15,7 @@ const EDGE_WIDTH = 2;
 const ANIMATION_DURATION_MS = 180;
 const GENERATION_DELAY_MS = 60;
 /** The window heights, at a font scale of 1, at which the parents and the grandparents fit above the form. */
-const MIN_WINDOW_HEIGHTS = [660, 780];
+const MIN_WINDOW_HEIGHTS = [708, 828];
 
 interface BranchProps {
   speciesKey: BuiltInSpeciesKey | null;

@@ -5,6 +5,7 @@ import { LargeHeader } from '../../ui/large-header';
 import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
 import { AboutSection } from './about-section';
+import { BackupSection } from './backup-section';
 import { FormatsSection } from './formats-section';
 import { PedigreeSection } from './pedigree-section';
 import { PremiumSection } from './premium-section';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
     <Screen header={<LargeHeader title={t('common.tabs.settings')} />}>
       <ScrollContent>
         <PremiumSection />
+        <BackupSection />
         <FormatsSection />
         <PedigreeSection />
         <AboutSection />

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactElement, type ReactNode,useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 
 import { AppStateContext } from '../../hooks/use-app-state';
 import { useOperationQuery } from '../../hooks/use-operation-query';
@@ -9,6 +9,7 @@ import { useServices } from '../../hooks/use-services';
 import { getAppState } from '../../operations/startup/get-app-state';
 import { startApp } from '../../operations/startup/start-app';
 import { appFonts } from '../../ui/fonts';
+import { LaunchMaintenance } from './launch-maintenance';
 import { LocalizerProvider } from './localizer-provider';
 import { StartupFailureScreen } from './startup-failure-screen';
 
@@ -37,6 +38,7 @@ export function StartupGate({ children }: { children: ReactNode }): ReactElement
   if (!isSettled) return null;
   return (
     <LocalizerProvider preferences={appState.data?.settings}>
+      <LaunchMaintenance isDatabaseOpen={appState.data !== undefined} />
       {appState.data ? (
         <AppStateContext value={appState.data}>{children}</AppStateContext>
       ) : (

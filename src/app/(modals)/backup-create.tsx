@@ -1,0 +1,1 @@
+export { BackupCreateScreen as default } from '../../screens/backup/backup-create-screen';

@@ -1,0 +1,1 @@
+export { BackupDetailScreen as default } from '../../screens/backup/backup-detail-screen';

@@ -1,0 +1,39 @@
+import { hasRowWrittenAfter, selectRecordCounts } from '../../database/backup-queries';
+import { countLimitedRecords } from '../../database/limit-queries';
+import { areRecordCountsEqual } from '../../domain/backup/backup';
+import { countDaysBetween, type Timestamp, toIsoDate } from '../../domain/dates/iso-date';
+import type { DatabaseSession } from '../../services/database';
+import type { Services } from '../../services/services';
+import { getToday } from '../current-time';
+import { getBackupState, type LastBackup } from './backup-state';
+
+const MIN_ANIMAL_COUNT = 3;
+const REMINDER_INTERVAL_DAYS = 30;
+
+export interface BackupReminder {
+  readonly lastBackupAt: Timestamp | null;
+  readonly isCloudEnabled: boolean;
+}
+
+function isWithinInterval(services: Services, timestamp: Timestamp | null): boolean {
+  if (timestamp === null) return false;
+  return countDaysBetween(toIsoDate(new Date(timestamp)), getToday(services)) < REMINDER_INTERVAL_DAYS;
+}
+
+async function hasChangedSince(session: DatabaseSession, { createdAt, recordCounts }: LastBackup): Promise<boolean> {
+  const hasSameCounts = areRecordCountsEqual(await selectRecordCounts(session), recordCounts);
+  return !hasSameCounts || hasRowWrittenAfter(session, createdAt);
+}
+
+/** Returns null unless the keeper should be reminded to make a backup. */
+export async function getBackupReminder(services: Services): Promise<BackupReminder | null> {
+  const { lastBackup, isCloudEnabled, reminderDismissedAt } = await getBackupState(services);
+  const lastBackupAt = lastBackup?.createdAt ?? null;
+  if (isWithinInterval(services, lastBackupAt) || isWithinInterval(services, reminderDismissedAt)) return null;
+
+  const isDue = await services.database.runQuery(async (session) => {
+    if ((await countLimitedRecords(session, 'animals')) < MIN_ANIMAL_COUNT) return false;
+    return lastBackup ? hasChangedSince(session, lastBackup) : !isCloudEnabled;
+  });
+  return isDue ? { lastBackupAt, isCloudEnabled } : null;
+}
