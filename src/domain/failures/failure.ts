@@ -4,6 +4,7 @@ import type { BreedingFailure } from '../breeding/breeding-failure';
 import type { CustomFieldFailure } from '../custom-fields/custom-field-failure';
 import type { CertificateFailure } from '../documents/certificate-failure';
 import type { PhotoFailure } from '../photos/photo-failure';
+import type { ImportFailure } from '../import/import-failure';
 import type { LimitFailure } from '../premium/limits';
 import type { SaleFailure } from '../sales/sale-failure';
 import type { SpeciesFailure } from '../species/species-failure';
@@ -17,6 +18,7 @@ export type Failure =
   | BackupFailure
   | BreedingFailure
   | LimitFailure
+  | ImportFailure
   | CertificateFailure
   | PhotoFailure
   | CustomFieldFailure

@@ -1,0 +1,49 @@
+import { toSearchKey } from '../text/search-key';
+
+/** An integer that a program wrote as a float: `4.0` or `4.00E+00`. */
+const FLOAT_INTEGER_PATTERN = /^\d+([.,]0+|[.,]\d+e\+\d+|e\+\d+)$/;
+
+/** Returns `cell` without case, accents and whitespace. */
+export function toMatchKey(cell: string): string {
+  const key = toSearchKey(cell).replaceAll(' ', '');
+  return FLOAT_INTEGER_PATTERN.test(key) ? String(Number(key.replace(',', '.'))) : key;
+}
+
+/** Returns only the letters and digits of `text`, for comparing headers and keywords. */
+export function toWordKey(text: string): string {
+  return toMatchKey(text).replace(/[!-/:-@[-`{-~°]/g, '');
+}
+
+/** Returns a lookup from the word key of each space-separated word to the name of its list. */
+export function indexWords<Meaning extends string>(wordLists: Record<Meaning, string>): Map<string, Meaning> {
+  const entries = Object.entries(wordLists) as [Meaning, string][];
+  return new Map(entries.flatMap(([meaning, words]) => words.split(/\s+/).map((word) => [toWordKey(word), meaning])));
+}
+
+const PLACEHOLDER_WORDS = `
+  n[./]?a #n/a #nv null nil none wild unk unkn unknown not.known not.recorded unnamed
+  unbekannt unbek keine? k\\.a n\\.n wildfang inconnue? aucune? sauvage desconocid[oa] ningun[oa] salvaje
+  sconosciut[oa] ignot[oa] nessun[oa] n[./]d desconhecid[oa] nenhuma? onbekend geen n\\.?v\\.?t`;
+const PLACEHOLDER_PATTERN = new RegExp(
+  `^([-–—?.,*_/:0\\s]*|0[.,]?0*e\\+0+|[(<[]?(${PLACEHOLDER_WORDS.trim().replace(/\s+/g, '|')})[.)>\\]]?)$`,
+  'i',
+);
+
+/** Returns whether `cell` stands for no value: blank, `0`, `NA`, `?`, `0000-00-00`, "unknown" and the like. */
+export function isPlaceholder(cell: string): boolean {
+  // `NaN` is compared with its case, because Nan is a name.
+  return cell === '' || cell === 'NaN' || PLACEHOLDER_PATTERN.test(cell);
+}
+
+/** Returns whether `cell` is the result of a failed formula, such as `#REF!`. */
+export function isFormulaError(cell: string): boolean {
+  return /^#[A-Z/0]+[!?]$/.test(cell);
+}
+
+/** Returns at most `maxLength` UTF-16 code units of `text`, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trim();
+}

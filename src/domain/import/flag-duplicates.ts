@@ -1,0 +1,28 @@
+import type { DraftAnimal } from './draft-animal';
+import { groupByKey } from './group-by-key';
+import type { ImportWarning } from './import-warning';
+
+const DUPLICATE_KEY_GETTERS: readonly ((draft: DraftAnimal) => string | null)[] = [
+  ({ identifiers }) => identifiers.id,
+  // Text without a digit, such as "pending", is no registration number.
+  ({ registrationNo }) => (registrationNo && /\d/.test(registrationNo) ? registrationNo : null),
+  ({ identifiers, importKey }) => identifiers.name && importKey,
+];
+
+/** Warns of each row that repeats the identity of an earlier row. Both stay animals, with distinct import keys. */
+export function flagDuplicates(drafts: readonly DraftAnimal[], warnings: ImportWarning[]): void {
+  const originalsByRepeat = new Map<DraftAnimal, DraftAnimal[]>();
+  for (const getKey of DUPLICATE_KEY_GETTERS) {
+    groupByKey(drafts, getKey).forEach((group) => {
+      if (group.length > 1) group.slice(1).forEach((repeat) => originalsByRepeat.set(repeat, group.slice(0, 1)));
+    });
+  }
+  originalsByRepeat.forEach((others, animal) => warnings.push({ code: 'duplicateRow', animal, others }));
+
+  const countsByKey = new Map<string, number>();
+  for (const draft of drafts) {
+    const earlierCount = countsByKey.get(draft.importKey) ?? 0;
+    countsByKey.set(draft.importKey, earlierCount + 1);
+    if (earlierCount > 0) draft.importKey = `repeat-${earlierCount}:${draft.importKey}`;
+  }
+}

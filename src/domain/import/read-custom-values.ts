@@ -1,0 +1,132 @@
+import type { CustomField, CustomValues } from '../custom-fields/custom-field';
+import {
+  BLANK_CUSTOM_FIELD,
+  type CustomFieldDefinition,
+  MAX_CUSTOM_FIELD_TEXT_LENGTHS,
+} from '../custom-fields/custom-field-input';
+import { MAX_CUSTOM_TEXT_LENGTH, parseCustomValue } from '../custom-fields/custom-value';
+import { toNameKey } from '../text/name-key';
+import { isPlaceholder, toMatchKey, truncateText } from './cell-text';
+import { splitHeader } from './column-headers';
+import { findColumnIndexes } from './column-mapping';
+import { parseDateCell } from './date-cell';
+import type { ImportContext } from './import-context';
+import { decodeCustomHeader } from './own-format';
+import { getHeaderWeightUnit, removeGroupSeparator } from './questions';
+import { rejectCell, type RowReader } from './row-reader';
+
+interface CustomColumn {
+  readonly columnIndex: number;
+  readonly definition: CustomFieldDefinition;
+  /** False if the file states no type, so that a stored field of any type can take the values. */
+  readonly isTyped: boolean;
+  readonly fieldsBySpeciesId: Map<string, CustomField>;
+}
+
+export interface CustomValueReader {
+  /** Adds the fields that the row's species lacks to `newFields`. */
+  readonly readCustomValues: (reader: RowReader) => CustomValues;
+  readonly newFields: readonly CustomField[];
+}
+
+const SERIAL_ID_PATTERN = /^\d{0,6}$/;
+
+/** An id such as `WB14` is the keeper's own record. A serial number only links the rows. */
+function hasMeaningfulIds({ table, mapping }: ImportContext): boolean {
+  const columnIndex = mapping.indexOf('id');
+  if (table.isOwnFormat || columnIndex === -1 || !mapping.includes('name')) return false;
+  return table.rows.some(({ cells }) => {
+    const cell = cells[columnIndex] ?? '';
+    return !SERIAL_ID_PATTERN.test(cell) && !SERIAL_ID_PATTERN.test(toMatchKey(cell));
+  });
+}
+
+function describeColumn({ table, mapping }: ImportContext, columnIndex: number): CustomColumn {
+  const header = table.headers[columnIndex] ?? '';
+  const ownDefinition = table.isOwnFormat ? decodeCustomHeader(header) : null;
+  const isWeight = mapping[columnIndex] === 'weight';
+  const label = isWeight && getHeaderWeightUnit(header) ? splitHeader(header).label : header;
+  return {
+    columnIndex,
+    definition: ownDefinition ?? { ...BLANK_CUSTOM_FIELD, label, type: isWeight ? 'weight' : 'text' },
+    isTyped: ownDefinition !== null || isWeight,
+    fieldsBySpeciesId: new Map(),
+  };
+}
+
+function parseCell(
+  { answers, table, today }: ImportContext,
+  columnIndex: number,
+  field: CustomField,
+  cell: string,
+): string | null {
+  if (field.type === 'date') return parseDateCell(cell, answers.dateOrder, today);
+  const decimalSeparator = answers.decimalSeparator ?? '.';
+  const unit = answers[`weightUnit:${columnIndex}`] ?? (table.isOwnFormat ? 'g' : '');
+  const text =
+    field.type === 'weight' ? removeGroupSeparator(cell, decimalSeparator).replace(/^[^a-z#]+$/i, `$&${unit}`) : cell;
+  const result = parseCustomValue(field, text, {
+    decimalSeparator,
+    weightUnit: null,
+    dateOrder: 'yearMonthDay',
+    today,
+  });
+  return 'value' in result ? result.value : null;
+}
+
+/** In a text field, `0`, `none` and genotypes such as `N/N` are values, so only these mean that one is missing. */
+const MISSING_TEXT_PATTERN = /^(NA|N\/A|n\/a|#N\/A|NaN|NULL)?$/;
+
+function isMissingValue({ table }: ImportContext, { definition }: CustomColumn, cell: string): boolean {
+  if (table.isOwnFormat) return cell === '';
+  return definition.type === 'text' ? MISSING_TEXT_PATTERN.test(cell) : isPlaceholder(cell);
+}
+
+export function createCustomValueReader(context: ImportContext): CustomValueReader {
+  const targets = ['custom', 'weight', 'status', ...(hasMeaningfulIds(context) ? (['id'] as const) : [])] as const;
+  const columns = findColumnIndexes(context.mapping, targets).map((columnIndex) =>
+    describeColumn(context, columnIndex),
+  );
+  const newFields: CustomField[] = [];
+
+  /** Numbers the label ("Weight 2") while it belongs to another column or to a field of another type. */
+  function findOrAddField(column: CustomColumn, speciesId: string, labelNumber: number): CustomField {
+    const suffix = labelNumber === 1 ? '' : ` ${labelNumber}`;
+    const label = truncateText(column.definition.label, MAX_CUSTOM_FIELD_TEXT_LENGTHS.label - suffix.length) + suffix;
+    const field = [...context.customFields, ...newFields].find(
+      (candidate) => candidate.speciesId === speciesId && toNameKey(candidate.label) === toNameKey(label),
+    );
+    if (!field) {
+      const newField = {
+        ...column.definition,
+        id: context.generateId(),
+        speciesId,
+        label,
+        sortOrder: column.columnIndex,
+      };
+      newFields.push(newField);
+      return newField;
+    }
+    const isTaken = columns.some(({ fieldsBySpeciesId }) => fieldsBySpeciesId.get(speciesId) === field);
+    const isUsable = !isTaken && (!column.isTyped || field.type === column.definition.type);
+    return isUsable ? field : findOrAddField(column, speciesId, labelNumber + 1);
+  }
+
+  function readCustomValues(reader: RowReader): CustomValues {
+    const { speciesId } = reader.draft;
+    const values: Record<string, string> = {};
+    for (const column of columns) {
+      const text = reader.cells[column.columnIndex] ?? '';
+      if (isMissingValue(context, column, text)) continue;
+      const field = column.fieldsBySpeciesId.get(speciesId) ?? findOrAddField(column, speciesId, 1);
+      column.fieldsBySpeciesId.set(speciesId, field);
+      const value = parseCell(context, column.columnIndex, field, text);
+      const warningCode = text.length > MAX_CUSTOM_TEXT_LENGTH ? 'valueTooLong' : 'unreadableValue';
+      if (value === null) rejectCell(reader, { target: 'custom', label: field.label, text }, warningCode);
+      else values[field.id] = value;
+    }
+    return values;
+  }
+
+  return { readCustomValues, newFields };
+}

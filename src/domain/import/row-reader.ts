@@ -1,0 +1,52 @@
+import { isFormulaError, isPlaceholder } from './cell-text';
+import type { ColumnTarget } from './column-headers';
+import type { DraftAnimal } from './draft-animal';
+import type { ImportContext } from './import-context';
+import type { ImportWarning, RejectedValue } from './import-warning';
+
+/** One row while its cells are read into `draft`. */
+export interface RowReader {
+  readonly context: ImportContext;
+  readonly cells: readonly string[];
+  readonly draft: DraftAnimal;
+  readonly warnings: ImportWarning[];
+}
+
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+
+export function rejectCell(
+  { draft, warnings }: RowReader,
+  rejected: RejectedValue,
+  code: 'unreadableValue' | 'valueTooLong' = 'unreadableValue',
+): null {
+  warnings.push({ code, animal: draft, rejected });
+  return null;
+}
+
+/** Returns an empty string if the file has no column for `target`. */
+export function getCell({ context, cells }: RowReader, target: ColumnTarget): string {
+  const columnIndex = context.mapping.indexOf(target);
+  if (columnIndex === -1) return '';
+  const cell = cells[columnIndex] ?? '';
+  // macOS can store an accent as a character of its own.
+  return !context.table.isOwnFormat && NON_ASCII_PATTERN.test(cell) ? cell.normalize('NFC') : cell;
+}
+
+/** Returns null for a placeholder or a formula error. The app's own format has neither. */
+export function readText(reader: RowReader, target: ColumnTarget): string | null {
+  const text = getCell(reader, target);
+  if (text === '') return null;
+  if (reader.context.table.isOwnFormat) return text;
+  if (isFormulaError(text)) return rejectCell(reader, { target, text });
+  return isPlaceholder(text) ? null : text;
+}
+
+/** Warns if the cell has text and `parseText` returns null for it. */
+export function readValue<Value>(
+  reader: RowReader,
+  target: ColumnTarget,
+  parseText: (text: string) => Value | null,
+): Value | null {
+  const text = readText(reader, target);
+  return text === null ? null : (parseText(text) ?? rejectCell(reader, { target, text }));
+}
