@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  ANIMAL_SORT_ORDERS,
   type AnimalFilter,
   clearCriteria,
   countCriteria,
@@ -16,6 +17,7 @@ import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
 import { ScrollContent } from '../ui/scroll-content';
 import { Section } from '../ui/section';
+import { SegmentedControl } from '../ui/segmented-control';
 import { spacing } from '../ui/tokens';
 import { QueryContent } from './query-content';
 import { Sheet } from './sheet';
@@ -24,6 +26,7 @@ interface AnimalFilterSheetProps {
   initialFilter: AnimalFilter;
   /** The criteria that the keeper can change or reset. The others keep their value from `initialFilter`. */
   criterionNames?: readonly CriterionName[];
+  hasSortOrder?: boolean;
   /** Called at each change, so dismissing the sheet by a swipe loses nothing. */
   onChange: (filter: AnimalFilter) => void;
 }
@@ -32,6 +35,7 @@ interface AnimalFilterSheetProps {
 export function AnimalFilterSheet({
   initialFilter,
   criterionNames = CRITERION_NAMES,
+  hasSortOrder = false,
   onChange,
 }: AnimalFilterSheetProps): ReactElement {
   const localizer = useLocalizer();
@@ -39,6 +43,7 @@ export function AnimalFilterSheet({
   const { closeSheet } = useSheet();
   const [filter, setFilter] = useState(initialFilter);
   const optionsQuery = useFilterOptions(filter.treeId);
+  const { sortOrder = 'name' } = filter;
   const matchCount = useMatchCount(filter);
 
   function changeFilter(changedFilter: AnimalFilter): void {
@@ -64,12 +69,15 @@ export function AnimalFilterSheet({
   );
 
   return (
-    <Sheet title={t('list.filter.title')} footer={footer}>
+    <Sheet title={t(hasSortOrder ? 'list.filter.titleWithSort' : 'list.filter.title')} footer={footer}>
       <QueryContent query={optionsQuery}>
         {(options) => {
           const choices = listFilterChoices(localizer, filter, options);
           return (
             <ScrollContent contentContainerStyle={styles.sections}>
+{hasSortOrder ? (<Section title={t('list.sort.title')} footnote={t(`list.sortHint.${sortOrder}`)}>
+<SegmentedControl label={t('list.sort.title')} options={ANIMAL_SORT_ORDERS.map((value) => ({ value, label: t(`list.sort.${value}`) }))} value={sortOrder} onChange={(value) => changeFilter({ ...filter, sortOrder: value })} />
+</Section>) : null}
               {criterionNames.map((name) =>
                 choices[name].length === 0 ? null : (
                   <Section key={name} title={t(`list.criteria.${name}`)}>

@@ -28,6 +28,8 @@ export interface FilterChoice {
   readonly isSelected: boolean;
   /** The change to the filter that selects or deselects this choice. */
   readonly toggledCriteria: AnimalCriteria;
+  /** The change to the filter that makes this the only choice of its criterion. */
+  readonly exclusiveCriteria: AnimalCriteria;
 }
 
 export function listFilterChoices(
@@ -39,13 +41,15 @@ export function listFilterChoices(
 
   function createSingleChoice(name: CriterionName, value: string | boolean, label: string): FilterChoice {
     const isSelected = criteria[name] === value;
-    return { key: `${name}.${value}`, label, isSelected, toggledCriteria: { [name]: isSelected ? undefined : value } };
+    const toggledCriteria = { [name]: isSelected ? undefined : value };
+    return { key: `${name}.${value}`, label, isSelected, toggledCriteria, exclusiveCriteria: { [name]: value } };
   }
 
   function createListChoice(name: 'sexes' | 'saleStatuses' | 'tagIds', value: string, label: string): FilterChoice {
     const values: readonly string[] = criteria[name] ?? [];
     const toggledCriteria = { [name]: toggleValue(values, value) };
-    return { key: `${name}.${value}`, label, isSelected: values.includes(value), toggledCriteria };
+    const isSelected = values.includes(value);
+    return { key: `${name}.${value}`, label, isSelected, toggledCriteria, exclusiveCriteria: { [name]: [value] } };
   }
 
   const speciesChoices = treeSpecies.map((species) =>

@@ -20,3 +20,11 @@ export function createPriceFormatter({ deviceLocale }: Localizer): FormatPrice {
     return numberFormat.format(Number(toPriceText(priceMinor, currency)));
   };
 }
+
+/** Hermes has no `Intl.DisplayNames`, so the name is taken from a formatted amount such as "1 euro". */
+export function getCurrencyName({ language }: Localizer, currency: string): string {
+  const options = { style: 'currency', currency, currencyDisplay: 'name' } as const;
+  const numberFormat = new Intl.NumberFormat(language, { ...options, minimumFractionDigits: 0 });
+  const name = numberFormat.format(1).replace('1', '').trim();
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}

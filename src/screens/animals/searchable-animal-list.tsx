@@ -1,52 +1,69 @@
-import { useRouter } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, type Ref, useCallback, useDeferredValue, useImperativeHandle, useMemo, useState } from 'react';
 
-import { AnimalRow } from '../../components/animal-row';
-import { GroupedList } from '../../components/grouped-list';
-import { QueryContent } from '../../components/query-content';
+import { AnimalFilterSheet } from '../../components/animal-filter-sheet';
+import { FilterButton } from '../../components/filter-button';
 import { SearchBar } from '../../components/search-bar';
-import type { AnimalFilter } from '../../domain/animals/animal-filter';
-import { useAnimalList } from '../../hooks/use-animal-list';
+import { type AnimalFilter, countCriteria, isRestricted } from '../../domain/animals/animal-filter';
+import type { TreeSummary } from '../../domain/trees/tree';
 import { useLocalizer } from '../../hooks/use-localizer';
-import { EmptyState } from '../../ui/empty-state';
+import { useSheet } from '../../hooks/use-sheet';
+import { AnimalListMenu } from './animal-list-menu';
+import { AnimalResults } from './animal-results';
+import { QuickFilterChips } from './quick-filter-chips';
+import { ResultBar } from './result-bar';
+import { SelectionToolbar } from './selection-toolbar';
+import type { AnimalSelection } from './use-animal-selection';
 
-const AnimalResults = memo(function AnimalResults(filter: AnimalFilter): ReactElement {
-  const { t } = useLocalizer();
-  const router = useRouter();
-  const { query, loadNextPage } = useAnimalList(filter);
-  return (
-    <QueryContent query={query}>
-      {(animals) =>
-        animals.length === 0 ? (
-          <EmptyState
-            icon={SearchX}
-            tone="neutral"
-            title={t('common.noMatches')}
-            message={t('animals.list.noMatchesMessage')}
-          />
-        ) : (
-          <GroupedList
-            items={animals}
-            onEndReached={loadNextPage}
-            renderRow={(animal) => (
-              <AnimalRow animal={animal} tags={animal.tags} onPress={() => router.navigate(`/animal/${animal.id}`)} />
-            )}
-          />
-        )
-      }
-    </QueryContent>
-  );
-});
+export interface AnimalListHandle {
+  readonly openMenu: () => void;
+}
 
-export function SearchableAnimalList({ treeId }: { treeId: string }): ReactElement {
+interface SearchableAnimalListProps {
+  ref: Ref<AnimalListHandle>;
+  tree: TreeSummary;
+  selection: AnimalSelection;
+}
+
+/** Owns the search text and the filter. A keystroke renders the search bar; the memoized results follow later. */
+export function SearchableAnimalList({ ref, tree, selection }: SearchableAnimalListProps): ReactElement {
   const { t } = useLocalizer();
-  const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
+  const { openSheet } = useSheet();
+  const { selectedIds, setSelectedIds } = selection;
+  const [baseFilter, setBaseFilter] = useState<AnimalFilter>({ treeId: tree.id, sortOrder: 'name' });
+  const [typedText, setTypedText] = useState('');
+  const searchText = useDeferredValue(typedText);
+  const filter = useMemo(() => ({ ...baseFilter, searchText }), [baseFilter, searchText]);
+
+  const resetFilter = useCallback(() => {
+    setBaseFilter({ treeId: tree.id, sortOrder: 'name' });
+    setTypedText('');
+  }, [tree.id]);
+
+  function openFilterSheet(): void {
+    openSheet(<AnimalFilterSheet initialFilter={filter} hasSortOrder onChange={setBaseFilter} />, 'tall');
+  }
+
+  function openMenu(): void {
+    const menu = <AnimalListMenu title={tree.name} filter={filter} onStartSelection={() => setSelectedIds(new Set())} />;
+    openSheet(menu, 'fitted');
+  }
+
+  useImperativeHandle(ref, () => ({ openMenu }));
+
   return (
     <>
-      <SearchBar value={searchText} onChangeText={setSearchText} placeholder={t('animals.list.searchPlaceholder')} />
-      <AnimalResults treeId={treeId} searchText={deferredSearchText} />
+      <SearchBar
+        value={typedText}
+        onChangeText={setTypedText}
+        placeholder={t('animals.list.searchPlaceholder')}
+        trailing={<FilterButton criterionCount={countCriteria(baseFilter)} onPress={openFilterSheet} />}
+      />
+      <QuickFilterChips filter={baseFilter} onChange={setBaseFilter} />
+      {isRestricted(filter) || filter.sortOrder !== 'name' ? (
+        <ResultBar filter={filter} totalCount={tree.animalCount} onReset={resetFilter} />
+      ) : null}
+      <AnimalResults filter={filter} selection={selection} onReset={resetFilter} />
+      {selectedIds ? <SelectionToolbar filter={filter} selectedIds={selectedIds} onChange={setSelectedIds} /> : null}
     </>
   );
 }

@@ -1,0 +1,1 @@
+export { SaleEditScreen as default } from '../../screens/sales/sale-edit-screen';
