@@ -75,9 +75,16 @@ export function AnimalFilterSheet({
           const choices = listFilterChoices(localizer, filter, options);
           return (
             <ScrollContent contentContainerStyle={styles.sections}>
-{hasSortOrder ? (<Section title={t('list.sort.title')} footnote={t(`list.sortHint.${sortOrder}`)}>
-<SegmentedControl label={t('list.sort.title')} options={ANIMAL_SORT_ORDERS.map((value) => ({ value, label: t(`list.sort.${value}`) }))} value={sortOrder} onChange={(value) => changeFilter({ ...filter, sortOrder: value })} />
-</Section>) : null}
+              {hasSortOrder ? (
+                <Section title={t('list.sort.title')} footnote={t(`list.sortHint.${sortOrder}`)}>
+                  <SegmentedControl
+                    label={t('list.sort.title')}
+                    options={ANIMAL_SORT_ORDERS.map((value) => ({ value, label: t(`list.sort.${value}`) }))}
+                    value={sortOrder}
+                    onChange={(value) => changeFilter({ ...filter, sortOrder: value })}
+                  />
+                </Section>
+              ) : null}
               {criterionNames.map((name) =>
                 choices[name].length === 0 ? null : (
                   <Section key={name} title={t(`list.criteria.${name}`)}>

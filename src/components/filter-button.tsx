@@ -9,7 +9,13 @@ import { radii, spacing } from '../ui/tokens';
 import { useColors } from '../ui/use-colors';
 
 /** Opens the filter sheet. Its badge shows the number of active criteria. */
-export function FilterButton({ criterionCount, onPress }: { criterionCount: number; onPress: () => void }): ReactElement {
+export function FilterButton({
+  criterionCount,
+  onPress,
+}: {
+  criterionCount: number;
+  onPress: () => void;
+}): ReactElement {
   const { t } = useLocalizer();
   const colors = useColors();
   const label = criterionCount === 0 ? t('list.filter.title') : t('list.filter.activeLabel', { count: criterionCount });

@@ -28,7 +28,12 @@ export function ToolbarButton({ icon, label, ...touchableProps }: ToolbarButtonP
   return (
     <Touchable style={styles.button} {...touchableProps}>
       <Icon icon={icon} color="onPrimary" />
-      <Text variant="captionMedium" color="onPrimary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={styles.label}>
+      <Text
+        variant="captionMedium"
+        color="onPrimary"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -36,7 +41,19 @@ export function ToolbarButton({ icon, label, ...touchableProps }: ToolbarButtonP
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', paddingHorizontal: spacing.sm, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, minWidth: 2 * sizes.touchTarget, padding: spacing.sm },
+  toolbar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.sm,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    minWidth: 2 * sizes.touchTarget,
+    padding: spacing.sm,
+  },
   label: { textAlign: 'center' },
 });

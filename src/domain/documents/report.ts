@@ -11,7 +11,8 @@ export const MAX_REPORT_NOTE_LENGTH = 600;
 export const PRIVATE_COLUMNS = ['price', 'tags', 'buyerNote', 'notes'] as const;
 export type PrivateColumn = (typeof PRIVATE_COLUMNS)[number];
 
-export type ReportFailure = { readonly code: 'reportEmpty' } | { readonly code: 'reportTooLarge'; readonly limit: number };
+export type ReportFailure =
+  { readonly code: 'reportEmpty' } | { readonly code: 'reportTooLarge'; readonly limit: number };
 
 export interface ReportRequest {
   readonly filter: AnimalFilter;

@@ -32,7 +32,10 @@ export function createBirthCell(animal: ReportAnimal, { localizer: { t, formatDa
   ];
 }
 
-export function createParentsCell({ sireName, damName }: ReportAnimal, { localizer: { t } }: ReportContext): Paragraph[] {
+export function createParentsCell(
+  { sireName, damName }: ReportAnimal,
+  { localizer: { t } }: ReportContext,
+): Paragraph[] {
   if (sireName === null && damName === null) return [createParagraph([t('common.unknown')], MUTED_STYLE)];
   return [
     createParagraph([sireName ?? t('common.unknown')], BODY_STYLE),

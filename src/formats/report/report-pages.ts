@@ -25,7 +25,10 @@ function sumHeights(blocks: readonly ReportBlock[]): number {
 }
 
 /** Returns the blocks of each page. A row that does not fit starts the next page, below the column headings. */
-export function paginateRows(rows: readonly ReportBlock[], context: ReportContext): [ReportBlock[], ...ReportBlock[][]] {
+export function paginateRows(
+  rows: readonly ReportBlock[],
+  context: ReportContext,
+): [ReportBlock[], ...ReportBlock[][]] {
   const availableHeight = context.pageSize.height - 2 * PAGE_MARGIN - FOOTER_HEIGHT;
   const columnHeadings = measureColumnHeadings(context);
   let page = [measureLetterhead(context), measureSummary(context), columnHeadings];
@@ -52,7 +55,11 @@ function layOutFooter({ treeName, heading, pageSize }: ReportContext, pageLabel:
 }
 
 /** `pageLabel` is the page number as text, or null in a preview. */
-export function layOutPage(blocks: readonly ReportBlock[], context: ReportContext, pageLabel: string | null): PageLayout {
+export function layOutPage(
+  blocks: readonly ReportBlock[],
+  context: ReportContext,
+  pageLabel: string | null,
+): PageLayout {
   const elements: PageElement[] = [];
   let top = PAGE_MARGIN;
   for (const block of blocks) {

@@ -46,7 +46,10 @@ export async function loadReportContext(
     pageSize: { width: landscapeSize.height, height: landscapeSize.width },
     heading: localizer.t(isSaleList(filter) ? 'report.saleList' : 'report.title'),
     treeName: tree.name,
-    subtitle: joinDetails([localizer.formatDate(getToday(services)), describeFilter(localizer, filter, privateColumns.includes('tags') ? options : { ...options, tags: [] })]),
+    subtitle: joinDetails([
+      localizer.formatDate(getToday(services)),
+      describeFilter(localizer, filter, privateColumns.includes('tags') ? options : { ...options, tags: [] }),
+    ]),
     breeder: { ...settings, logoDataUri: await readLogoDataUri(services, settings.logoFileName) },
     counts,
     hasThumbnails: counts.total <= MAX_THUMBNAIL_COUNT,

@@ -26,7 +26,10 @@ async function buildPages(
   const pages = paginateRows(rows, context);
   const body: SafeHtml[] = [];
   for (const blocks of pages) {
-    const pageLabel = context.localizer.t('report.pageNumber', { pageNumber: body.length + 1, pageCount: pages.length });
+    const pageLabel = context.localizer.t('report.pageNumber', {
+      pageNumber: body.length + 1,
+      pageCount: pages.length,
+    });
     body.push(buildPageHtml(layOutPage(blocks, context, pageLabel)));
     await reportProgress(monitor, body.length / pages.length);
   }

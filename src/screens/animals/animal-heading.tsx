@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnimalAvatar } from '../../components/animal-avatar';
 import { DueBadge } from '../../components/breeding/due-badge';
+import { SaleBadge } from '../../components/sale-badge';
 import { SexIcon } from '../../components/sex-icon';
 import { TagLabels } from '../../components/tag-labels';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useToday } from '../../hooks/use-today';
-import { describeAge, joinDetails } from '../../i18n/animal-text';
+import { describeAge, joinDetails, preventLineBreaks } from '../../i18n/animal-text';
 import { getSpeciesName } from '../../i18n/species-name';
 import type { AnimalDetail } from '../../operations/animals/get-animal-detail';
 import { Badge } from '../../ui/badge';
@@ -37,11 +38,12 @@ export function AnimalHeading({ animal }: { animal: AnimalDetail }): ReactElemen
         <Text color="textMuted">
           {joinDetails([
             animal.breed ?? getSpeciesName(localizer, animal.species),
-            describeAge(localizer, animal, today),
+            preventLineBreaks(describeAge(localizer, animal, today)),
           ])}
         </Text>
         <TagLabels tags={animal.tags} />
         <View style={styles.badges}>
+          <SaleBadge status={animal.saleStatus} />
           <DueBadge animalId={animal.id} />
           {animal.isExternal ? <Badge tone="neutral" label={localizer.t('animals.field.isExternal')} /> : null}
         </View>

@@ -1,3 +1,4 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
@@ -13,9 +14,10 @@ import { LargeHeader } from '../../ui/large-header';
 interface AnimalListHeaderProps {
   tree: TreeSummary;
   onAddAnimal: () => void;
+  onOpenMenu: () => void;
 }
 
-export function AnimalListHeader({ tree, onAddAnimal }: AnimalListHeaderProps): ReactElement {
+export function AnimalListHeader({ tree, onAddAnimal, onOpenMenu }: AnimalListHeaderProps): ReactElement {
   const { t } = useLocalizer();
   const openTreeSwitcher = useTreeSwitcher();
   const { trees, isPremium } = useAppState();
@@ -34,7 +36,12 @@ export function AnimalListHeader({ tree, onAddAnimal }: AnimalListHeaderProps): 
       subtitle={subtitle}
       titleAccessibilityHint={t('animals.list.switchTree')}
       onTitlePress={openTreeSwitcher}
-      trailing={<IconButton icon={Plus} variant="filled" label={t('animals.list.add')} onPress={onAddAnimal} />}
+      trailing={
+        <>
+          {tree.animalCount === 0 ? null : <IconButton icon={Ellipsis} label={t('list.menu')} onPress={onOpenMenu} />}
+          <IconButton icon={Plus} variant="filled" label={t('animals.list.add')} onPress={onAddAnimal} />
+        </>
+      }
     />
   );
 }

@@ -1,27 +1,41 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import { NoTreeScreen } from '../../components/no-tree-screen';
+import type { TreeSummary } from '../../domain/trees/tree';
 import { useActiveTree } from '../../hooks/use-app-state';
 import { useLimitCheck } from '../../hooks/use-limit-check';
 import { Screen } from '../../ui/screen';
 import { AnimalListHeader } from './animal-list-header';
 import { EmptyTreeState } from './empty-tree-state';
-import { SearchableAnimalList } from './searchable-animal-list';
+import { type AnimalListHandle, SearchableAnimalList } from './searchable-animal-list';
+import { SelectionHeader } from './selection-header';
+import { useAnimalSelection } from './use-animal-selection';
 
-export function AnimalListScreen(): ReactElement {
+function TreeScreen({ tree }: { tree: TreeSummary }): ReactElement {
   const router = useRouter();
-  const tree = useActiveTree();
   const addAnimal = useLimitCheck('animals', () => router.navigate('/animal-edit'));
-  if (!tree) return <NoTreeScreen />;
+  const selection = useAnimalSelection();
+  const listRef = useRef<AnimalListHandle>(null);
+  const { selectedIds, setSelectedIds } = selection;
 
+  const header = selectedIds ? (
+    <SelectionHeader treeName={tree.name} selectedCount={selectedIds.size} onDone={() => setSelectedIds(null)} />
+  ) : (
+    <AnimalListHeader tree={tree} onAddAnimal={addAnimal} onOpenMenu={() => listRef.current?.openMenu()} />
+  );
   return (
-    <Screen header={<AnimalListHeader tree={tree} onAddAnimal={addAnimal} />}>
+    <Screen header={header}>
       {tree.animalCount === 0 ? (
         <EmptyTreeState tree={tree} onAddAnimal={addAnimal} />
       ) : (
-        <SearchableAnimalList key={tree.id} treeId={tree.id} />
+        <SearchableAnimalList ref={listRef} tree={tree} selection={selection} />
       )}
     </Screen>
   );
+}
+
+export function AnimalListScreen(): ReactElement {
+  const tree = useActiveTree();
+  return tree ? <TreeScreen key={tree.id} tree={tree} /> : <NoTreeScreen />;
 }

@@ -30,7 +30,10 @@ export function AnimalSalesTab({ animalId, isActive }: { animalId: string; isAct
       {(sale) => (
         <>
           <Section title={t('sales.statusTitle')} footnote={describeStatusChange(sale)}>
-            <SaleStatusPicker selectedStatus={sale.status} onSelect={(status) => statusChange.run([animalId], status)} />
+            <SaleStatusPicker
+              selectedStatus={sale.status}
+              onSelect={(status) => statusChange.run([animalId], status)}
+            />
           </Section>
           <SaleDetailsSection sale={sale} />
         </>

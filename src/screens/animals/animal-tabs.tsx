@@ -6,6 +6,7 @@ import { SegmentedControl } from '../../ui/segmented-control';
 import { AnimalHistoryTab } from './animal-history-tab';
 import { AnimalInfoTab } from './animal-info-tab';
 import { AnimalPhotosTab } from './animal-photos-tab';
+import { AnimalSalesTab } from './animal-sales-tab';
 
 const TAB_NAMES = ['info', 'photos', 'sales', 'history'] as const;
 
@@ -23,6 +24,7 @@ export function AnimalTabs({ animal }: { animal: AnimalDetail }): ReactElement {
       />
       {activeTab === 'info' ? <AnimalInfoTab animal={animal} /> : null}
       <AnimalPhotosTab animalId={animal.id} isActive={activeTab === 'photos'} />
+      <AnimalSalesTab animalId={animal.id} isActive={activeTab === 'sales'} />
       {activeTab === 'history' ? <AnimalHistoryTab animal={animal} /> : null}
     </>
   );

@@ -23,7 +23,10 @@ interface QuickFilterChipsProps {
 }
 
 /** The most used choices of the filter sheet, then the tags. A chip replaces the other choices of its criterion. */
-export const QuickFilterChips = memo(function QuickFilterChips({ filter, onChange }: QuickFilterChipsProps): ReactElement {
+export const QuickFilterChips = memo(function QuickFilterChips({
+  filter,
+  onChange,
+}: QuickFilterChipsProps): ReactElement {
   const localizer = useLocalizer();
   const { data: options = { treeSpecies: [], tags: [] } } = useFilterOptions(filter.treeId);
   const choices = listFilterChoices(localizer, filter, options);

@@ -1,4 +1,12 @@
-import { type ReactElement, type Ref, useCallback, useDeferredValue, useImperativeHandle, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  type Ref,
+  useCallback,
+  useDeferredValue,
+  useImperativeHandle,
+  useMemo,
+  useState,
+} from 'react';
 
 import { AnimalFilterSheet } from '../../components/animal-filter-sheet';
 import { FilterButton } from '../../components/filter-button';
@@ -44,7 +52,9 @@ export function SearchableAnimalList({ ref, tree, selection }: SearchableAnimalL
   }
 
   function openMenu(): void {
-    const menu = <AnimalListMenu title={tree.name} filter={filter} onStartSelection={() => setSelectedIds(new Set())} />;
+    const menu = (
+      <AnimalListMenu title={tree.name} filter={filter} onStartSelection={() => setSelectedIds(new Set())} />
+    );
     openSheet(menu, 'fitted');
   }
 

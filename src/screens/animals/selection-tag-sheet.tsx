@@ -71,7 +71,9 @@ export function SelectionTagSheet({ animalIds, onSave }: SelectionTagSheetProps)
               variant="secondary"
               icon={Plus}
               label={t('tags.newTitle')}
-              onPress={() => openSheet(<NewTagSheet storedTags={tags} onSaved={({ id }) => changeTag(id, true)} />, 'tall')}
+              onPress={() =>
+                openSheet(<NewTagSheet storedTags={tags} onSaved={({ id }) => changeTag(id, true)} />, 'tall')
+              }
             />
           </ScrollContent>
         )}

@@ -51,7 +51,10 @@ export function SelectionToolbar({ filter, selectedIds, onChange }: SelectionToo
 
   function openTagSheet(): void {
     const animalIds = [...selectedIds];
-    openSheet(<SelectionTagSheet animalIds={animalIds} onSave={(changes) => tagging.run(animalIds, changes)} />, 'tall');
+    openSheet(
+      <SelectionTagSheet animalIds={animalIds} onSave={(changes) => tagging.run(animalIds, changes)} />,
+      'tall',
+    );
   }
 
   function openStatusSheet(): void {

@@ -15,7 +15,10 @@ interface PrivateColumnsSectionProps {
 export function PrivateColumnsSection({ privateColumns, onChange }: PrivateColumnsSectionProps): ReactElement {
   const { t } = useLocalizer();
   return (
-    <Section title={t('report.private.title')} footnote={t('report.private.footnote', { maxLength: MAX_REPORT_NOTE_LENGTH })}>
+    <Section
+      title={t('report.private.title')}
+      footnote={t('report.private.footnote', { maxLength: MAX_REPORT_NOTE_LENGTH })}
+    >
       <RowGroup>
         {PRIVATE_COLUMNS.map((column) => (
           <SwitchRow

@@ -13,7 +13,12 @@ export function ReportLinkRow(): ReactElement {
   const router = useRouter();
   return (
     <RowGroup>
-      <ListRow leading={<IconTile icon={Table} />} title={t('report.title')} subtitle={t('report.linkHint')} onPress={() => router.navigate('/report')} />
+      <ListRow
+        leading={<IconTile icon={Table} />}
+        title={t('report.title')}
+        subtitle={t('report.linkHint')}
+        onPress={() => router.navigate('/report')}
+      />
     </RowGroup>
   );
 }

@@ -25,7 +25,9 @@ export function ReportPagePreview({ preview }: { preview: ReportPreview }): Reac
       <View style={[styles.page, { width: (PAGE_HEIGHT * firstPage.width) / firstPage.height }]}>
         <PagePreview page={firstPage} label={t('report.preview')} />
       </View>
-      {hasThumbnails ? null : <Notice icon={ImageOff} message={t('report.photosOmitted', { limit: MAX_THUMBNAIL_COUNT })} />}
+      {hasThumbnails ? null : (
+        <Notice icon={ImageOff} message={t('report.photosOmitted', { limit: MAX_THUMBNAIL_COUNT })} />
+      )}
     </>
   );
 }

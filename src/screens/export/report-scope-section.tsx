@@ -24,7 +24,13 @@ function ScopeRow({ scope: { name, filter }, ...rowProps }: ScopeRowProps): Reac
     count !== undefined && t('animals.count', { count }),
     options && describeFilter(localizer, filter, options),
   ]);
-  return <OptionRow title={t(name === 'saleList' ? 'report.saleList' : `report.scope.${name}`)} subtitle={subtitle} {...rowProps} />;
+  return (
+    <OptionRow
+      title={t(name === 'saleList' ? 'report.saleList' : `report.scope.${name}`)}
+      subtitle={subtitle}
+      {...rowProps}
+    />
+  );
 }
 
 interface ReportScopeSectionProps {
@@ -39,7 +45,12 @@ export function ReportScopeSection({ scopes, selectedName, onSelect }: ReportSco
     <Section title={t('report.scope.title')}>
       <RowGroup role="radiogroup" aria-label={t('report.scope.title')}>
         {scopes.map((scope) => (
-          <ScopeRow key={scope.name} scope={scope} isSelected={scope.name === selectedName} onPress={() => onSelect(scope)} />
+          <ScopeRow
+            key={scope.name}
+            scope={scope}
+            isSelected={scope.name === selectedName}
+            onPress={() => onSelect(scope)}
+          />
         ))}
       </RowGroup>
     </Section>

@@ -57,13 +57,25 @@ function ReportForm({ listFilter }: { listFilter: AnimalFilter }): ReactElement 
   if (sharing.isPending && !isCancelled) {
     return (
       <Screen header={header}>
-        <ProgressState icon={FileText} title={t('report.creating')} message={t('report.creatingHint')} progress={sharing.progress} onCancel={cancelExport} />
+        <ProgressState
+          icon={FileText}
+          title={t('report.creating')}
+          message={t('report.creatingHint')}
+          progress={sharing.progress}
+          onCancel={cancelExport}
+        />
       </Screen>
     );
   }
 
   const shareButton = (
-    <Button icon={Share} label={t('certificate.export.share')} isBusy={sharing.isPending} isDisabled={query.data?.failure !== null} onPress={startExport} />
+    <Button
+      icon={Share}
+      label={t('certificate.export.share')}
+      isBusy={sharing.isPending}
+      isDisabled={query.data?.failure !== null}
+      onPress={startExport}
+    />
   );
   return (
     <Screen header={header} footer={query.isSuccess ? shareButton : null}>

@@ -26,7 +26,12 @@ export function CurrencyPicker({ selectedCode, onSelect }: CurrencyPickerProps):
   const { closeSheet } = useSheet();
   const [searchText, setSearchText] = useState('');
   const currencies = useMemo(() => {
-    const codes = new Set([selectedCode, getDefaultCurrency(localizer.deviceLocale), ...COMMON_CODES, ...CURRENCY_CODES]);
+    const codes = new Set([
+      selectedCode,
+      getDefaultCurrency(localizer.deviceLocale),
+      ...COMMON_CODES,
+      ...CURRENCY_CODES,
+    ]);
     return Array.from(codes, (id) => ({ id, name: getCurrencyName(localizer, id) }));
   }, [localizer, selectedCode]);
   const matches = currencies.filter(({ id, name }) => toSearchKey(`${id} ${name}`).includes(toSearchKey(searchText)));
