@@ -3,6 +3,7 @@ import type { BackupFailure } from '../backup/backup-failure';
 import type { BreedingFailure } from '../breeding/breeding-failure';
 import type { CustomFieldFailure } from '../custom-fields/custom-field-failure';
 import type { CertificateFailure } from '../documents/certificate-failure';
+import type { ReportFailure } from '../documents/report';
 import type { PhotoFailure } from '../photos/photo-failure';
 import type { ImportFailure } from '../import/import-failure';
 import type { LimitFailure } from '../premium/limits';
@@ -24,7 +25,8 @@ export type Failure =
   | CustomFieldFailure
   | SpeciesFailure
   | TagFailure
-  | SaleFailure;
+  | SaleFailure
+  | ReportFailure;
 
 /** A failure that the form shows beside the input named `field`, a dot-separated path into the form's values. */
 export interface FieldIssue {
