@@ -1,4 +1,4 @@
-import { inArray, sql } from 'drizzle-orm';
+import { inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { AnimalSummary } from '../domain/animals/animal';
 import type { DatabaseSession } from '../services/database';
@@ -26,17 +26,30 @@ export function selectPedigreeAnimals(
   return selectAnimalSummaries(session, { condition: inArray(animals.id, pedigreeIds) });
 }
 
-/** Returns whether `candidateId` is `animalId` or one of its ancestors, at any depth. */
-export async function isInPedigree(session: DatabaseSession, candidateId: string, animalId: string): Promise<boolean> {
-  const rows = await session.values(sql`
+/** Defines the table `pedigree`: `animalId`, the id of each of its ancestors, and null if a parent is unknown. */
+function toPedigreeTable(animalId: string): SQL {
+  return sql`
     WITH RECURSIVE pedigree(id) AS (
       VALUES (${animalId})
       UNION
       SELECT sire_id FROM pedigree JOIN animals USING (id)
       UNION
       SELECT dam_id FROM pedigree JOIN animals USING (id)
-    )
-    SELECT 1 FROM pedigree WHERE id = ${candidateId} LIMIT 1
-  `);
+    )`;
+}
+
+/** Returns `animalId`, then the id of each of its ancestors once. */
+export async function selectPedigreeIds(session: DatabaseSession, animalId: string): Promise<string[]> {
+  const rows = await session.values<[string]>(
+    sql`${toPedigreeTable(animalId)} SELECT id FROM pedigree WHERE id IS NOT NULL`,
+  );
+  return rows.flat();
+}
+
+/** Returns whether `candidateId` is `animalId` or one of its ancestors, at any depth. */
+export async function isInPedigree(session: DatabaseSession, candidateId: string, animalId: string): Promise<boolean> {
+  const rows = await session.values(
+    sql`${toPedigreeTable(animalId)} SELECT 1 FROM pedigree WHERE id = ${candidateId} LIMIT 1`,
+  );
   return rows.length > 0;
 }

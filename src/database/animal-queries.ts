@@ -1,9 +1,10 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, inArray } from 'drizzle-orm';
 
 import type { Animal } from '../domain/animals/animal';
 import { toSearchKey, toSortKey } from '../domain/text/search-key';
 import type { DatabaseSession } from '../services/database';
 import { animals } from './schema';
+import { toIdSubquery } from './sql-fragments';
 
 const { searchKey: _searchKey, sortKey: _sortKey, ...animalColumns } = getTableColumns(animals);
 
@@ -15,6 +16,19 @@ export function toAnimalRow(animal: Animal): typeof animals.$inferSelect {
 
 export function selectAnimal(session: DatabaseSession, animalId: string): Promise<Animal | undefined> {
   return session.select(animalColumns).from(animals).where(eq(animals.id, animalId)).get();
+}
+
+/** Null entries of `animalIds` are ignored, and looking one up in the result gives undefined. */
+export async function selectAnimalsById(
+  session: DatabaseSession,
+  animalIds: readonly (string | null)[],
+): Promise<ReadonlyMap<string | null, Animal>> {
+  const knownIds = animalIds.filter((id) => id !== null);
+  const rows = await session
+    .select(animalColumns)
+    .from(animals)
+    .where(inArray(animals.id, toIdSubquery(knownIds)));
+  return new Map(rows.map((animal) => [animal.id, animal]));
 }
 
 export async function insertAnimal(transaction: DatabaseSession, animal: Animal): Promise<void> {

@@ -4,17 +4,21 @@ import type { BreedingFailure } from '../breeding/breeding-failure';
 import type { CustomFieldFailure } from '../custom-fields/custom-field-failure';
 import type { CertificateFailure } from '../documents/certificate-failure';
 import type { ReportFailure } from '../documents/report';
+import type { MergeFailure } from '../merge/merge-failure';
 import type { PhotoFailure } from '../photos/photo-failure';
 import type { ImportFailure } from '../import/import-failure';
 import type { LimitFailure } from '../premium/limits';
 import type { SaleFailure } from '../sales/sale-failure';
 import type { SpeciesFailure } from '../species/species-failure';
 import type { TagFailure } from '../tags/tag-failure';
+import type { TransferFailure } from '../transfer/transfer-failure';
 import type { CommonFailure } from './common-failure';
 
 /** An expected failure. Its `code` selects a translated message, and its other properties fill that message. */
 export type Failure =
   | CommonFailure
+  | MergeFailure
+  | TransferFailure
   | AnimalFailure
   | BackupFailure
   | BreedingFailure

@@ -7,6 +7,7 @@ import type { Animal, AnimalSummary, TaggedAnimalSummary } from '../../domain/an
 import type { CustomValues } from '../../domain/custom-fields/custom-field';
 import { requireRecord } from '../../domain/failures/failure';
 import type { Species } from '../../domain/species/species';
+import type { DatabaseSession } from '../../services/database';
 import type { Services } from '../../services/services';
 
 export interface AnimalDetail extends Animal, TaggedAnimalSummary {
@@ -16,18 +17,20 @@ export interface AnimalDetail extends Animal, TaggedAnimalSummary {
   readonly dam: AnimalSummary | null;
 }
 
+export async function readAnimalDetail(session: DatabaseSession, animalId: string): Promise<AnimalDetail> {
+  const animal = requireRecord(await selectAnimal(session, animalId));
+  const summariesById = await selectAnimalSummariesById(session, [animalId, animal.sireId, animal.damId]);
+  return {
+    ...animal,
+    ...requireRecord(summariesById.get(animalId)),
+    tags: (await selectTagsByAnimalId(session, [animalId])).get(animalId) ?? [],
+    species: requireRecord(await selectSpecies(session, animal.speciesId)),
+    customValues: await selectCustomValues(session, animalId),
+    sire: summariesById.get(animal.sireId) ?? null,
+    dam: summariesById.get(animal.damId) ?? null,
+  };
+}
+
 export function getAnimalDetail(services: Services, animalId: string): Promise<AnimalDetail> {
-  return services.database.runQuery(async (session) => {
-    const animal = requireRecord(await selectAnimal(session, animalId));
-    const summariesById = await selectAnimalSummariesById(session, [animalId, animal.sireId, animal.damId]);
-    return {
-      ...animal,
-      ...requireRecord(summariesById.get(animalId)),
-      tags: (await selectTagsByAnimalId(session, [animalId])).get(animalId) ?? [],
-      species: requireRecord(await selectSpecies(session, animal.speciesId)),
-      customValues: await selectCustomValues(session, animalId),
-      sire: summariesById.get(animal.sireId) ?? null,
-      dam: summariesById.get(animal.damId) ?? null,
-    };
-  });
+  return services.database.runQuery((session) => readAnimalDetail(session, animalId));
 }

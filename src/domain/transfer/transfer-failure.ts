@@ -1,0 +1,4 @@
+export interface TransferFailure {
+  readonly code: 'tooManyAnimalsForXlsx';
+  readonly maxRowCount: number;
+}
