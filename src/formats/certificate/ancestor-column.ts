@@ -5,7 +5,7 @@ import type { Localizer } from '../../i18n/localizer';
 import type { Density } from '../layout/density';
 import type { CreateElements, LayOutContent } from '../layout/lay-out-row';
 import { layOutParagraphs, type Paragraph, stackParagraphs } from '../layout/paragraphs';
-import { describeAncestor, type Generation } from './ancestor-text';
+import { type AncestorLabels, describeAncestor, type Generation } from './ancestor-text';
 import { type Certificate, type CertificateAnimal, DETAILED_GENERATION_COUNT } from './certificate';
 import { COLORS_BY_SEX, PRINT_COLORS } from './certificate-colors';
 import { layOutPortrait, MINIMUM_PORTRAIT_SIZE } from './portrait';
@@ -80,13 +80,14 @@ export function createAncestorColumn(
   { ancestorsByPosition, speciesName }: Certificate,
   generation: Generation,
   gap: number,
+  labels: AncestorLabels,
   localizer: Localizer,
 ): LayOutContent {
   const firstPosition = 2 ** generation;
   const cells = Array.from({ length: firstPosition }, (_, index): AncestorCell => {
     const animal = ancestorsByPosition.get(firstPosition + index);
     const role = getParentRole(firstPosition + index);
-    return { animal, role, speciesName, paragraphs: describeAncestor(animal, generation, role, localizer) };
+    return { animal, role, speciesName, paragraphs: describeAncestor(animal, generation, role, labels, localizer) };
   });
   const layOutCell = selectCellLayout(generation, cells);
 

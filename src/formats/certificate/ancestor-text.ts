@@ -23,6 +23,18 @@ const RELATION_STYLE: TextStyle = {
   color: PRINT_COLORS.textMuted,
 };
 
+/** Text that many cells repeat. It is translated once, because translation is the slowest step of a cell. */
+export type AncestorLabels = Readonly<Record<'registrationNo' | 'born' | 'died' | 'unknown', string>>;
+
+export function translateAncestorLabels({ t }: Localizer): AncestorLabels {
+  return {
+    registrationNo: t('certificate.ancestor.registrationNo'),
+    born: t('certificate.ancestor.born'),
+    died: t('certificate.ancestor.died'),
+    unknown: t('common.unknown'),
+  };
+}
+
 function getDetailStyle(generation: Generation): TextStyle {
   return { typeface: 'sansRegular', fontSize: FONT_SIZES[generation].detail, color: PRINT_COLORS.textMuted };
 }
@@ -37,7 +49,8 @@ function describeAnimal(
   animal: CertificateAnimal,
   generation: Generation,
   role: ParentRole,
-  { t }: Localizer,
+  labels: AncestorLabels,
+  { formatDate }: Localizer,
 ): Paragraph[] {
   const { name, breed, color, registrationNo, birthDate, deathDate, extraFacts = [] } = animal;
   const nameParagraph = createParagraph([name], {
@@ -48,14 +61,14 @@ function describeAnimal(
   if (generation === 5) return [nameParagraph];
 
   const detailStyle = getDetailStyle(generation);
-  const registration = registrationNo && t('certificate.ancestor.registrationNo', { registrationNo });
+  const registration = registrationNo && `${labels.registrationNo} ${registrationNo}`;
   if (generation === 4) return [nameParagraph, createParagraph([registration], detailStyle)];
 
   const sex = SEX_BY_PARENT_ROLE[role];
   const details = [
     registration,
-    birthDate && t('certificate.ancestor.born', { birthDate }),
-    deathDate && t('certificate.ancestor.died', { deathDate }),
+    birthDate && `${labels.born} ${formatDate(birthDate)}`,
+    deathDate && `${labels.died} ${formatDate(deathDate)}`,
     ...extraFacts.map(({ label, value }) => `${label} ${value}`),
   ];
   return [
@@ -69,9 +82,10 @@ export function describeAncestor(
   animal: CertificateAnimal | undefined,
   generation: Generation,
   role: ParentRole,
+  labels: AncestorLabels,
   localizer: Localizer,
 ): Paragraph[] {
   const relation = createParagraph([getRelationLabel(generation, role, localizer)], RELATION_STYLE);
-  if (animal) return [relation, ...describeAnimal(animal, generation, role, localizer)];
-  return [relation, createParagraph([localizer.t('common.unknown')], getDetailStyle(generation))];
+  if (animal) return [relation, ...describeAnimal(animal, generation, role, labels, localizer)];
+  return [relation, createParagraph([labels.unknown], getDetailStyle(generation))];
 }

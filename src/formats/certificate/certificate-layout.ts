@@ -9,7 +9,7 @@ import type { GenerationCount, PaperSize } from '../../domain/settings/settings'
 import type { Localizer } from '../../i18n/localizer';
 import { layOutRow } from '../layout/lay-out-row';
 import { createAncestorColumn } from './ancestor-column';
-import { GENERATIONS } from './ancestor-text';
+import { GENERATIONS, translateAncestorLabels } from './ancestor-text';
 import type { Certificate } from './certificate';
 import { PRINT_COLORS } from './certificate-colors';
 import { layOutFooter } from './certificate-footer';
@@ -49,8 +49,9 @@ function layOutBorder(page: Frame): PageElement[] {
 
 function layOutPedigree(certificate: Certificate, frame: Frame, localizer: Localizer): PageElement[] | null {
   const { columnGap, rowGap } = PAGE_SPACINGS[certificate.generationCount];
+  const labels = translateAncestorLabels(localizer);
   const ancestorColumns = GENERATIONS.slice(0, certificate.generationCount).map((generation) =>
-    createAncestorColumn(certificate, generation, rowGap, localizer),
+    createAncestorColumn(certificate, generation, rowGap, labels, localizer),
   );
   const columns = [createSubjectCard(certificate, localizer), ...ancestorColumns];
   const blocks = columns.map((layOutContent) => ({ widthWeight: 1, layOutContent }));

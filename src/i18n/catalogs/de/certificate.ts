@@ -15,9 +15,9 @@ export const certificate: typeof english.certificate = {
     dam: 'Großmutter',
   },
   ancestor: {
-    registrationNo: 'Nr. {{registrationNo}}',
-    born: 'Geb. {{birthDate, date}}',
-    died: 'Gest. {{deathDate, date}}',
+    registrationNo: 'Nr.',
+    born: 'Geb.',
+    died: 'Gest.',
   },
   export: {
     title: 'Ahnentafel',

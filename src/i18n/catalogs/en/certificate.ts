@@ -13,9 +13,9 @@ export const certificate = {
     dam: 'Granddam',
   },
   ancestor: {
-    registrationNo: 'Reg. {{registrationNo}}',
-    born: 'Born {{birthDate, date}}',
-    died: 'Died {{deathDate, date}}',
+    registrationNo: 'Reg.',
+    born: 'Born',
+    died: 'Died',
   },
   export: {
     title: 'Pedigree certificate',

@@ -15,9 +15,9 @@ export const certificate: typeof english.certificate = {
     dam: 'Abuela',
   },
   ancestor: {
-    registrationNo: 'Reg. {{registrationNo}}',
-    born: 'Nac. {{birthDate, date}}',
-    died: 'Fall. {{deathDate, date}}',
+    registrationNo: 'Reg.',
+    born: 'Nac.',
+    died: 'Fall.',
   },
   export: {
     title: 'Certificado',

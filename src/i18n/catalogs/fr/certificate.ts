@@ -15,9 +15,9 @@ export const certificate: typeof english.certificate = {
     dam: 'Grand-mère',
   },
   ancestor: {
-    registrationNo: 'N° {{registrationNo}}',
-    born: 'Naiss. {{birthDate, date}}',
-    died: 'Décès {{deathDate, date}}',
+    registrationNo: 'N°',
+    born: 'Naiss.',
+    died: 'Décès',
   },
   export: {
     title: 'Certificat',

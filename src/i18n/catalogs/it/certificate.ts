@@ -15,9 +15,9 @@ export const certificate: typeof english.certificate = {
     dam: 'Nonna',
   },
   ancestor: {
-    registrationNo: 'Reg. {{registrationNo}}',
-    born: 'Nascita {{birthDate, date}}',
-    died: 'Morte {{deathDate, date}}',
+    registrationNo: 'Reg.',
+    born: 'Nascita',
+    died: 'Morte',
   },
   export: {
     title: 'Certificato',

@@ -15,9 +15,9 @@ export const certificate: typeof english.certificate = {
     dam: 'Grootmoeder',
   },
   ancestor: {
-    registrationNo: 'Nr. {{registrationNo}}',
-    born: 'Geb. {{birthDate, date}}',
-    died: 'Overl. {{deathDate, date}}',
+    registrationNo: 'Nr.',
+    born: 'Geb.',
+    died: 'Overl.',
   },
   export: {
     title: 'Afstammingsbewijs',

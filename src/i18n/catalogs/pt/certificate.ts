@@ -15,9 +15,9 @@ export const certificate: typeof english.certificate = {
     dam: 'Avó',
   },
   ancestor: {
-    registrationNo: 'Reg. {{registrationNo}}',
-    born: 'Nasc. {{birthDate, date}}',
-    died: 'Óbito {{deathDate, date}}',
+    registrationNo: 'Reg.',
+    born: 'Nasc.',
+    died: 'Óbito',
   },
   export: {
     title: 'Certificado',
