@@ -1,7 +1,13 @@
+import sharp from 'sharp';
+
 import { GENERATION_COUNTS, PAPER_SIZES } from '../../src/domain/settings/settings';
 import type { PreviewApp } from '../../test/browser/preview-app';
 import { LONGEST_NAMES } from '../../test/certificate-builders';
 import { test } from './screenshot-test';
+
+const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="400" height="400" viewBox="0 0 40 40" fill="none"
+  stroke="#1F5740" stroke-width="2" stroke-linecap="round"><circle cx="20" cy="20" r="18"/>
+  <path d="M12 29c0-12 6-18 17-18c0 11-5 16-13 15M12 29l10-11"/></svg>`;
 
 /** Opens Export for the sample's Clover, after running `setupStatement` on the sample. */
 async function openExport(app: PreviewApp, generationCount: number, setupStatement?: string): Promise<void> {
@@ -47,6 +53,21 @@ test('too much text', async ({ app, page, t, captureScreen }) => {
   await captureScreen('too-much-text');
 });
 
+test('missing fields', async ({ app, page, t, captureScreen }) => {
+  await openExport(app, 3, `DELETE FROM custom_field_values WHERE value LIKE '15%' OR value LIKE 'FH%'`);
+  await page.getByText(t('certificate.export.incompleteMessage')).waitFor();
+  await captureScreen('missing-fields');
+});
+
+test('trial pedigree with COI', async ({ app, page, t, captureScreen, capturePdf }) => {
+  await app.openApp({ hasSample: true });
+  await app.pushRoute('/export?sireId=sample-barley&damId=sample-hazel&generationCount=3');
+  await page.getByRole('switch', { name: t('certificate.export.printsCoi') }).click();
+  await page.getByRole('switch', { name: t('certificate.export.printsCoi'), checked: true }).waitFor();
+  await captureScreen('trial-pedigree');
+  await capturePdf('trial-pedigree', () => page.getByRole('button', { name: t('certificate.export.share') }).click());
+});
+
 test('sharing states', async ({ app, page, t, captureScreen }) => {
   await openExport(app, 4);
   const shareButton = page.getByRole('button', { name: t('certificate.export.share') });
@@ -74,12 +95,23 @@ test('deleted animal', async ({ app, page, t, captureScreen }) => {
   await captureScreen('deleted-animal');
 });
 
-test('breeder profile', async ({ app, page, t, captureScreen }) => {
+test('breeder profile', async ({ app, page, t, captureScreen, capturePdf }) => {
   await openExport(app, 4);
   const saveButton = page.getByRole('button', { name: t('common.save') });
   await page.getByRole('button', { name: t('certificate.profile.title') }).click();
   await saveButton.waitFor();
   await captureScreen('profile');
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: t('certificate.profile.addLogo') }).click();
+  const buffer = await sharp(Buffer.from(LOGO_SVG)).png().toBuffer();
+  await (await fileChooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
+  await page.getByText(t('certificate.profile.removeLogo')).waitFor();
+  await captureScreen('profile-logo');
+  await saveButton.click();
+  await saveButton.waitFor({ state: 'detached' });
+  await capturePdf('logo', () => page.getByRole('button', { name: t('certificate.export.share') }).click());
+  await page.getByRole('button', { name: t('certificate.profile.title') }).click();
 
   await page.getByLabel(t('certificate.profile.kennelName')).fill(LONGEST_NAMES.Latin);
   await saveButton.click();
