@@ -47,7 +47,7 @@ export const TARGET_MESSAGE_KEYS: Readonly<Record<ColumnTarget, MessageKey>> = {
 const MAX_NAMED_ANIMAL_COUNT = 5;
 const MAX_QUOTED_LENGTH = 60;
 
-function abbreviateText(text: string): string {
+export function abbreviateText(text: string): string {
   return text.length > MAX_QUOTED_LENGTH ? `${truncateText(text, MAX_QUOTED_LENGTH)}…` : text;
 }
 

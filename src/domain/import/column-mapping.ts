@@ -48,9 +48,21 @@ export function findColumnIndexes(mapping: ColumnMapping, targets: readonly Colu
   return mapping.flatMap((target, columnIndex) => (targets.includes(target) ? [columnIndex] : []));
 }
 
-/** Returns the headers of the columns that hold values and are not imported. */
-export function listOmittedHeaders(table: Table, mapping: ColumnMapping): string[] {
-  return table.headers.filter(
-    (_header, columnIndex) => mapping[columnIndex] === 'omitted' && listColumnValues(table, columnIndex, 1).length > 0,
-  );
+export interface ColumnSummary {
+  readonly columnIndex: number;
+  readonly label: string;
+  readonly samples: readonly string[];
+}
+
+const SAMPLE_COUNT = 3;
+
+/** Describes the columns that hold a value. */
+export function summarizeColumns(table: Table): ColumnSummary[] {
+  return table.headers
+    .map((header, columnIndex) => ({
+      columnIndex,
+      label: decodeCustomHeader(header)?.label ?? header,
+      samples: listColumnValues(table, columnIndex, SAMPLE_COUNT),
+    }))
+    .filter(({ samples }) => samples.length > 0);
 }

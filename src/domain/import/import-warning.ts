@@ -65,3 +65,7 @@ export function clearValue(
   else animal[field] = null;
   return { code, animal, others, rejected };
 }
+
+export function countWarnedAnimals(warnings: readonly ImportWarning[]): number {
+  return new Set(warnings.map(({ animal }) => animal)).size;
+}

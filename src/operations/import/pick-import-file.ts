@@ -1,7 +1,7 @@
 import { FailureError } from '../../domain/failures/failure';
 import { BYTES_PER_MEGABYTE, CSV_LIMITS, XLSX_LIMITS } from '../../domain/import/import-limits';
 import { countDataRows, type Sheet } from '../../domain/import/table';
-import { type ProgressMonitor, reportProgress } from '../../domain/progress';
+import { createStepMonitor, type ProgressMonitor, reportProgress } from '../../domain/progress';
 import { readCsv } from '../../formats/spreadsheet/read-csv';
 import { readXlsx } from '../../formats/spreadsheet/read-xlsx';
 import type { FileStore, StoragePath } from '../../services/file-store';
@@ -29,8 +29,8 @@ async function readSheets(fileStore: FileStore, path: StoragePath, monitor: Prog
     throw new FailureError({ code: 'importFileTooLarge', maxMegabytes });
   }
   const bytes = await fileStore.readBytes(path);
-  await reportProgress(monitor, 0);
-  return isXlsx ? readXlsx(bytes) : [await readCsv(bytes, monitor)];
+  await reportProgress(monitor, 0.1);
+  return isXlsx ? readXlsx(bytes) : [await readCsv(bytes, createStepMonitor(monitor, 0.1, 1))];
 }
 
 /** Opens the file picker and reads the chosen file. Resolves with null if the picker is cancelled. */

@@ -2,6 +2,7 @@ import { selectAllCustomFields } from '../../database/custom-field-queries';
 import { selectStoredAnimals, selectTreeAnimalIds, selectTreePairings } from '../../database/import-queries';
 import { selectAllSpecies } from '../../database/species-queries';
 import { FailureError } from '../../domain/failures/failure';
+import type { ImportDestination } from '../../domain/import/destination';
 import type { StoredAnimal } from '../../domain/import/draft-animal';
 import type { ImportSource } from '../../domain/import/import-context';
 import { type ImportPlan, planImport } from '../../domain/import/plan-import';
@@ -16,10 +17,7 @@ import type { DatabaseSession } from '../../services/database';
 import type { Services } from '../../services/services';
 import { getToday } from '../current-time';
 
-export interface ImportRequest extends ImportSource {
-  /** Null imports into a new tree named `newTreeName`. */
-  readonly treeId: string | null;
-  readonly newTreeName: string;
+export interface ImportRequest extends ImportSource, ImportDestination {
   /** Gives the language of the notes and of the "Check" tag. */
   readonly localizer: Localizer;
 }

@@ -83,9 +83,9 @@ export const importing: typeof english.importing = {
     matched: 'Vorhanden',
     toCheck: 'Zu prüfen',
     newAnimals: 'Neue Tiere',
-    createdParents_one: '{{count, number}} Elternteil hat keine eigene Zeile und wird als fremdes Tier angelegt.',
+    createdParents_one: '{{count, number}} Elterntier hat keine eigene Zeile und wird als „Nicht meins“ angelegt.',
     createdParents_other:
-      '{{count, number}} Elterntiere haben keine eigene Zeile und werden als fremde Tiere angelegt.',
+      '{{count, number}} Elterntiere haben keine eigene Zeile und werden als „Nicht meins“ angelegt.',
     warnings: 'Hinweise',
     warningsHint:
       'Diese Tiere werden mit dem Tag „{{tagName}}“ importiert. Nicht verwendbare Werte kommen in ihre Notizen.',

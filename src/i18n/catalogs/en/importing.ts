@@ -81,8 +81,8 @@ export const importing = {
     matched: 'Already here',
     toCheck: 'To check',
     newAnimals: 'New animals',
-    createdParents_one: '{{count, number}} parent has no row of its own and is added as Not mine.',
-    createdParents_other: '{{count, number}} parents have no row of their own and are added as Not mine.',
+    createdParents_one: '{{count, number}} parent has no row of its own and is added as “Not mine”.',
+    createdParents_other: '{{count, number}} parents have no row of their own and are added as “Not mine”.',
     warnings: 'Warnings',
     warningsHint:
       'These animals are imported with the tag “{{tagName}}”. A value that cannot be used goes into their notes.',

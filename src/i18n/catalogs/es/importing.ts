@@ -83,8 +83,8 @@ export const importing: typeof english.importing = {
     matched: 'Ya están',
     toCheck: 'Por revisar',
     newAnimals: 'Animales nuevos',
-    createdParents_one: '{{count, number}} progenitor no tiene fila propia y se añade como ajeno.',
-    createdParents_other: '{{count, number}} progenitores no tienen fila propia y se añaden como ajenos.',
+    createdParents_one: '{{count, number}} progenitor no tiene fila propia y se añade como «No es mío».',
+    createdParents_other: '{{count, number}} progenitores no tienen fila propia y se añaden como «No es mío».',
     warnings: 'Avisos',
     warningsHint:
       'Estos animales se importan con la etiqueta «{{tagName}}». Los valores que no se pueden usar van a sus notas.',

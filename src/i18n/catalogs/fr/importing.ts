@@ -83,8 +83,8 @@ export const importing: typeof english.importing = {
     matched: 'Déjà là',
     toCheck: 'À vérifier',
     newAnimals: 'Nouveaux animaux',
-    createdParents_one: '{{count, number}} parent sans ligne est ajouté comme n’étant pas à vous.',
-    createdParents_other: '{{count, number}} parents sans ligne sont ajoutés comme n’étant pas à vous.',
+    createdParents_one: '{{count, number}} parent sans ligne est ajouté comme « Pas à moi ».',
+    createdParents_other: '{{count, number}} parents sans ligne sont ajoutés comme « Pas à moi ».',
     warnings: 'Avertissements',
     warningsHint:
       'Ces animaux sont importés avec l’étiquette « {{tagName}} ». Toute valeur inutilisable va dans leurs notes.',

@@ -83,8 +83,8 @@ export const importing: typeof english.importing = {
     matched: 'Già presenti',
     toCheck: 'Da verificare',
     newAnimals: 'Nuovi animali',
-    createdParents_one: '{{count, number}} genitore non ha una riga e viene aggiunto come non tuo.',
-    createdParents_other: '{{count, number}} genitori non hanno una riga e vengono aggiunti come non tuoi.',
+    createdParents_one: '{{count, number}} genitore non ha una riga e viene aggiunto come “Non mio”.',
+    createdParents_other: '{{count, number}} genitori non hanno una riga e vengono aggiunti come “Non mio”.',
     warnings: 'Avvisi',
     warningsHint:
       'Questi animali vengono importati con l’etichetta “{{tagName}}”. I valori inutilizzabili finiscono nelle loro note.',

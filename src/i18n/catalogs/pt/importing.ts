@@ -83,8 +83,8 @@ export const importing: typeof english.importing = {
     matched: 'Já existem',
     toCheck: 'A verificar',
     newAnimals: 'Novos animais',
-    createdParents_one: '{{count, number}} genitor não tem linha própria e é adicionado como de terceiros.',
-    createdParents_other: '{{count, number}} genitores não têm linha própria e são adicionados como de terceiros.',
+    createdParents_one: '{{count, number}} genitor não tem linha própria e é adicionado como “Não é meu”.',
+    createdParents_other: '{{count, number}} genitores não têm linha própria e são adicionados como “Não é meu”.',
     warnings: 'Avisos',
     warningsHint:
       'Estes animais são importados com a etiqueta “{{tagName}}”. Valores que não podem ser usados vão para as notas.',
