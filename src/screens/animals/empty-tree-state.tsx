@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { getSpeciesIcon } from '../../components/animal-appearance';
+import { ImportButton } from '../../components/import-button';
 import type { TreeSummary } from '../../domain/trees/tree';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { Button } from '../../ui/button';
@@ -16,6 +17,7 @@ export function EmptyTreeState({ tree, onAddAnimal }: { tree: TreeSummary; onAdd
       message={t('animals.list.emptyMessage')}
     >
       <Button icon={Plus} label={t('animals.list.add')} onPress={onAddAnimal} />
+      <ImportButton />
     </EmptyState>
   );
 }

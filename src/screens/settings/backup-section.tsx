@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 
 import { useBackupState } from '../../hooks/use-backups';
@@ -25,6 +26,12 @@ export function BackupSection(): ReactElement {
           title={t('backup.title')}
           subtitle={backupState && status}
           onPress={() => router.navigate('/backups')}
+        />
+        <SettingsRow
+          icon={FileSpreadsheet}
+          title={t('importing.action')}
+          subtitle={t('importing.actionHint')}
+          onPress={() => router.navigate('/import')}
         />
       </RowGroup>
     </Section>

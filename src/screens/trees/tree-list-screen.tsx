@@ -3,6 +3,7 @@ import Network from 'lucide-react-native/icons/network';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { ImportButton } from '../../components/import-button';
 import { countAllAnimals } from '../../domain/trees/animal-total';
 import { useAppState } from '../../hooks/use-app-state';
 import { useLimitCheck } from '../../hooks/use-limit-check';
@@ -41,12 +42,14 @@ export function TreeListScreen(): ReactElement {
       {trees.length === 0 ? (
         <EmptyState icon={Network} title={t('trees.empty.title')} message={t('trees.empty.message')}>
           <Button label={t('trees.empty.action')} icon={Plus} onPress={addTree} />
+          <ImportButton />
         </EmptyState>
       ) : (
         <ScrollContent>
           {trees.map((tree) => (
             <TreeCard key={tree.id} tree={tree} isActive={tree.id === settings.activeTreeId} />
           ))}
+          <ImportButton />
           {isPremium ? <PremiumFootnote /> : <LockedTreeCard onPress={addTree} />}
         </ScrollContent>
       )}
