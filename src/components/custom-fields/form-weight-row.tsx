@@ -32,6 +32,7 @@ export function FormWeightRow<Values extends FieldValues>({
       ...nextFieldProps,
       'aria-label': t(`customFields.weightIn.${unit}`, { label }),
       keyboardType: 'decimal-pad',
+      placeholder: '–',
       value: getAmountText(weightText, unit),
       onChangeText: (amountText) => setValue(replaceAmountText(weightText, unit, amountText)),
     };

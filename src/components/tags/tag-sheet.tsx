@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { Tag } from '../../domain/tags/tag';
 import { suggestTagColor } from '../../domain/tags/tag-colors';
@@ -7,10 +9,12 @@ import { useEditForm } from '../../hooks/use-edit-form';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useSheet } from '../../hooks/use-sheet';
 import { saveTag } from '../../operations/tags/save-tag';
+import { Button } from '../../ui/button';
+import { ScrollContent } from '../../ui/scroll-content';
 import { Section } from '../../ui/section';
-import { FormScreen } from '../forms/form-screen';
 import { FormTextField } from '../forms/form-text-input';
 import { useFormField } from '../forms/use-form-field';
+import { Sheet } from '../sheet';
 import { DeleteTagButton } from './delete-tag-button';
 import { TagColorPicker } from './tag-color-picker';
 
@@ -25,7 +29,7 @@ interface TagSheetProps {
 export function TagSheet({ tagId, initialFields, onSaved }: TagSheetProps): ReactElement {
   const { t } = useLocalizer();
   const { closeSheet } = useSheet();
-  const { form, submitForm, isSaving, discardForm } = useEditForm({
+  const { form, submitForm, discardForm } = useEditForm({
     defaultValues: initialFields,
     save: (services, fields) => saveTag(services, tagId, fields),
     onSaved: (tag) => {
@@ -36,7 +40,8 @@ export function TagSheet({ tagId, initialFields, onSaved }: TagSheetProps): Reac
   const colorField = useFormField<TagFields, string>({ form, name: 'color' });
 
   return (
-    <FormScreen title={t(tagId === null ? 'tags.newTitle' : 'tags.editTitle')} onSave={submitForm} isSaving={isSaving}>
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
+<Sheet title={t(tagId === null ? 'tags.newTitle' : 'tags.editTitle')} footer={<Button label={t('common.save')} onPress={submitForm} />}><ScrollContent>
       <FormTextField
         form={form}
         name="name"
@@ -50,7 +55,7 @@ export function TagSheet({ tagId, initialFields, onSaved }: TagSheetProps): Reac
         <TagColorPicker selectedColor={colorField.value} onSelect={colorField.setValue} />
       </Section>
       {tagId === null ? null : <DeleteTagButton tagId={tagId} onDeleted={discardForm} />}
-    </FormScreen>
+    </ScrollContent></Sheet></KeyboardAvoidingView>
   );
 }
 
@@ -60,3 +65,7 @@ export function NewTagSheet({
 }: Pick<TagSheetProps, 'onSaved'> & { storedTags: readonly Tag[] }): ReactElement {
   return <TagSheet tagId={null} initialFields={{ name: '', color: suggestTagColor(storedTags) }} onSaved={onSaved} />;
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

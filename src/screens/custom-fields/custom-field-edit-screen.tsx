@@ -1,5 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { FormScreen } from '../../components/forms/form-screen';
 import { FormTextField } from '../../components/forms/form-text-input';
@@ -35,6 +36,7 @@ export function CustomFieldEditScreen(): ReactElement {
     },
     onSaved: () => router.back(),
   });
+  const hasLabel = useWatch({ control: form.control, name: 'label', compute: (label) => label !== '' });
   const lossCheck = useOperation(countDiscardedValues, {
     isReadOnly: true,
     onSuccess: confirmLoss,
@@ -74,7 +76,7 @@ export function CustomFieldEditScreen(): ReactElement {
         placeholder={t('customFields.form.labelPlaceholder')}
         returnKeyType="done"
       />
-      {fieldId || form.formState.isDirty ? null : <StarterSection speciesId={speciesId} onCreated={discardForm} />}
+      {fieldId || hasLabel ? null : <StarterSection speciesId={speciesId} onCreated={() => router.back()} />}
       <TypeFields form={form} storedField={storedField} />
       <CertificateField form={form} otherFields={fields.filter(({ id }) => id !== fieldId)} />
       {storedField ? <DeleteFieldButton field={storedField} onDeleted={discardForm} /> : null}

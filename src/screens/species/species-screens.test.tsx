@@ -35,6 +35,7 @@ test('onboarding starts a tree of an unlisted species', async () => {
   await user.paste(await screen.findByLabelText('Search'), 'Axolotl');
   await user.press(screen.getByText('Add “Axolotl”'));
   await user.press(await screen.findByRole('button', { name: 'Create first tree' }));
+  await screen.findByRole('heading', { name: 'New animal' });
 
-  expect(await screen.findByRole('button', { name: /^Species.*Axolotl/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Axolotl' })).toBeOnTheScreen();
 });
