@@ -89,7 +89,7 @@ const hermesConfig = {
 
 const productionConfig = {
   files: ['src/**/*.{ts,tsx}'],
-  ignores: [...TEST_FILES, 'src/ui/tokens.ts'],
+  ignores: [...TEST_FILES, 'src/ui/tokens.ts', 'src/domain/tags/tag-colors.ts'],
   plugins: { i18next },
   rules: {
     'i18next/no-literal-string': [

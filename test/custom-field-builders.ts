@@ -1,5 +1,9 @@
 import type { CustomField } from '../src/domain/custom-fields/custom-field';
-import { BLANK_CUSTOM_FIELD, type CustomFieldDefinition, toCustomFieldInput } from '../src/domain/custom-fields/custom-field-input';
+import {
+  BLANK_CUSTOM_FIELD,
+  type CustomFieldDefinition,
+  toCustomFieldInput,
+} from '../src/domain/custom-fields/custom-field-input';
 import { getAnimalDetail } from '../src/operations/animals/get-animal-detail';
 import { createCustomField } from '../src/operations/custom-fields/create-custom-field';
 import type { TestCollection } from './builders';
@@ -10,7 +14,11 @@ export function addCustomField(
   label: string,
   definition: Partial<CustomFieldDefinition> = {},
 ): Promise<CustomField> {
-  return createCustomField(services, tree.defaultSpeciesId, toCustomFieldInput({ ...BLANK_CUSTOM_FIELD, label, ...definition }));
+  return createCustomField(
+    services,
+    tree.defaultSpeciesId,
+    toCustomFieldInput({ ...BLANK_CUSTOM_FIELD, label, ...definition }),
+  );
 }
 
 /** Returns the serialized custom values of an animal, sorted. */

@@ -44,14 +44,23 @@ test('custom fields manager', async ({ app, page, t, captureScreen }) => {
 
 test('custom values on an animal', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ route: '/settings', hasSample: true, hasPremium: true });
+  await captureScreen('settings');
   await page.getByRole('radio', { name: 'lb' }).click();
+  await app.pushRoute('/pedigree/sample-pippin');
+  await page
+    .getByRole('button', { name: t('common.unknown') })
+    .first()
+    .click();
+  await page.getByLabel('Ear number').waitFor();
+  await captureScreen('ancestor');
+  await page.getByRole('button', { name: t('common.close') }).click();
+
   await app.pushRoute('/animal/sample-domino');
   await page.getByText('Takes frozen-thawed').scrollIntoViewIfNeeded();
   await captureScreen('info');
 
   await app.pushRoute('/animal-edit?animalId=sample-domino');
   await page.getByRole('button', { name: t('customFields.add') }).scrollIntoViewIfNeeded();
-  await page.getByRole('button', { name: 'Breeding stock' }).scrollIntoViewIfNeeded();
   await captureScreen('animal-edit');
   await page.getByRole('textbox', { name: 'Length' }).fill('about 98');
   await page.getByRole('button', { name: t('common.save') }).click();

@@ -13,10 +13,12 @@ interface ChipProps {
   isSelected?: boolean;
   onPress: () => void;
   icon?: IconComponent;
+  /** The colour of a dot that is shown while there is no `icon`. */
+  dotColor?: string;
 }
 
 /** The touch target is taller than the visible chip, so wrapped rows of chips need no row gap. */
-export function Chip({ label, isSelected, onPress, icon }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, onPress, icon, dotColor }: ChipProps): ReactElement {
   const colors = useColors();
   const surfaceStyle = useSurfaceStyle();
   const color = isSelected ? 'onPrimary' : 'text';
@@ -30,6 +32,7 @@ export function Chip({ label, isSelected, onPress, icon }: ChipProps): ReactElem
         ]}
       >
         {icon ? <Icon icon={icon} size={16} color={color} /> : null}
+        {dotColor && !icon ? <View style={[styles.dot, { backgroundColor: dotColor }]} /> : null}
         <Text variant="control" color={color} style={styles.label}>
           {label}
         </Text>
@@ -49,5 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
+  dot: { width: 10, height: 10, margin: 3, borderRadius: radii.pill },
   label: { flexShrink: 1 },
 });

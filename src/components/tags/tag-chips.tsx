@@ -27,13 +27,14 @@ export function TagChips({ selectedIds, onChange }: TagChipsProps): ReactElement
 
   return (
     <View style={styles.chips}>
-      {tags.map(({ id, name }) => {
+      {tags.map(({ id, name, color }) => {
         const isSelected = selectedIds.includes(id);
         return (
           <Chip
             key={id}
             label={name}
             icon={isSelected ? Check : undefined}
+            dotColor={color}
             isSelected={isSelected}
             onPress={() => toggleTag(id)}
           />

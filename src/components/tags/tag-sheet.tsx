@@ -41,21 +41,27 @@ export function TagSheet({ tagId, initialFields, onSaved }: TagSheetProps): Reac
 
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
-<Sheet title={t(tagId === null ? 'tags.newTitle' : 'tags.editTitle')} footer={<Button label={t('common.save')} onPress={submitForm} />}><ScrollContent>
-      <FormTextField
-        form={form}
-        name="name"
-        label={t('tags.name')}
-        placeholder={t('tags.namePlaceholder')}
-        autoFocus={tagId === null}
-        returnKeyType="done"
-        onSubmitEditing={submitForm}
-      />
-      <Section title={t('tags.color')}>
-        <TagColorPicker selectedColor={colorField.value} onSelect={colorField.setValue} />
-      </Section>
-      {tagId === null ? null : <DeleteTagButton tagId={tagId} onDeleted={discardForm} />}
-    </ScrollContent></Sheet></KeyboardAvoidingView>
+      <Sheet
+        title={t(tagId === null ? 'tags.newTitle' : 'tags.editTitle')}
+        footer={<Button label={t('common.save')} onPress={submitForm} />}
+      >
+        <ScrollContent>
+          <FormTextField
+            form={form}
+            name="name"
+            label={t('tags.name')}
+            placeholder={t('tags.namePlaceholder')}
+            autoFocus={tagId === null}
+            returnKeyType="done"
+            onSubmitEditing={submitForm}
+          />
+          <Section title={t('tags.color')}>
+            <TagColorPicker selectedColor={colorField.value} onSelect={colorField.setValue} />
+          </Section>
+          {tagId === null ? null : <DeleteTagButton tagId={tagId} onDeleted={discardForm} />}
+        </ScrollContent>
+      </Sheet>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -27,7 +27,9 @@ test.each([
   const collection = await createTestCollection();
   await addCustomField(collection, 'Grösse');
 
-  await expect(addCustomField(collection, 'Eyes', definition)).rejects.toMatchObject({ issues: [{ field, failure: { code } }] });
+  await expect(addCustomField(collection, 'Eyes', definition)).rejects.toMatchObject({
+    issues: [{ field, failure: { code } }],
+  });
 });
 
 test('rejects a fifth certificate field', async () => {

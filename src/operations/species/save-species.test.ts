@@ -52,7 +52,9 @@ test('does not delete a species that an animal has', async () => {
 test('does not delete the default species of a tree', async () => {
   const { services, tree } = await createTestCollection();
 
-  await expect(deleteSpecies(services, tree.defaultSpeciesId)).rejects.toMatchObject({ failure: { code: 'speciesInUse' } });
+  await expect(deleteSpecies(services, tree.defaultSpeciesId)).rejects.toMatchObject({
+    failure: { code: 'speciesInUse' },
+  });
 });
 
 test('deletes an unused species', async () => {

@@ -16,7 +16,8 @@ async function createTaggedAnimal() {
     services,
     tag,
     animal,
-    findOrWrite: (name) => services.database.runTransaction((transaction) => findOrWriteTag(services, transaction, name)),
+    findOrWrite: (name) =>
+      services.database.runTransaction((transaction) => findOrWriteTag(services, transaction, name)),
     readTagNames: async () => (await getAnimalDetail(services, animal.id)).tags.map(({ name }) => name),
   };
 }
@@ -40,7 +41,9 @@ test('a tag can change the case of its own name', async () => {
 test('rejects a colour that is not hexadecimal', async () => {
   const { services } = await createTaggedAnimal();
 
-  await expect(saveTag(services, null, { name: 'Show', color: 'red' })).rejects.toMatchObject({ issues: [{ field: 'color' }] });
+  await expect(saveTag(services, null, { name: 'Show', color: 'red' })).rejects.toMatchObject({
+    issues: [{ field: 'color' }],
+  });
 });
 
 test('counts the animals of each tag', async () => {

@@ -52,7 +52,9 @@ test('shows an ambiguous weight as an error', async () => {
   await typeText('Weight, pounds', '1,200');
   await pressButton('Save');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('Enter a weight above zero, without thousands separators.');
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Enter a weight above zero, without thousands separators.',
+  );
 });
 
 test('states how many values a change of species discards', async () => {

@@ -23,7 +23,9 @@ async function openManager() {
 test('the Move up action of a screen reader saves the new order', async () => {
   const { readLabels } = await openManager();
 
-  fireEvent(await screen.findByLabelText('Reorder Eyes, 2 of 2'), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+  fireEvent(await screen.findByLabelText('Reorder Eyes, 2 of 2'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
 
   await waitFor(async () => expect(await readLabels()).toEqual(['Eyes', 'Tattoo']));
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestCollection } from '../../../test/builders';
+import { addCustomField, readCustomValues } from '../../../test/custom-field-builders';
 import { getChartTransform, pinchChart, renderPedigree } from '../../../test/pedigree-chart';
 import { getPedigree } from '../../operations/pedigree/get-pedigree';
 import { savePreferences } from '../../operations/settings/save-preferences';
@@ -203,5 +204,37 @@ describe('at the free limit', () => {
     await findTitle('Dam of Clover');
 
     expect(await readAncestors()).toMatchObject([{ name: 'Barley' }]);
+  });
+});
+
+describe('custom fields', () => {
+  async function saveSireWithEarNumber() {
+    const collection = await createTestCollection();
+    await addCustomField(collection, 'Ear number', { showOnCertificate: true });
+    await addCustomField(collection, 'Call name');
+    const { pressButton, typeText, readAncestors } = await renderClover(collection);
+    await pressButton('Sire: Unknown');
+    await typeText('Name', 'Barley');
+    await typeText('Ear number', 'WB02');
+    await pressButton('Save and next');
+    await screen.findByText(/· 1 of 30 known$/);
+    const [sire] = await readAncestors();
+    return readCustomValues(collection, sire.id);
+  }
+
+  test('saves the value of a certificate field', async () => {
+    expect(await saveSireWithEarNumber()).toEqual(['WB02']);
+  });
+
+  test('clears the value for the next ancestor', async () => {
+    await saveSireWithEarNumber();
+
+    expect(screen.getByLabelText('Ear number')).toHaveDisplayValue('');
+  });
+
+  test('omits a field that certificates do not print', async () => {
+    await saveSireWithEarNumber();
+
+    expect(screen.queryByLabelText('Call name')).toBeNull();
   });
 });

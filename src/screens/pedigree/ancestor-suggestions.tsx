@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { AnimalRow } from '../../components/animal-row';
-import type { AnimalFields } from '../../domain/animals/animal';
 import type { EmptySlot } from '../../domain/pedigree/pedigree';
 import { getParentRole } from '../../domain/pedigree/pedigree-positions';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperationQuery } from '../../hooks/use-operation-query';
 import { describeIdentity } from '../../i18n/animal-text';
+import type { AnimalInput } from '../../operations/animals/save-animal';
 import { suggestParents } from '../../operations/pedigree/suggest-parents';
 import { Icon } from '../../ui/icon';
 import { RowGroup } from '../../ui/row-group';
 import { Section } from '../../ui/section';
 
 interface AncestorSuggestionsProps {
-  form: UseFormReturn<AnimalFields>;
+  form: UseFormReturn<AnimalInput>;
   slot: EmptySlot;
   onSelect: (animalId: string) => void;
 }

@@ -2,13 +2,15 @@ import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
-import type { AnimalFields } from '../../domain/animals/animal';
 import { createBlankParentFields } from '../../domain/animals/animal-input';
+import type { CustomTexts } from '../../domain/custom-fields/custom-texts';
 import { findNextEmptySlot, type EmptySlot } from '../../domain/pedigree/pedigree';
 import { getParentRole } from '../../domain/pedigree/pedigree-positions';
+import { useCustomTexts } from '../../hooks/use-custom-fields';
 import { useEditForm } from '../../hooks/use-edit-form';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useSheet } from '../../hooks/use-sheet';
+import type { AnimalInput } from '../../operations/animals/save-animal';
 import { createParent, linkParent } from '../../operations/pedigree/add-parent';
 import { getPedigree, type AnimalPedigree } from '../../operations/pedigree/get-pedigree';
 import type { Services } from '../../services/services';
@@ -29,30 +31,31 @@ interface SaveRequest {
 
 export interface AncestorForm {
   readonly step: AncestorStep;
-  readonly form: UseFormReturn<AnimalFields>;
+  readonly form: UseFormReturn<AnimalInput>;
   readonly saveAncestor: (request: SaveRequest) => void;
   readonly skipSlot: () => void;
 }
 
-function createInitialFields({ position, child }: EmptySlot): AnimalFields {
-  return { ...createBlankParentFields(child, getParentRole(position)), breed: child.breed };
+function createInitialFields({ position, child }: EmptySlot, customTexts: CustomTexts): AnimalInput {
+  return { ...createBlankParentFields(child, getParentRole(position)), breed: child.breed, customTexts };
 }
 
 /** One form serves every slot in turn, so the name input stays mounted and the keyboard stays open. */
 export function useAncestorForm(initialStep: AncestorStep): AncestorForm {
   const { t } = useLocalizer();
   const { closeSheet } = useSheet();
+  const blankTexts = useCustomTexts();
   const [step, setStep] = useState(initialStep);
   const requestRef = useRef<SaveRequest>({ shouldAdvance: false });
   const { form, submitForm } = useEditForm({
-    defaultValues: createInitialFields(initialStep.slot),
+    defaultValues: createInitialFields(initialStep.slot, blankTexts),
     save: fillSlot,
     onSaved: (pedigree): void => (requestRef.current.shouldAdvance ? advanceStep(pedigree) : closeSheet()),
   });
 
   useEffect(() => form.setFocus('name'), [form, step]);
 
-  async function fillSlot(services: Services, fields: AnimalFields): Promise<AnimalPedigree> {
+  async function fillSlot(services: Services, fields: AnimalInput): Promise<AnimalPedigree> {
     const { pedigree, slot } = step;
     const { existingId } = requestRef.current;
     const role = getParentRole(slot.position);
@@ -68,7 +71,7 @@ export function useAncestorForm(initialStep: AncestorStep): AncestorForm {
       return;
     }
     setStep({ pedigree, slot });
-    form.reset(createInitialFields(slot), { keepFieldsRef: true });
+    form.reset(createInitialFields(slot, blankTexts), { keepFieldsRef: true });
     AccessibilityInfo.announceForAccessibility(describeSlot(t, slot));
   }
 

@@ -9,6 +9,7 @@ import { BackupSection } from './backup-section';
 import { FormatsSection } from './formats-section';
 import { PedigreeSection } from './pedigree-section';
 import { PremiumSection } from './premium-section';
+import { RecordsSection } from './records-section';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useLocalizer();
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
       <ScrollContent>
         <PremiumSection />
         <BackupSection />
+        <RecordsSection />
         <FormatsSection />
         <PedigreeSection />
         <AboutSection />
