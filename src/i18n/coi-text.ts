@@ -1,4 +1,5 @@
 import type { Completeness } from '../domain/genetics/completeness';
+import { toRoundedPercent } from '../domain/genetics/inbreeding-level';
 import type { Localizer } from './localizer';
 
 const MIN_DISPLAYED_PERCENT = 0.1;
@@ -6,7 +7,7 @@ const MIN_DISPLAYED_PERCENT = 0.1;
 /** Formats `coefficient` as a percentage with at most one decimal. A positive value is never rounded to 0%. */
 export function formatCoi({ t }: Localizer, coefficient: number | null): string {
   if (coefficient === null) return t('genetics.tooLittleKnown');
-  const percent = Math.round(coefficient * 1000) / 10;
+  const percent = toRoundedPercent(coefficient);
   if (coefficient > 0 && percent === 0) return `<${t('genetics.percent', { percent: MIN_DISPLAYED_PERCENT })}`;
   return t('genetics.percent', { percent });
 }

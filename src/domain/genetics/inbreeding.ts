@@ -5,8 +5,8 @@
  * Sargolzaei, M., Iwaisaki, H. and Colleau, J.-J. (2005). A fast algorithm for computing inbreeding coefficients in
  * large populations. Journal of Animal Breeding and Genetics 122, 325–331.
  */
-import { computeGeneFractions, computeRelationships } from './gene-flow';
-import { buildPedigreeGraph, getIndex, type ParentIndexes, type PedigreeRow, UNKNOWN_INDEX } from './pedigree-graph';
+import { writeGeneFractions, writeRelationships } from './gene-flow';
+import { buildPedigreeGraph, getIndex, listAncestry, type ParentIndexes, type PedigreeRow, UNKNOWN_INDEX } from './pedigree-graph';
 
 export interface AncestryInbreeding {
   /** The COI of each animal, by index. */
@@ -47,8 +47,8 @@ export function computeAncestryInbreeding(graph: ParentIndexes, ancestry: readon
     const offspring = offspringBySire.get(index);
     if (!offspring) continue;
     const mateIndexes = offspring.map((offspringIndex) => damIndexes[offspringIndex] ?? 0);
-    computeGeneFractions(graph, index, geneFractions);
-    computeRelationships(graph, { geneFractions, variances, mateIndexes }, relationships);
+    writeGeneFractions(graph, listAncestry(graph, [index]), geneFractions);
+    writeRelationships(graph, { geneFractions, variances, mateIndexes }, relationships);
     for (const offspringIndex of offspring) {
       coefficients[offspringIndex] = (relationships[damIndexes[offspringIndex] ?? 0] ?? 0) / 2;
     }

@@ -76,8 +76,17 @@ export function getIndex<Id>(graph: PedigreeGraph<Id>, id: Id | null): number {
   return graph.indexesById.get(id) ?? UNKNOWN_INDEX;
 }
 
+/** Returns null for `UNKNOWN_INDEX`. */
+export function getId<Id>(graph: PedigreeGraph<Id>, index: number): Id | null {
+  return graph.ids[index] ?? null;
+}
+
 export function getParents({ sireIndexes, damIndexes }: ParentIndexes, index: number): ParentPair {
   return { sireIndex: sireIndexes[index] ?? UNKNOWN_INDEX, damIndex: damIndexes[index] ?? UNKNOWN_INDEX };
+}
+
+export function listKnownParents({ sireIndex, damIndex }: ParentPair): number[] {
+  return [sireIndex, damIndex].filter((index) => index !== UNKNOWN_INDEX);
 }
 
 export function isFounder({ sireIndexes, damIndexes }: ParentIndexes, index: number): boolean {

@@ -1,10 +1,9 @@
-import { selectSummariesByRowid } from '../../database/ancestry-queries';
 import type { AnimalSummary } from '../../domain/animals/animal';
 import { findClosestCommonAncestors } from '../../domain/genetics/closest-common-ancestor';
 import { type Completeness, measureCompleteness, SUMMARY_GENERATION_COUNT } from '../../domain/genetics/completeness';
 import { analyzePairing, isInformative, type Pairing } from '../../domain/genetics/pairing';
 import type { Services } from '../../services/services';
-import { loadPairingGraph } from './load-pairing-graph';
+import { loadPairingGraph, loadSummaries } from './load-graph';
 
 export interface Inbreeding {
   /** The COI over every recorded generation, in [0, 1], or null if too little is known. */
@@ -19,12 +18,11 @@ export function getInbreeding(services: Services, pairing: Pairing): Promise<Inb
     const { graph, parents } = await loadPairingGraph(session, pairing);
     const { coefficient, sireGeneFractions } = analyzePairing(graph, parents);
     const ancestorIndex = findClosestCommonAncestors(graph, sireGeneFractions)[parents.damIndex] ?? 0;
-    const ancestorRowid = graph.ids[ancestorIndex] ?? null;
-    const summaries = await selectSummariesByRowid(session, [ancestorRowid]);
+    const summaries = await loadSummaries(session, graph, [ancestorIndex]);
     return {
       coefficient: isInformative(graph, parents, coefficient) ? coefficient : null,
       completeness: measureCompleteness(graph, parents, SUMMARY_GENERATION_COUNT),
-      closestCommonAncestor: summaries.get(ancestorRowid) ?? null,
+      closestCommonAncestor: summaries.get(ancestorIndex) ?? null,
     };
   });
 }

@@ -1,12 +1,14 @@
 /**
- * Queries that read whole ancestries. They identify animals by rowid and return one JSON value, because without a JIT,
+ * Queries over whole lineages. They identify animals by rowid and return one JSON value, because without a JIT,
  * transferring rows and hashing UUIDs costs more than the genetics. A rowid is valid only in the session that read it.
  */
-import { inArray, type SQL, sql } from 'drizzle-orm';
+import { asc, desc, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { AnimalSummary } from '../domain/animals/animal';
+import type { AnimalFilter } from '../domain/animals/animal-filter';
 import type { PedigreeRow } from '../domain/genetics/pedigree-graph';
 import type { DatabaseSession } from '../services/database';
+import { toFilterCondition } from './animal-list-queries';
 import { selectAnimalSummaries } from './animal-summary-queries';
 import { animals } from './schema';
 
@@ -54,6 +56,48 @@ export function selectAncestry(
       FROM ancestry CROSS JOIN animals AS child ON child.rowid = animal_rowid
     `,
   );
+}
+
+/** Returns the offspring of `parentRowids`. An animal whose parents are both among them appears twice. */
+export function selectOffspringRowids(session: DatabaseSession, parentRowids: readonly Rowid[]): Promise<Rowid[]> {
+  return selectJsonArray(
+    session,
+    sql`
+      WITH parents AS MATERIALIZED (SELECT id FROM animals WHERE rowid IN ${toRowidSubquery(parentRowids)})
+      SELECT json_group_array(animal_rowid) FROM (
+        SELECT rowid AS animal_rowid FROM animals WHERE sire_id IN parents
+        UNION ALL
+        SELECT rowid FROM animals WHERE dam_id IN parents
+      )
+    `,
+  );
+}
+
+/** Returns the animals that match `filter`, by name. */
+export function selectCandidates(
+  session: DatabaseSession,
+  filter: AnimalFilter,
+): Promise<{ rowid: Rowid; isExternal: 0 | 1 }[]> {
+  return selectJsonArray(
+    session,
+    sql`
+      SELECT json_group_array(json_object('rowid', rowid, 'isExternal', is_external) ORDER BY sort_key, rowid)
+      FROM animals WHERE ${toFilterCondition(filter)}
+    `,
+  );
+}
+
+/** Returns the `limit` youngest of `rowids`, youngest first. */
+export function selectYoungestSummaries(
+  session: DatabaseSession,
+  rowids: readonly Rowid[],
+  limit: number,
+): Promise<AnimalSummary[]> {
+  return selectAnimalSummaries(session, {
+    condition: inArray(animalRowid, toRowidSubquery(rowids)),
+    order: [desc(animals.birthDate), asc(animals.sortKey)],
+    limit,
+  });
 }
 
 /** Null entries of `rowids` are ignored, and looking one up in the result gives undefined. */

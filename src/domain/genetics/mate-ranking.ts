@@ -1,0 +1,73 @@
+import type { AnimalSummary } from '../animals/animal';
+import type { AnimalFilter } from '../animals/animal-filter';
+import { findClosestCommonAncestors } from './closest-common-ancestor';
+import { computeEquivalentGenerations } from './completeness';
+import { computeGeneFractions, writeRelationships } from './gene-flow';
+import { computeAncestryInbreeding } from './inbreeding';
+import { type CompletePairing, isInformative } from './pairing';
+import { listAncestry, type ParentIndexes, UNKNOWN_INDEX } from './pedigree-graph';
+
+/** The groups in display order. `unknown` holds the candidates for which too little is known to give a COI. */
+export const MATE_GROUPS = ['own', 'external', 'unknown'] as const;
+export type MateGroup = (typeof MATE_GROUPS)[number];
+
+export interface Candidate {
+  readonly index: number;
+  readonly isExternal: boolean;
+}
+
+export interface RankedCandidate {
+  readonly index: number;
+  readonly group: MateGroup;
+  /** The COI of the litter. */
+  readonly coefficient: number;
+  readonly equivalentGenerations: number;
+  readonly closestCommonAncestorIndex: number;
+}
+
+type MateSubject = Pick<AnimalSummary, 'id' | 'treeId' | 'speciesId' | 'sex'>;
+
+/** Selects the living animals of the other sex and the same species. Returns null if the sex of `animal` is unknown. */
+export function getMateFilter({ treeId, speciesId, sex }: MateSubject): AnimalFilter | null {
+  if (sex === 'unknown') return null;
+  return { treeId, speciesId, sexes: [sex === 'male' ? 'female' : 'male'], isDeceased: false };
+}
+
+export function toPairing(animal: MateSubject, mateId: string): CompletePairing {
+  return animal.sex === 'male' ? { sireId: animal.id, damId: mateId } : { sireId: mateId, damId: animal.id };
+}
+
+function compareCandidates(first: RankedCandidate, second: RankedCandidate): number {
+  return first.coefficient - second.coefficient || second.equivalentGenerations - first.equivalentGenerations;
+}
+
+/**
+ * Sorts `candidates` by the COI of their litter with `animalIndex`, using one relationship column for all of them.
+ * At equal COI the more complete pedigree comes first, and then the order of `candidates` applies.
+ */
+export function rankCandidates(
+  graph: ParentIndexes,
+  animalIndex: number,
+  candidates: readonly Candidate[],
+): RankedCandidate[] {
+  const { variances } = computeAncestryInbreeding(graph, listAncestry(graph, [animalIndex]));
+  const geneFractions = computeGeneFractions(graph, animalIndex);
+  const mateIndexes = candidates.map(({ index }) => index);
+  const relationships = new Float64Array(graph.sireIndexes.length);
+  writeRelationships(graph, { geneFractions, variances, mateIndexes }, relationships);
+  const closestCommonAncestors = findClosestCommonAncestors(graph, geneFractions);
+  const equivalentGenerations = computeEquivalentGenerations(graph);
+
+  const rankedCandidates = candidates.map(({ index, isExternal }): RankedCandidate => {
+    const coefficient = (relationships[index] ?? 0) / 2;
+    const ownershipGroup = isExternal ? 'external' : 'own';
+    return {
+      index,
+      group: isInformative(graph, { sireIndex: animalIndex, damIndex: index }, coefficient) ? ownershipGroup : 'unknown',
+      coefficient,
+      equivalentGenerations: equivalentGenerations[index] ?? 0,
+      closestCommonAncestorIndex: closestCommonAncestors[index] ?? UNKNOWN_INDEX,
+    };
+  });
+  return rankedCandidates.sort(compareCandidates);
+}
