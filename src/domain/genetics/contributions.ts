@@ -4,9 +4,9 @@
  *
  * Wright, S. (1922). Coefficients of inbreeding and relationship. The American Naturalist 56, 330–338.
  */
-import { writeGeneFractions } from './gene-flow';
+import { listAncestry, writeGeneFractions } from './gene-flow';
 import type { PairingAnalysis } from './pairing';
-import { listAncestry, type ParentIndexes } from './pedigree-graph';
+import type { ParentIndexes } from './pedigree-graph';
 
 export interface Contribution {
   readonly ancestorIndex: number;
@@ -36,7 +36,7 @@ export function computeContributions(graph: ParentIndexes, analysis: PairingAnal
     contributions.push({ ancestorIndex, coefficient });
 
     const ancestry = listAncestry(graph, [ancestorIndex]);
-    writeGeneFractions(graph, ancestry, geneFractions);
+    writeGeneFractions(graph, ancestorIndex, ancestry, geneFractions);
     for (const index of ancestry) {
       const fraction = geneFractions[index] ?? 0;
       overlapWeights[index] = (overlapWeights[index] ?? 0) + pathWeight * fraction * fraction;

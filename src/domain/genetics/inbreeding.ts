@@ -5,8 +5,8 @@
  * Sargolzaei, M., Iwaisaki, H. and Colleau, J.-J. (2005). A fast algorithm for computing inbreeding coefficients in
  * large populations. Journal of Animal Breeding and Genetics 122, 325–331.
  */
-import { writeGeneFractions, writeRelationships } from './gene-flow';
-import { buildPedigreeGraph, getIndex, listAncestry, type ParentIndexes, type PedigreeRow, UNKNOWN_INDEX } from './pedigree-graph';
+import { convertToRelationships, listAncestry, writeGeneFractions } from './gene-flow';
+import { buildPedigreeGraph, getIndex, type ParentIndexes, type PedigreeRow, UNKNOWN_INDEX } from './pedigree-graph';
 
 export interface AncestryInbreeding {
   /** The COI of each animal, by index. */
@@ -34,8 +34,7 @@ export function computeAncestryInbreeding(graph: ParentIndexes, ancestry: readon
   const offspringBySire = groupBySire(graph, ancestry);
   const coefficients = new Float64Array(sireIndexes.length);
   const variances = new Float64Array(sireIndexes.length);
-  const geneFractions = new Float64Array(sireIndexes.length);
-  const relationships = new Float64Array(sireIndexes.length);
+  const column = new Float64Array(sireIndexes.length);
   // With this value, the variance formula also holds for one unknown parent (¾ − F/4) and for two (1).
   coefficients[UNKNOWN_INDEX] = -1;
 
@@ -47,10 +46,11 @@ export function computeAncestryInbreeding(graph: ParentIndexes, ancestry: readon
     const offspring = offspringBySire.get(index);
     if (!offspring) continue;
     const mateIndexes = offspring.map((offspringIndex) => damIndexes[offspringIndex] ?? 0);
-    writeGeneFractions(graph, listAncestry(graph, [index]), geneFractions);
-    writeRelationships(graph, { geneFractions, variances, mateIndexes }, relationships);
+    const familyAncestry = listAncestry(graph, [index, ...mateIndexes]);
+    writeGeneFractions(graph, index, familyAncestry, column);
+    convertToRelationships(graph, variances, familyAncestry, column);
     for (const offspringIndex of offspring) {
-      coefficients[offspringIndex] = (relationships[damIndexes[offspringIndex] ?? 0] ?? 0) / 2;
+      coefficients[offspringIndex] = (column[damIndexes[offspringIndex] ?? 0] ?? 0) / 2;
     }
   }
   return { coefficients, variances };

@@ -2,10 +2,10 @@ import type { AnimalSummary } from '../animals/animal';
 import type { AnimalFilter } from '../animals/animal-filter';
 import { findClosestCommonAncestors } from './closest-common-ancestor';
 import { computeEquivalentGenerations } from './completeness';
-import { computeGeneFractions, writeRelationships } from './gene-flow';
+import { computeGeneFractions, convertToRelationships, listAncestry } from './gene-flow';
 import { computeAncestryInbreeding } from './inbreeding';
 import { type CompletePairing, isInformative } from './pairing';
-import { listAncestry, type ParentIndexes, UNKNOWN_INDEX } from './pedigree-graph';
+import { type ParentIndexes, UNKNOWN_INDEX } from './pedigree-graph';
 
 /** The groups in display order. `unknown` holds the candidates for which too little is known to give a COI. */
 export const MATE_GROUPS = ['own', 'external', 'unknown'] as const;
@@ -53,8 +53,8 @@ export function rankCandidates(
   const { variances } = computeAncestryInbreeding(graph, listAncestry(graph, [animalIndex]));
   const geneFractions = computeGeneFractions(graph, animalIndex);
   const mateIndexes = candidates.map(({ index }) => index);
-  const relationships = new Float64Array(graph.sireIndexes.length);
-  writeRelationships(graph, { geneFractions, variances, mateIndexes }, relationships);
+  const relationships = geneFractions.slice();
+  convertToRelationships(graph, variances, listAncestry(graph, mateIndexes), relationships);
   const closestCommonAncestors = findClosestCommonAncestors(graph, geneFractions);
   const equivalentGenerations = computeEquivalentGenerations(graph);
 

@@ -92,27 +92,3 @@ export function listKnownParents({ sireIndex, damIndex }: ParentPair): number[] 
 export function isFounder({ sireIndexes, damIndexes }: ParentIndexes, index: number): boolean {
   return sireIndexes[index] === UNKNOWN_INDEX && damIndexes[index] === UNKNOWN_INDEX;
 }
-
-/** Returns `animalIndexes` and all their ancestors, once each, with parents before their offspring. */
-export function listAncestry({ sireIndexes, damIndexes }: ParentIndexes, animalIndexes: readonly number[]): number[] {
-  const isListed = new Uint8Array(sireIndexes.length);
-  isListed[UNKNOWN_INDEX] = 1;
-  const ancestry: number[] = [];
-  const stack = [...animalIndexes];
-  let top = stack.length - 1;
-  while (top >= 0) {
-    const index = stack[top] ?? 0;
-    const sireIndex = sireIndexes[index] ?? 0;
-    const damIndex = damIndexes[index] ?? 0;
-    if (isListed[sireIndex] === 0) {
-      stack[++top] = sireIndex;
-    } else if (isListed[damIndex] === 0) {
-      stack[++top] = damIndex;
-    } else {
-      if (isListed[index] === 0) ancestry.push(index);
-      isListed[index] = 1;
-      top--;
-    }
-  }
-  return ancestry;
-}
