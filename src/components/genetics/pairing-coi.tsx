@@ -1,35 +1,25 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import type { Pairing } from '../../domain/genetics/pairing';
+import type { CompletePairing, Pairing } from '../../domain/genetics/pairing';
 import { useInbreeding } from '../../hooks/use-inbreeding';
-import { useLocalizer } from '../../hooks/use-localizer';
-import { describeCoi, describeCompleteness, formatCoi } from '../../i18n/coi-text';
-import { Badge } from '../../ui/badge';
-import { ListRow } from '../../ui/list-row';
-import { getCoiTone } from './coi-tone';
+import { CoiBadge } from './coi-badge';
+import { CoiRow } from './coi-row';
 
 /** The COI of a litter of `sireId` and `damId`, for a row of badges. */
 export function PairingCoiBadge(pairing: Pairing): ReactElement | null {
-  const localizer = useLocalizer();
   const { data: inbreeding } = useInbreeding(pairing);
-  if (!inbreeding) return null;
-  const { coefficient } = inbreeding;
-  return <Badge label={describeCoi(localizer, coefficient, 'litter')} tone={getCoiTone(coefficient)} />;
+  return inbreeding ? <CoiBadge coefficient={inbreeding.coefficient} subject="litter" /> : null;
 }
 
-/** The COI of a litter of `sireId` and `damId` with the completeness of its pedigree, for a `RowGroup`. */
-export function PairingCoiRow(pairing: Pairing): ReactElement {
-  const localizer = useLocalizer();
-  const { data: inbreeding } = useInbreeding(pairing);
+/** The `CoiRow` of a litter of `sireId` and `damId`. It opens the inbreeding detail. */
+export function PairingCoiRow({ sireId, damId }: CompletePairing): ReactElement {
+  const router = useRouter();
   return (
-    <ListRow
-      title={localizer.t('genetics.coi.litter.title')}
-      subtitle={inbreeding && describeCompleteness(localizer, inbreeding.completeness)}
-      trailing={
-        inbreeding && (
-          <Badge label={formatCoi(localizer, inbreeding.coefficient)} tone={getCoiTone(inbreeding.coefficient)} />
-        )
-      }
+    <CoiRow
+      pairing={{ sireId, damId }}
+      subject="litter"
+      onPress={() => router.navigate({ pathname: '/litter-inbreeding', params: { sireId, damId } })}
     />
   );
 }

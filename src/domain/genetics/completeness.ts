@@ -37,7 +37,9 @@ export function measureCompleteness(graph: ParentIndexes, parents: ParentPair, g
 
 /** Returns the fraction of filled positions in each generation, starting with that of `parents`. */
 export function measureKnownFractions(graph: ParentIndexes, parents: ParentPair, generationCount: number): number[] {
-  return listGenerations(graph, parents, generationCount).map((ancestors, index) => ancestors.length / 2 ** (index + 1));
+  return listGenerations(graph, parents, generationCount).map(
+    (ancestors, index) => ancestors.length / 2 ** (index + 1),
+  );
 }
 
 /**

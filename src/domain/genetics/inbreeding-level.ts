@@ -33,7 +33,9 @@ export function compareWithReference(coefficient: number): ReferenceComparison {
     return Math.abs(coefficient - REFERENCE_COEFFICIENTS[mating]);
   }
 
-  const mating = REFERENCE_MATINGS.reduce((nearest, other) => (getDistance(other) < getDistance(nearest) ? other : nearest));
+  const mating = REFERENCE_MATINGS.reduce((nearest, other) =>
+    getDistance(other) < getDistance(nearest) ? other : nearest,
+  );
   const difference = toRoundedPercent(coefficient) - toRoundedPercent(REFERENCE_COEFFICIENTS[mating]);
   if (difference === 0) return { mating, order: 'equal' };
   return { mating, order: difference < 0 ? 'below' : 'above' };

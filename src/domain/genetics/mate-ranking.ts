@@ -1,10 +1,10 @@
-import type { AnimalSummary } from '../animals/animal';
+import type { AnimalFields, AnimalSummary, ParentRole } from '../animals/animal';
 import type { AnimalFilter } from '../animals/animal-filter';
 import { findClosestCommonAncestors } from './closest-common-ancestor';
 import { computeEquivalentGenerations } from './completeness';
 import { computeGeneFractions, convertToRelationships, listAncestry } from './gene-flow';
 import { computeAncestryInbreeding } from './inbreeding';
-import { type CompletePairing, isInformative } from './pairing';
+import { isInformative } from './pairing';
 import { type ParentIndexes, UNKNOWN_INDEX } from './pedigree-graph';
 
 /** The groups in display order. `unknown` holds the candidates for which too little is known to give a COI. */
@@ -25,16 +25,14 @@ export interface RankedCandidate {
   readonly closestCommonAncestorIndex: number;
 }
 
-type MateSubject = Pick<AnimalSummary, 'id' | 'treeId' | 'speciesId' | 'sex'>;
-
 /** Selects the living animals of the other sex and the same species. Returns null if the sex of `animal` is unknown. */
-export function getMateFilter({ treeId, speciesId, sex }: MateSubject): AnimalFilter | null {
+export function getMateFilter({ treeId, speciesId, sex }: AnimalFields): AnimalFilter | null {
   if (sex === 'unknown') return null;
   return { treeId, speciesId, sexes: [sex === 'male' ? 'female' : 'male'], isDeceased: false };
 }
 
-export function toPairing(animal: MateSubject, mateId: string): CompletePairing {
-  return animal.sex === 'male' ? { sireId: animal.id, damId: mateId } : { sireId: mateId, damId: animal.id };
+export function assignParentRoles(animal: AnimalSummary, mate: AnimalSummary): Record<ParentRole, AnimalSummary> {
+  return animal.sex === 'male' ? { sire: animal, dam: mate } : { sire: mate, dam: animal };
 }
 
 function compareCandidates(first: RankedCandidate, second: RankedCandidate): number {
@@ -63,7 +61,9 @@ export function rankCandidates(
     const ownershipGroup = isExternal ? 'external' : 'own';
     return {
       index,
-      group: isInformative(graph, { sireIndex: animalIndex, damIndex: index }, coefficient) ? ownershipGroup : 'unknown',
+      group: isInformative(graph, { sireIndex: animalIndex, damIndex: index }, coefficient)
+        ? ownershipGroup
+        : 'unknown',
       coefficient,
       equivalentGenerations: equivalentGenerations[index] ?? 0,
       closestCommonAncestorIndex: closestCommonAncestors[index] ?? UNKNOWN_INDEX,

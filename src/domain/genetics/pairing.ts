@@ -47,3 +47,7 @@ export function analyzePairing(graph: ParentIndexes, { sireIndex, damIndex }: Pa
 export function isInformative(graph: ParentIndexes, { sireIndex, damIndex }: ParentPair, coefficient: number): boolean {
   return coefficient > 0 || !(isFounder(graph, sireIndex) || isFounder(graph, damIndex));
 }
+
+export function hasKnownParent({ sireId, damId }: Pairing): boolean {
+  return sireId !== null || damId !== null;
+}

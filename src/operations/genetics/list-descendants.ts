@@ -1,5 +1,10 @@
 import { selectAnimalSummariesById } from '../../database/animal-summary-queries';
-import { type Rowid, selectOffspringRowids, selectRowid, selectYoungestSummaries } from '../../database/lineage-queries';
+import {
+  type Rowid,
+  selectOffspringRowids,
+  selectRowid,
+  selectYoungestSummaries,
+} from '../../database/lineage-queries';
 import type { AnimalSummary } from '../../domain/animals/animal';
 import { requireRecord } from '../../domain/failures/failure';
 import { getSectionLimit, type ListSection, type SectionLimits } from '../../domain/genetics/section-limits';
@@ -29,11 +34,19 @@ async function findGenerations(session: DatabaseSession, animalRowid: Rowid): Pr
   return generations;
 }
 
-async function loadDescendants(session: DatabaseSession, rowids: readonly Rowid[], limit: number): Promise<Descendant[]> {
+async function loadDescendants(
+  session: DatabaseSession,
+  rowids: readonly Rowid[],
+  limit: number,
+): Promise<Descendant[]> {
   const animals = await selectYoungestSummaries(session, rowids, limit);
   const parentIds = animals.flatMap(({ sireId, damId }) => [sireId, damId]);
   const parents = await selectAnimalSummariesById(session, parentIds);
-  return animals.map((animal) => ({ animal, sire: parents.get(animal.sireId) ?? null, dam: parents.get(animal.damId) ?? null }));
+  return animals.map((animal) => ({
+    animal,
+    sire: parents.get(animal.sireId) ?? null,
+    dam: parents.get(animal.damId) ?? null,
+  }));
 }
 
 /**

@@ -1,7 +1,13 @@
 import { type Rowid, selectAncestry, selectRowid, selectSummariesByRowid } from '../../database/lineage-queries';
 import type { AnimalSummary } from '../../domain/animals/animal';
 import type { Pairing } from '../../domain/genetics/pairing';
-import { buildPedigreeGraph, getId, getIndex, type ParentPair, type PedigreeGraph } from '../../domain/genetics/pedigree-graph';
+import {
+  buildPedigreeGraph,
+  getId,
+  getIndex,
+  type ParentPair,
+  type PedigreeGraph,
+} from '../../domain/genetics/pedigree-graph';
 import type { DatabaseSession } from '../../services/database';
 
 export interface PairingGraph {

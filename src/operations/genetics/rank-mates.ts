@@ -48,9 +48,14 @@ export function rankMates(
   return services.database.runQuery(async (session) => {
     const animalRowid = requireRecord(await selectRowid(session, animalId));
     const candidateRows = await selectCandidates(session, filter);
-    const graph = buildPedigreeGraph(await selectAncestry(session, [animalRowid, ...candidateRows.map(({ rowid }) => rowid)]));
+    const graph = buildPedigreeGraph(
+      await selectAncestry(session, [animalRowid, ...candidateRows.map(({ rowid }) => rowid)]),
+    );
     const animalIndex = getIndex(graph, animalRowid);
-    const candidates = candidateRows.map(({ rowid, isExternal }) => ({ index: getIndex(graph, rowid), isExternal: isExternal === 1 }));
+    const candidates = candidateRows.map(({ rowid, isExternal }) => ({
+      index: getIndex(graph, rowid),
+      isExternal: isExternal === 1,
+    }));
     const ranking = rankCandidates(graph, animalIndex, candidates);
 
     const sections: MateSection[] = [];

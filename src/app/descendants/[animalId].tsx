@@ -1,0 +1,1 @@
+export { DescendantsScreen as default } from '../../screens/genetics/descendants-screen';

@@ -1,0 +1,1 @@
+export { AnimalInbreedingScreen as default } from '../../screens/genetics/inbreeding-screens';

@@ -1,0 +1,1 @@
+export { LitterInbreedingScreen as default } from '../screens/genetics/inbreeding-screens';

@@ -1,0 +1,1 @@
+export { MatesScreen as default } from '../../screens/genetics/mates-screen';

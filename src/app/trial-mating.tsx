@@ -1,0 +1,1 @@
+export { TrialMatingScreen as default } from '../screens/genetics/inbreeding-screens';

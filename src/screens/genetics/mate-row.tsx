@@ -1,0 +1,28 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AnimalRow } from '../../components/animal-row';
+import { CoiBadge } from '../../components/genetics/coi-badge';
+import type { AnimalSummary } from '../../domain/animals/animal';
+import { assignParentRoles } from '../../domain/genetics/mate-ranking';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { describeCoi } from '../../i18n/coi-text';
+import type { Mate } from '../../operations/genetics/rank-mates';
+import { Badge } from '../../ui/badge';
+import { describeMate } from './describe-mate';
+
+export function MateRow({ animal, mate }: { animal: AnimalSummary; mate: Mate }): ReactElement {
+  const localizer = useLocalizer();
+  const router = useRouter();
+  const { sire, dam } = assignParentRoles(animal, mate.animal);
+  return (
+    <AnimalRow
+      animal={mate.animal}
+      avatarSize={44}
+      subtitle={describeMate(localizer.t, animal.id, mate)}
+      trailing={mate.coefficient === null ? <Badge label="?" /> : <CoiBadge coefficient={mate.coefficient} />}
+      trailingLabel={describeCoi(localizer, mate.coefficient, 'litter')}
+      onPress={() => router.navigate({ pathname: '/trial-mating', params: { sireId: sire.id, damId: dam.id } })}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { type ReactElement, useDeferredValue, useState } from 'react';
+
+import { AnimalFilterSheet } from '../../components/animal-filter-sheet';
+import { FilterButton } from '../../components/filter-button';
+import { QueryContent } from '../../components/query-content';
+import { SearchBar } from '../../components/search-bar';
+import type { AnimalSummary } from '../../domain/animals/animal';
+import { type AnimalFilter, countCriteria, type CriterionName } from '../../domain/animals/animal-filter';
+import { useMatchCount } from '../../hooks/use-animal-filter';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { useOperationQuery } from '../../hooks/use-operation-query';
+import { useSheet } from '../../hooks/use-sheet';
+import { rankMates } from '../../operations/genetics/rank-mates';
+import { NoMatchingMateState, NoMateState } from './mate-empty-states';
+import { MateListHeader } from './mate-list-header';
+import { MateRow } from './mate-row';
+import { SectionedList } from './sectioned-list';
+import { useSectionLimits } from './use-section-limits';
+
+/** The other criteria define who can be a mate, so the keeper cannot change them. */
+const EDITABLE_CRITERIA: readonly CriterionName[] = ['isExternal', 'saleStatuses', 'tagIds'];
+
+interface MateSearchProps {
+  animal: AnimalSummary;
+  /** Selects all possible mates of `animal`. */
+  mateFilter: AnimalFilter;
+}
+
+export function MateSearch({ animal, mateFilter }: MateSearchProps): ReactElement {
+  const { t } = useLocalizer();
+  const { openSheet } = useSheet();
+  const { limits, raiseLimit } = useSectionLimits();
+  const [filter, setFilter] = useState(mateFilter);
+  const deferredFilter = useDeferredValue(filter);
+  const candidateCount = useMatchCount(mateFilter);
+  const query = useOperationQuery(
+    ['mates', animal.id, deferredFilter, limits],
+    (services) => rankMates(services, animal.id, deferredFilter, limits),
+    { keepsPreviousData: true },
+  );
+
+  function openFilterSheet(): void {
+    openSheet(
+      <AnimalFilterSheet initialFilter={filter} criterionNames={EDITABLE_CRITERIA} onChange={setFilter} />,
+      'tall',
+    );
+  }
+
+  if (candidateCount === 0) return <NoMateState />;
+  return (
+    <>
+      <SearchBar
+        value={filter.searchText ?? ''}
+        onChangeText={(searchText) => setFilter({ ...filter, searchText })}
+        placeholder={t('animals.list.searchPlaceholder')}
+        trailing={<FilterButton criterionCount={countCriteria(filter, EDITABLE_CRITERIA)} onPress={openFilterSheet} />}
+      />
+      <QueryContent query={query}>
+        {(sections) =>
+          sections.length === 0 ? (
+            <NoMatchingMateState onReset={() => setFilter(mateFilter)} />
+          ) : (
+            <SectionedList
+              sections={sections}
+              header={filter.searchText ? null : <MateListHeader animal={animal} bestMate={sections[0]?.rows[0]} />}
+              getTitle={({ key }) => t(`genetics.mates.group.${key}`)}
+              renderRow={(mate) => <MateRow animal={animal} mate={mate} />}
+              onShowMore={raiseLimit}
+            />
+          )
+        }
+      </QueryContent>
+    </>
+  );
+}
