@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePlanCreation } from '../../components/breeding/use-plan-creation';
 import type { CompletePairing } from '../../domain/genetics/pairing';
+import { useLimitCheck } from '../../hooks/use-limit-check';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { Button } from '../../ui/button';
 import { spacing } from '../../ui/tokens';
@@ -12,7 +12,9 @@ import { spacing } from '../../ui/tokens';
 export function PairingActions({ sireId, damId }: CompletePairing): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
-  const planMating = usePlanCreation({ sireId, damId });
+  const planMating = useLimitCheck('activePlans', () =>
+    router.navigate({ pathname: '/plan-edit', params: { sireId, damId } }),
+  );
   return (
     <View style={styles.actions}>
       <View style={styles.action}>
