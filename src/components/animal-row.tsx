@@ -27,6 +27,8 @@ interface AnimalRowProps {
   tags?: readonly Tag[];
   hasSaleBadge?: boolean;
   trailing?: ReactNode;
+  /** What a screen reader says for `trailing`. */
+  trailingLabel?: string;
   avatarSize?: number;
   /** Makes the row a checkbox. */
   isSelected?: boolean;
@@ -40,6 +42,7 @@ export function AnimalRow({
   tags = [],
   hasSaleBadge = false,
   trailing,
+  trailingLabel,
   avatarSize = 52,
   isSelected,
   ...pressProps
@@ -63,6 +66,7 @@ export function AnimalRow({
     details,
     ...tags.map((tag) => tag.name),
     saleStatus && t(`sales.status.${saleStatus}`),
+    trailingLabel,
   ];
 
   return (

@@ -25,6 +25,11 @@ export interface RankedCandidate {
   readonly closestCommonAncestorIndex: number;
 }
 
+/** A dead male can still sire a litter, by frozen semen. */
+export function canBreed({ sex, isDeceased }: AnimalSummary): boolean {
+  return !isDeceased || sex === 'male';
+}
+
 /** Selects the living animals of the other sex and the same species. Returns null if the sex of `animal` is unknown. */
 export function getMateFilter({ treeId, speciesId, sex }: AnimalFields): AnimalFilter | null {
   if (sex === 'unknown') return null;

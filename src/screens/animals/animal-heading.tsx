@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnimalAvatar } from '../../components/animal-avatar';
 import { DueBadge } from '../../components/breeding/due-badge';
+import { AnimalCoiBadge } from '../../components/genetics/animal-coi';
 import { SaleBadge } from '../../components/sale-badge';
 import { SexIcon } from '../../components/sex-icon';
 import { TagLabels } from '../../components/tag-labels';
@@ -43,6 +44,7 @@ export function AnimalHeading({ animal }: { animal: AnimalDetail }): ReactElemen
         </Text>
         <TagLabels tags={animal.tags} />
         <View style={styles.badges}>
+          <AnimalCoiBadge animal={animal} />
           <SaleBadge status={animal.saleStatus} />
           <DueBadge animalId={animal.id} />
           {animal.isExternal ? <Badge tone="neutral" label={localizer.t('animals.field.isExternal')} /> : null}

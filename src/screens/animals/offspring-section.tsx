@@ -27,7 +27,13 @@ export function OffspringSection({ parentId }: { parentId: string }): ReactEleme
     <QueryContent query={query}>
       {({ animals, totalCount }) =>
         totalCount > 0 && (
-          <Section title={joinDetails([t('animals.detail.offspring'), formatNumber(totalCount)])}>
+          <Section
+            title={joinDetails([t('animals.detail.offspring'), formatNumber(totalCount)])}
+            action={{
+              label: t('genetics.descendants.action'),
+              onPress: () => router.navigate(`/descendants/${parentId}`),
+            }}
+          >
             <RowGroup>
               {animals.map((animal) => (
                 <AnimalRow

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AddRow } from '../../components/add-row';
 import { AnimalRow } from '../../components/animal-row';
+import { AnimalCoiRow } from '../../components/genetics/animal-coi';
 import { ParentPicker } from '../../components/parent-picker';
 import { PARENT_ROLES, type ParentRole } from '../../domain/animals/animal';
 import { useLocalizer } from '../../hooks/use-localizer';
@@ -53,6 +54,9 @@ export function ParentsSection({ animal }: { animal: AnimalDetail }): ReactEleme
           );
         })}
       </View>
+      <RowGroup>
+        <AnimalCoiRow animal={animal} />
+      </RowGroup>
     </Section>
   );
 }

@@ -1,26 +1,17 @@
-import { Stack, useLocalSearchParams, useRouter } from 'expo-router';
-import Share from 'lucide-react-native/icons/share';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { BackHeader } from '../../components/back-header';
-import { QueryContent } from '../../components/query-content';
-import { countAncestorPositions } from '../../domain/pedigree/pedigree';
+import { AnimalCoiRow } from '../../components/genetics/animal-coi';
+import { hasKnownParent } from '../../domain/genetics/pairing';
 import { GENERATION_COUNTS } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/use-app-state';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperationQuery } from '../../hooks/use-operation-query';
 import { useSheet } from '../../hooks/use-sheet';
 import { getPedigree } from '../../operations/pedigree/get-pedigree';
-import { IconButton } from '../../ui/icon-button';
-import { RowGroup } from '../../ui/row-group';
-import { Screen } from '../../ui/screen';
 import { AncestorSheet } from './ancestor-sheet';
-import { ChartControls } from './chart-controls';
+import { ChartScreen } from './chart-screen';
 import { EmptyPedigreeHint } from './empty-pedigree-hint';
-import { PedigreeChart } from './pedigree-chart';
-
-/** From iOS 26 a swipe anywhere goes back, which would compete with panning. The edge swipe remains. */
-const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function PedigreeScreen(): ReactElement {
   const { animalId, generationCount: countParameter } = useLocalSearchParams<{
@@ -28,7 +19,6 @@ export function PedigreeScreen(): ReactElement {
     generationCount?: string;
   }>();
   const { t } = useLocalizer();
-  const router = useRouter();
   const { openSheet } = useSheet();
   const { defaultGenerationCount } = useSettings();
   const [generationCount, setGenerationCount] = useState<number>(
@@ -40,38 +30,16 @@ export function PedigreeScreen(): ReactElement {
     { keepsPreviousData: true },
   );
 
-  const exportButton = (
-    <IconButton
-      icon={Share}
-      label={t('animals.detail.exportPdf')}
-      onPress={() => router.navigate({ pathname: '/export', params: { animalId, generationCount } })}
-    />
-  );
-  const header = query.isSuccess ? (
-    <BackHeader title={t('pedigree.title', { name: query.data.animal.name })} trailing={exportButton} />
-  ) : (
-    <BackHeader />
-  );
-
   return (
-    <Screen header={header} isFullWidth>
-      <Stack.Screen options={SCREEN_OPTIONS} />
-      <QueryContent query={query}>
-        {(pedigree) => (
-          <PedigreeChart
-            pedigree={pedigree}
-            onOpenAnimal={(ancestorId) => router.navigate(`/animal/${ancestorId}`)}
-            onContinueFrom={(ancestorId) => router.push(`/pedigree/${ancestorId}?generationCount=${generationCount}`)}
-            onFillSlot={(slot) => openSheet(<AncestorSheet initialStep={{ pedigree, slot }} />, 'tall')}
-            renderFooter={(fitChart) => (
-              <RowGroup>
-                {countAncestorPositions(pedigree).knownCount === 0 ? <EmptyPedigreeHint /> : null}
-                <ChartControls pedigree={pedigree} onChangeGenerationCount={setGenerationCount} onFit={fitChart} />
-              </RowGroup>
-            )}
-          />
-        )}
-      </QueryContent>
-    </Screen>
+    <ChartScreen
+      query={query}
+      title={query.data && t('pedigree.title', { name: query.data.animal.name })}
+      exportSubject={{ animalId }}
+      renderSummary={({ animal }) =>
+        hasKnownParent(animal) ? <AnimalCoiRow animal={animal} /> : <EmptyPedigreeHint />
+      }
+      onChangeGenerationCount={setGenerationCount}
+      onFillSlot={(pedigree, slot) => openSheet(<AncestorSheet initialStep={{ pedigree, slot }} />, 'tall')}
+    />
   );
 }

@@ -1,0 +1,1 @@
+export { TrialPedigreeScreen as default } from '../screens/pedigree/trial-pedigree-screen';
