@@ -1,0 +1,1 @@
+export { PedigreeFileScreen as default } from '../../screens/transfer/pedigree-file-screen';

@@ -1,0 +1,1 @@
+export { SpreadsheetExportScreen as default } from '../../screens/transfer/spreadsheet-export-screen';
