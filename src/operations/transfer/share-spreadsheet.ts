@@ -2,13 +2,12 @@ import { selectMatchingIds, selectTreeSpecies } from '../../database/animal-list
 import { selectTree } from '../../database/tree-queries';
 import type { AnimalFilter } from '../../domain/animals/animal-filter';
 import { FailureError, requireRecord } from '../../domain/failures/failure';
+import { XLSX_LIMITS } from '../../domain/import/import-limits';
 import { OWN_COLUMNS } from '../../domain/import/own-format';
 import type { ProgressMonitor } from '../../domain/progress';
 import type { Services } from '../../services/services';
 import { buildRows } from './build-rows';
 import { shareRows, type SpreadsheetFileType } from './share-rows';
-
-const MAX_XLSX_ROW_COUNT = 20_000;
 
 /** Shares every field of the animals that match `filter`. */
 export async function shareSpreadsheet(
@@ -23,8 +22,8 @@ export async function shareSpreadsheet(
     species: await selectTreeSpecies(session, filter.treeId),
   }));
   // The importer would refuse a larger workbook.
-  if (fileType === 'xlsx' && animalIds.length > MAX_XLSX_ROW_COUNT)
-    throw new FailureError({ code: 'tooManyAnimalsForXlsx', maxRowCount: MAX_XLSX_ROW_COUNT });
+  if (fileType === 'xlsx' && animalIds.length > XLSX_LIMITS.maxRowCount)
+    throw new FailureError({ code: 'tooManyAnimalsForXlsx', maxRowCount: XLSX_LIMITS.maxRowCount });
 
   await shareRows(
     services,

@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Merge from 'lucide-react-native/icons/merge';
+import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
@@ -11,6 +13,7 @@ import { useLocalizer } from '../../hooks/use-localizer';
 import { useSheet } from '../../hooks/use-sheet';
 import { HeaderButton } from '../../ui/header-button';
 import { IconButton } from '../../ui/icon-button';
+import { DuplicatePicker } from './duplicate-picker';
 import { useAnimalDeletion } from './use-animal-deletion';
 
 export function AnimalHeaderActions({ animal }: { animal: AnimalSummary }): ReactElement {
@@ -22,6 +25,16 @@ export function AnimalHeaderActions({ animal }: { animal: AnimalSummary }): Reac
 
   const menuActions: SheetAction[] = [
     { label: t('breeding.action.add'), icon: CalendarHeart, onPress: createPlan },
+    {
+      label: t('transfer.pedigreeFile.action'),
+      icon: Send,
+      onPress: () => router.navigate({ pathname: '/pedigree-file', params: { animalId: animal.id } }),
+    },
+    {
+      label: t('merge.menuAction'),
+      icon: Merge,
+      onPress: () => openSheet(<DuplicatePicker animal={animal} />, 'tall'),
+    },
     { label: t('animals.deletion.action'), icon: Trash, isDestructive: true, onPress: requestDeletion },
   ];
 

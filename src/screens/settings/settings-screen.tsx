@@ -10,6 +10,7 @@ import { FormatsSection } from './formats-section';
 import { PedigreeSection } from './pedigree-section';
 import { PremiumSection } from './premium-section';
 import { RecordsSection } from './records-section';
+import { TreeSection } from './tree-section';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useLocalizer();
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
         <RecordsSection />
         <FormatsSection />
         <PedigreeSection />
+        <TreeSection />
         <AboutSection />
       </ScrollContent>
     </Screen>

@@ -1,7 +1,6 @@
 import type * as english from '../en/transfer';
 
 export const transfer: typeof english.transfer = {
-  section: 'Exportieren und aufräumen',
   preparing: 'Datei wird erstellt …',
   share: 'Datei teilen',
   spreadsheet: {

@@ -1,5 +1,4 @@
 export const transfer = {
-  section: 'Export and tidy up',
   preparing: 'Preparing the file…',
   share: 'Share file',
   spreadsheet: {

@@ -1,7 +1,6 @@
 import type * as english from '../en/transfer';
 
 export const transfer: typeof english.transfer = {
-  section: 'Exportar y ordenar',
   preparing: 'Preparando el archivo…',
   share: 'Compartir archivo',
   spreadsheet: {

@@ -1,7 +1,6 @@
 import type * as english from '../en/transfer';
 
 export const transfer: typeof english.transfer = {
-  section: 'Exporter et ranger',
   preparing: 'Préparation du fichier…',
   share: 'Partager le fichier',
   spreadsheet: {

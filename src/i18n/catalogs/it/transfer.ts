@@ -1,7 +1,6 @@
 import type * as english from '../en/transfer';
 
 export const transfer: typeof english.transfer = {
-  section: 'Esporta e riordina',
   preparing: 'Preparazione del file…',
   share: 'Condividi file',
   spreadsheet: {

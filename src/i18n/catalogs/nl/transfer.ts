@@ -1,7 +1,6 @@
 import type * as english from '../en/transfer';
 
 export const transfer: typeof english.transfer = {
-  section: 'Exporteren en opruimen',
   preparing: 'Bestand maken…',
   share: 'Bestand delen',
   spreadsheet: {

@@ -1,7 +1,6 @@
 import type * as english from '../en/transfer';
 
 export const transfer: typeof english.transfer = {
-  section: 'Exportar e organizar',
   preparing: 'Preparando o arquivo…',
   share: 'Compartilhar arquivo',
   spreadsheet: {

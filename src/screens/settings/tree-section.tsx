@@ -1,0 +1,37 @@
+import { useRouter } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+
+import { useActiveTree } from '../../hooks/use-app-state';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { RowGroup } from '../../ui/row-group';
+import { Section } from '../../ui/section';
+import { SettingsRow } from './settings-row';
+
+/** The actions on the whole active tree. */
+export function TreeSection(): ReactElement | null {
+  const { t } = useLocalizer();
+  const router = useRouter();
+  const tree = useActiveTree();
+  if (!tree?.animalCount) return null;
+
+  return (
+    <Section title={tree.name}>
+      <RowGroup>
+        <SettingsRow icon={FileText} title={t('report.title')} onPress={() => router.navigate('/report')} />
+        <SettingsRow
+          icon={FileSpreadsheet}
+          title={t('transfer.spreadsheet.action')}
+          onPress={() => router.navigate('/spreadsheet-export')}
+        />
+        <SettingsRow
+          icon={Copy}
+          title={t('merge.duplicates.action')}
+          onPress={() => router.navigate({ pathname: '/duplicates', params: { treeId: tree.id } })}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
