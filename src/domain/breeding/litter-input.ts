@@ -1,3 +1,5 @@
+import { type } from 'arktype';
+
 import type { IsoDate } from '../dates/iso-date';
 import { assertNoIssues, type FieldIssue, ValidationError } from '../failures/failure';
 import {
@@ -8,12 +10,13 @@ import {
 } from '../validation/field-schemas';
 import { parseInput } from '../validation/parse-input';
 import { type Litter, type LitterFields, MAX_LITTER_SIZE } from './litter';
-import { pairFieldsSchema } from './pair';
+import { pairFieldsDefinition } from './pair';
 import type { Plan } from './plan';
 
 type ParsedLitterFields = Omit<Litter, 'id' | 'planId'>;
 
-const litterFieldsSchema = pairFieldsSchema.merge({
+const litterFieldsSchema = type({
+  ...pairFieldsDefinition,
   birthDate: requiredIsoDateSchema,
   bornCount: createIntegerSchema(0, MAX_LITTER_SIZE),
   aliveCount: createIntegerSchema(0, MAX_LITTER_SIZE),

@@ -21,14 +21,15 @@ export interface Pair {
   readonly sire: AnimalSummary | null;
 }
 
-export const pairFieldsSchema = type({
+/** The part of the schema definition that plans and litters share. */
+export const pairFieldsDefinition = {
   '+': 'delete',
   treeId: 'string',
-  damId: type('string | null').narrow(
-    (damId, context) => damId !== null || rejectValue(context, { code: 'damRequired' }),
+  damId: type('unknown').narrow(
+    (damId, context): damId is string => typeof damId === 'string' || rejectValue(context, { code: 'damRequired' }),
   ),
   sireId: 'string | null',
-});
+} as const;
 
 export function hasSameParents(first: PairIds, second: PairIds): boolean {
   return first.damId === second.damId && first.sireId === second.sireId;

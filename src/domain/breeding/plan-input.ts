@@ -1,3 +1,5 @@
+import { type } from 'arktype';
+
 import type { IsoDate } from '../dates/iso-date';
 import { isCertainlyAfter } from '../dates/partial-date';
 import type { Failure, FieldIssue } from '../failures/failure';
@@ -5,19 +7,22 @@ import { MAX_GESTATION_DAYS } from '../species/species-input';
 import { createIntegerSchema, optionalIsoDateSchema } from '../validation/field-schemas';
 import { parseInput } from '../validation/parse-input';
 import type { Litter } from './litter';
-import { findPairIssues, hasSameParents, type Pair, pairFieldsSchema } from './pair';
+import { findPairIssues, hasSameParents, type Pair, pairFieldsDefinition } from './pair';
 import type { Plan, PlanFields } from './plan';
 import { MATED_PLAN_STATUSES } from './plan-status';
 
-const planFieldsSchema = pairFieldsSchema.merge({
+const planFieldsDefinition = {
+  ...pairFieldsDefinition,
   matingDate: optionalIsoDateSchema,
-  gestationDays: createIntegerSchema(1, MAX_GESTATION_DAYS),
   hasReminder: 'boolean',
-});
-const defaultGestationSchema = planFieldsSchema.merge({ gestationDays: 'null' });
+} as const;
+const defaultGestationSchema = type({ ...planFieldsDefinition, gestationDays: 'null' });
+const ownGestationSchema = type({ ...planFieldsDefinition, gestationDays: createIntegerSchema(1, MAX_GESTATION_DAYS) });
 
 export function parsePlanFields(input: PlanFields): PlanFields {
-  return input.gestationDays === null ? parseInput(defaultGestationSchema, input) : parseInput(planFieldsSchema, input);
+  return input.gestationDays === null
+    ? parseInput(defaultGestationSchema, input)
+    : parseInput(ownGestationSchema, input);
 }
 
 function findMatingDateFailure({ status, matingDate }: Plan, dam: Pair['dam'], today: IsoDate): Failure | null {
