@@ -12,7 +12,7 @@ export const FORMAT_NAME = 'animal-pedigree-tracker-backup';
 export const FORMAT_VERSION = 1;
 
 // Each entry is hashed in memory, so these limits bound the memory that an archive can demand.
-const MAX_ENTRY_COUNT = 250_000;
+export const MAX_ENTRY_COUNT = 250_000;
 const MAX_DATABASE_BYTE_COUNT = 500 * BYTES_PER_MEGABYTE;
 const MAX_OTHER_ENTRY_BYTE_COUNT = 50 * BYTES_PER_MEGABYTE;
 
@@ -33,10 +33,6 @@ export function parseManifest(text: string): Manifest | null {
   const value: unknown = type('string.json.parse')(text);
   if (headerSchema.allows(value) && value.version > FORMAT_VERSION) throw new FailureError({ code: 'backupTooNew' });
   return manifestSchema.allows(value) ? value : null;
-}
-
-export function assertEntryCountAllowed(entryCount: number): void {
-  if (entryCount > MAX_ENTRY_COUNT) throw new FailureError({ code: 'backupTooLarge' });
 }
 
 export function assertEntrySizeAllowed({ name, byteCount }: { name: string; byteCount: number }): void {

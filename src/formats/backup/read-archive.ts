@@ -4,12 +4,12 @@ import type { RandomAccessReader, StoragePath } from '../../services/file-store'
 import type { PlatformServices } from '../../services/services';
 import { processEntries, sumByteCounts } from './entry-progress';
 import {
-  assertEntryCountAllowed,
   assertEntrySizeAllowed,
   DATABASE_ENTRY_NAME,
   IMAGE_ENTRY_NAME_PATTERN,
   type Manifest,
   MANIFEST_ENTRY_NAME,
+  MAX_ENTRY_COUNT,
   parseManifest,
 } from './manifest';
 import { listZipEntries, type ZipEntry, ZipFormatError } from './zip-file';
@@ -55,7 +55,8 @@ function matchEntries(entries: readonly ZipEntry[], { databaseSha256, fileSha256
 }
 
 async function parseArchive({ cryptography }: PlatformServices, file: RandomAccessReader): Promise<BackupArchive> {
-  const allEntries = await listZipEntries(file, assertEntryCountAllowed);
+  const allEntries = await listZipEntries(file, MAX_ENTRY_COUNT);
+  if (!allEntries) throw new FailureError({ code: 'backupTooLarge' });
   const manifest = await readManifest(allEntries);
   const entries = allEntries.filter(({ name }) => name !== MANIFEST_ENTRY_NAME);
   const digestsByName = matchEntries(entries, manifest);

@@ -53,47 +53,53 @@ export async function createZipWriter(file: SequentialWriter, modifiedTime: Date
 
 /**
  * Lists the file entries. Duplicate names and names that leave the archive's root are format errors.
- * `checkEntryCount` receives the declared count with the first entry, so it can refuse a huge directory early.
+ * Returns null, without parsing the directory, if the archive declares more than `maxEntryCount` entries.
  */
-export async function listZipEntries(
-  file: RandomAccessReader,
-  checkEntryCount: (entryCount: number) => void,
-): Promise<ZipEntry[]> {
+export async function listZipEntries(file: RandomAccessReader, maxEntryCount: number): Promise<ZipEntry[] | null> {
   const { Reader, Uint8ArrayWriter, ZipReader } = await loadZipLibrary();
-  const callbackErrors = new Set<unknown>();
-
-  async function runCallback<Result>(callback: () => Result | Promise<Result>): Promise<Result> {
-    try {
-      return await callback();
-    } catch (error) {
-      callbackErrors.add(error);
-      throw error;
-    }
-  }
-
-  /** zip.js has no error class, so every error that no callback threw is taken as a format error. */
-  function rethrowError(cause: unknown): never {
-    throw callbackErrors.has(cause) ? cause : new ZipFormatError(`Invalid zip archive: ${String(cause)}`, { cause });
-  }
+  let hasReadFailed = false;
 
   class FileReader extends Reader<RandomAccessReader> {
     override size = file.byteCount;
-    override readUint8Array(offset: number, length: number): Promise<Uint8Array> {
+    override async readUint8Array(offset: number, length: number): Promise<Uint8Array> {
       // A damaged header can declare any range.
       const availableLength = Math.min(length, file.byteCount - offset);
-      if (offset < 0 || availableLength <= 0) return Promise.resolve(new Uint8Array());
-      return runCallback(() => file.readBytes(offset, availableLength));
+      if (offset < 0 || availableLength <= 0) return new Uint8Array();
+      try {
+        return await file.readBytes(offset, availableLength);
+      } catch (error) {
+        hasReadFailed = true;
+        throw error;
+      }
     }
   }
 
-  const entries = await new ZipReader(new FileReader(file), { ...RUNTIME_OPTIONS, strictness: 'strict' })
-    .getEntries({ onprogress: (_index, entryCount) => runCallback(() => checkEntryCount(entryCount)) })
-    .catch(rethrowError);
-  return entries
-    .filter((entry) => !entry.directory)
-    .map((entry) => ({
-      name: entry.filename,
-      byteCount: entry.uncompressedSize,
-      readBytes: (options) => entry.getData(new Uint8ArrayWriter(), options).catch(rethrowError),
-    }));
+  /** zip.js has no error class, so every error that does not come from `file` is taken as a format error. */
+  function rethrowError(cause: unknown): never {
+    if (hasReadFailed) throw cause;
+    throw new ZipFormatError(`Invalid zip archive: ${String(cause)}`, { cause });
+  }
+
+  let declaredEntryCount = 0;
+  const zipReader = new ZipReader(new FileReader(file), { ...RUNTIME_OPTIONS, strictness: 'strict' });
+  const directoryEntries = zipReader.getEntriesGenerator({
+    onprogress: (_entryNumber, entryCount) => {
+      declaredEntryCount = entryCount;
+    },
+  });
+  const entries: ZipEntry[] = [];
+  try {
+    for await (const entry of directoryEntries) {
+      if (declaredEntryCount > maxEntryCount) return null;
+      if (entry.directory) continue;
+      entries.push({
+        name: entry.filename,
+        byteCount: entry.uncompressedSize,
+        readBytes: (options) => entry.getData(new Uint8ArrayWriter(), options).catch(rethrowError),
+      });
+    }
+  } catch (error) {
+    rethrowError(error);
+  }
+  return entries;
 }
