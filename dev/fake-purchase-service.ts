@@ -8,6 +8,7 @@ const TRANSACTION: PurchaseTransaction = {
   transactionId: 't-001',
   purchaseDate: '2025-02-03T10:00:00Z',
 };
+const RECOVERY_CODE = '7KQ2M9XD4HTBW31C';
 const STATUS_KEY = 'fakePurchaseStatus';
 
 /** A store in which `buy` succeeds and `restore` and `currentEntitlement` report the last purchase or refund. */
@@ -25,11 +26,17 @@ export class FakePurchaseService implements PurchaseService {
 
   buy = (): Promise<PurchaseResult> => this.createResult('purchased');
 
-  restore = async (): Promise<PurchaseResult> => this.createResult(await this.getRecordedStatus());
+  restore = async (recoveryCode?: string): Promise<PurchaseResult> => {
+    if (recoveryCode === undefined) return this.currentEntitlement();
+    return this.createResult(recoveryCode === RECOVERY_CODE ? 'purchased' : 'notFound');
+  };
 
   currentEntitlement = async (): Promise<PurchaseResult> => this.createResult(await this.getRecordedStatus());
 
-  /** Makes the next call of any method resolve with this status, or reject with this error. */
+  getRecoveryCode = async (): Promise<string | null> =>
+    (await this.getRecordedStatus()) === 'notFound' ? null : RECOVERY_CODE;
+
+  /** Makes the next `buy`, `restore` or `currentEntitlement` resolve with this status, or reject with this error. */
   setNextOutcome(outcome: PurchaseStatus | Error): void {
     this.nextOutcome = outcome;
   }

@@ -22,6 +22,7 @@ test('adds a second tree after a purchase', async () => {
   await user.press(screen.getByRole('button', { name: 'Holland Lops' }));
   await user.press(await screen.findByRole('button', { name: 'Add tree' }));
   await user.press(await screen.findByRole('button', { name: 'Buy Premium' }));
+  await user.press(await screen.findByRole('button', { name: 'Continue' }));
   await user.paste(await screen.findByLabelText('Tree name'), 'Mini Rex');
   await user.press(screen.getByRole('button', { name: 'Save' }));
 

@@ -6,5 +6,10 @@ function reportUnreachable(): Promise<PurchaseResult> {
 
 /** Returns the `PurchaseService` of a build that has no purchase server. It never grants premium. */
 export function createUnreachablePurchaseService(): PurchaseService {
-  return { buy: reportUnreachable, restore: reportUnreachable, currentEntitlement: reportUnreachable };
+  return {
+    buy: reportUnreachable,
+    restore: reportUnreachable,
+    currentEntitlement: reportUnreachable,
+    getRecoveryCode: async () => null,
+  };
 }

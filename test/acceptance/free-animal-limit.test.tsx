@@ -37,6 +37,7 @@ describe('acceptance 2: free animal limit', () => {
     const { user } = await pressAddAnimal(6);
 
     await user.press(await screen.findByRole('button', { name: 'Buy Premium' }));
+    await user.press(await screen.findByRole('button', { name: 'Continue' }));
 
     expect(await screen.findByRole('heading', { name: 'New animal' })).toBeOnTheScreen();
   });

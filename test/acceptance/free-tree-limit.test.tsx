@@ -30,6 +30,7 @@ describe('acceptance 3: free tree limit', () => {
     const user = await pressAddTree();
 
     await user.press(await screen.findByRole('button', { name: 'Buy Premium' }));
+    await user.press(await screen.findByRole('button', { name: 'Continue' }));
 
     expect(await screen.findByRole('heading', { name: 'New tree' })).toBeOnTheScreen();
   });

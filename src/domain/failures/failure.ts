@@ -8,6 +8,7 @@ import type { MergeFailure } from '../merge/merge-failure';
 import type { PhotoFailure } from '../photos/photo-failure';
 import type { ImportFailure } from '../import/import-failure';
 import type { LimitFailure } from '../premium/limits';
+import type { PurchaseFailure } from '../purchases/purchase-failure';
 import type { SaleFailure } from '../sales/sale-failure';
 import type { SpeciesFailure } from '../species/species-failure';
 import type { TagFailure } from '../tags/tag-failure';
@@ -26,6 +27,7 @@ export type Failure =
   | ImportFailure
   | CertificateFailure
   | PhotoFailure
+  | PurchaseFailure
   | CustomFieldFailure
   | SpeciesFailure
   | TagFailure

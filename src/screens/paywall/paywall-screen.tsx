@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FREE_TIER_LIMITS, type LimitKind } from '../../domain/premium/limits';
@@ -16,6 +16,7 @@ import { BenefitList } from './benefit-list';
 import { PaywallHeading } from './paywall-heading';
 import { PurchaseButtons } from './purchase-buttons';
 import { PurchaseNotice } from './purchase-notice';
+import { RecoveryCodeCard } from './recovery-code-card';
 import { UnlimitedIllustration } from './unlimited-illustration';
 import { usePurchase } from './use-purchase';
 
@@ -23,7 +24,7 @@ function isLimitKind(text: string | undefined): text is LimitKind {
   return Object.keys(FREE_TIER_LIMITS).some((limitKind) => limitKind === text);
 }
 
-/** Opened at a limit, it closes once premium is granted and resumes the blocked action. Otherwise it confirms it. */
+/** Once premium is granted it shows the recovery code, and closing it resumes the action that a limit blocked. */
 export function PaywallScreen(): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
@@ -33,18 +34,15 @@ export function PaywallScreen(): ReactElement {
   const purchase = usePurchase();
   const resumeAction = usePaywallResume();
   const scrollRef = useRef<ScrollView>(null);
-  const noticeStatus = isPremium ? null : purchase.unsuccessfulStatus;
+  const unsuccessfulAttempt = isPremium ? null : purchase.unsuccessfulAttempt;
+  const closePaywall = isPremium ? resumeAction : router.back;
 
-  const handleLimitRemoved = useEffectEvent(resumeAction);
-  useEffect(() => {
-    if (isPremium && limitKind) handleLimitRemoved();
-  }, [isPremium, limitKind]);
-
-  function scrollToNotice(): void {
-    if (noticeStatus) scrollRef.current?.scrollToEnd();
+  function scrollToResult(): void {
+    if (unsuccessfulAttempt) scrollRef.current?.scrollToEnd();
+    if (isPremium) scrollRef.current?.scrollTo({ y: 0 });
   }
 
-  const closeButton = <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={() => router.back()} />;
+  const closeButton = <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={closePaywall} />;
   const footer = isPremium ? (
     <Button label={t('paywall.active.continue')} onPress={resumeAction} />
   ) : (
@@ -53,11 +51,12 @@ export function PaywallScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader leading={closeButton} />} footer={footer}>
-      <ScrollView ref={scrollRef} onContentSizeChange={scrollToNotice} contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollRef} onContentSizeChange={scrollToResult} contentContainerStyle={styles.content}>
         <UnlimitedIllustration />
         <PaywallHeading limitKind={limitKind} />
+        {isPremium ? <RecoveryCodeCard /> : null}
         <BenefitList />
-        {noticeStatus ? <PurchaseNotice status={noticeStatus} /> : null}
+        {unsuccessfulAttempt ? <PurchaseNotice {...unsuccessfulAttempt} /> : null}
       </ScrollView>
     </Screen>
   );

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useLocalizer } from '../../hooks/use-localizer';
 import { Button } from '../../ui/button';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 import type { PurchaseControls } from './use-purchase';
 
 export function PurchaseButtons({ purchase }: { purchase: PurchaseControls }): ReactElement {
@@ -9,6 +12,9 @@ export function PurchaseButtons({ purchase }: { purchase: PurchaseControls }): R
   const { startPurchase, startRestore, isBuying, isRestoring } = purchase;
   return (
     <>
+      <Text variant="caption" color="textMuted" style={styles.terms}>
+        {t('paywall.terms')}
+      </Text>
       <Button label={t('paywall.buy')} isBusy={isBuying} isDisabled={isRestoring} onPress={startPurchase} />
       <Button
         label={t('paywall.restore')}
@@ -20,3 +26,7 @@ export function PurchaseButtons({ purchase }: { purchase: PurchaseControls }): R
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  terms: { textAlign: 'center', paddingBottom: spacing.xs },
+});

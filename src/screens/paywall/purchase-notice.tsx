@@ -1,16 +1,19 @@
+import { useRouter } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useLocalizer } from '../../hooks/use-localizer';
+import { Button } from '../../ui/button';
 import type { IconComponent } from '../../ui/icon';
 import { Notice } from '../../ui/notice';
 import type { Tone } from '../../ui/tokens';
-import type { UnsuccessfulStatus } from './use-purchase';
+import type { UnsuccessfulAttempt, UnsuccessfulStatus } from './use-purchase';
 
 const APPEARANCE_BY_STATUS: Readonly<Record<UnsuccessfulStatus, { tone: Tone; icon: IconComponent }>> = {
   pending: { tone: 'warning', icon: Clock },
@@ -21,10 +24,17 @@ const APPEARANCE_BY_STATUS: Readonly<Record<UnsuccessfulStatus, { tone: Tone; ic
   unreachable: { tone: 'warning', icon: WifiOff },
 };
 
-export function PurchaseNotice({ status }: { status: UnsuccessfulStatus }): ReactElement {
+export function PurchaseNotice({ status, action }: UnsuccessfulAttempt): ReactElement {
   const { t } = useLocalizer();
+  const router = useRouter();
   const title = t(`paywall.result.${status}.title`);
   // VoiceOver has no live regions.
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
-  return <Notice {...APPEARANCE_BY_STATUS[status]} title={title} message={t(`paywall.result.${status}.message`)} />;
+  return (
+    <Notice {...APPEARANCE_BY_STATUS[status]} title={title} message={t(`paywall.result.${status}.message`)}>
+      {action === 'restore' && status !== 'unreachable' ? (
+        <Button label={t('paywall.recoveryCode.enter')} icon={KeyRound} onPress={() => router.push('/recovery-code')} />
+      ) : null}
+    </Notice>
+  );
 }

@@ -8,36 +8,43 @@ import type { PurchaseResult } from '../../services/purchase-service';
 
 export type UnsuccessfulStatus = Exclude<PurchaseResult['status'], 'purchased'>;
 
+type PurchaseAction = 'buy' | 'restore';
+
+export interface UnsuccessfulAttempt {
+  readonly action: PurchaseAction;
+  readonly status: UnsuccessfulStatus;
+}
+
 export interface PurchaseControls {
   readonly startPurchase: () => void;
   readonly startRestore: () => void;
   readonly isBuying: boolean;
   readonly isRestoring: boolean;
-  /** The status of the last attempt, if that has finished without granting premium. */
-  readonly unsuccessfulStatus: UnsuccessfulStatus | null;
+  /** The last attempt, if it has finished without granting premium. */
+  readonly unsuccessfulAttempt: UnsuccessfulAttempt | null;
 }
 
 export function usePurchase(): PurchaseControls {
   const { haptics } = useServices();
-  const [unsuccessfulStatus, setUnsuccessfulStatus] = useState<UnsuccessfulStatus | null>(null);
+  const [unsuccessfulAttempt, setUnsuccessfulAttempt] = useState<UnsuccessfulAttempt | null>(null);
 
-  function showResult({ status }: PurchaseResult): void {
+  function showResult(action: PurchaseAction, { status }: PurchaseResult): void {
     if (status === 'purchased') haptics.playFeedback('success');
-    else setUnsuccessfulStatus(status);
+    else setUnsuccessfulAttempt({ action, status });
   }
 
   function startAttempt(runOperation: () => void): void {
-    setUnsuccessfulStatus(null);
+    setUnsuccessfulAttempt(null);
     runOperation();
   }
 
-  const buying = useOperation(buyPremium, { onSuccess: showResult });
-  const restoring = useOperation(restorePurchases, { onSuccess: showResult });
+  const buying = useOperation(buyPremium, { onSuccess: (result) => showResult('buy', result) });
+  const restoring = useOperation(restorePurchases, { onSuccess: (result) => showResult('restore', result) });
   return {
     startPurchase: () => startAttempt(buying.run),
     startRestore: () => startAttempt(restoring.run),
     isBuying: buying.isPending,
     isRestoring: restoring.isPending,
-    unsuccessfulStatus,
+    unsuccessfulAttempt,
   };
 }

@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { createQueryClient } from '../../hooks/query-client';
 import { createRoutePayloads, RoutePayloadsContext } from '../../hooks/use-route-payloads';
+import { EntitlementMonitor } from './entitlement-monitor';
 import { ReminderCoordinator } from './reminder-coordinator';
 import { RootStack } from './root-stack';
 import { StartupGate } from './startup-gate';
@@ -24,6 +25,7 @@ export function RootLayout(): ReactElement {
               <StartupGate>
                 <RootStack />
                 <ReminderCoordinator />
+                <EntitlementMonitor />
               </StartupGate>
             </TodayProvider>
           </RoutePayloadsContext>

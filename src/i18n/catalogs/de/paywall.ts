@@ -36,7 +36,8 @@ export const paywall: typeof english.paywall = {
   result: {
     pending: {
       title: 'Zahlung ausstehend',
-      message: 'Sobald sie abgeschlossen ist, tippe auf „Käufe wiederherstellen“. Du musst nicht erneut zahlen.',
+      message:
+        'Premium startet von selbst, sobald deine Bank die Zahlung bestätigt. Du musst nicht noch einmal zahlen.',
     },
     cancelled: {
       title: 'Kauf abgebrochen',
@@ -52,11 +53,34 @@ export const paywall: typeof english.paywall = {
     },
     notFound: {
       title: 'Kein Kauf gefunden',
-      message: 'Falls du gerade bezahlt hast, versuche es in ein paar Minuten erneut.',
+      message:
+        'Premium auf einem anderen Handy oder vor einer Neuinstallation gekauft? Dein Wiederherstellungscode holt es zurück.',
     },
     unreachable: {
       title: 'Store nicht erreichbar, versuche es später',
       message: 'Kaufen und Wiederherstellen brauchen Internet. Alles andere funktioniert offline.',
     },
   },
+  terms: 'Einmal im Browser zahlen. Kein Abo.',
+  recoveryCode: {
+    label: 'Wiederherstellungscode',
+    explanation:
+      'Bewahre ihn sicher auf. Du brauchst ihn für Premium auf einem neuen Handy, und er steht nicht in deinen Backups.',
+    copy: 'Code kopieren',
+    copied: 'Kopiert',
+    enter: 'Code eingeben',
+    title: 'Willkommen zurück',
+    instructions:
+      'Gib den Code ein, den du beim Kauf von Premium erhalten hast. Er steht auch in den Einstellungen auf deinem anderen Handy.',
+    restore: 'Premium wiederherstellen',
+  },
+  aboveAnimalLimit: 'Alle {{animalCount, number}} Tiere bleiben erhalten. Für weitere brauchst du Premium.',
+};
+
+export const paywallFailures: typeof english.paywallFailures = {
+  recoveryCodeInvalid: 'Prüfe den Code. Er hat 16 Buchstaben und Ziffern.',
+  recoveryCodeUnknown: 'Zu diesem Code gibt es keinen Kauf. Prüfe ihn auf Tippfehler.',
+  purchaseRefunded: 'Dieser Kauf wurde erstattet.',
+  purchasePending: 'Die Zahlung steht noch aus. Versuche es erneut, sobald sie eingegangen ist.',
+  storeUnreachable: 'Store nicht erreichbar, versuche es später',
 };

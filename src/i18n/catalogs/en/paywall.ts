@@ -34,7 +34,7 @@ export const paywall = {
   result: {
     pending: {
       title: 'Payment pending',
-      message: 'Once it has gone through, tap Restore purchases. There is no need to pay again.',
+      message: 'Premium starts by itself once your bank confirms the payment. There is no need to pay again.',
     },
     cancelled: {
       title: 'Purchase cancelled',
@@ -50,11 +50,32 @@ export const paywall = {
     },
     notFound: {
       title: 'No purchase found',
-      message: 'If you have just paid, try again in a few minutes.',
+      message: 'Bought Premium on another phone, or before reinstalling? Your recovery code brings it back.',
     },
     unreachable: {
       title: 'Store unreachable, try later',
       message: 'Buying and restoring need a connection. Everything else works offline.',
     },
   },
+  terms: 'Pay once, in your browser. No subscription.',
+  recoveryCode: {
+    label: 'Recovery code',
+    explanation:
+      'Keep it somewhere safe. You need it to restore Premium on a new phone, and it is not in your backups.',
+    copy: 'Copy code',
+    copied: 'Copied',
+    enter: 'Enter recovery code',
+    title: 'Welcome back',
+    instructions: 'Enter the code you were given when you bought Premium. It is also in Settings on your other phone.',
+    restore: 'Restore Premium',
+  },
+  aboveAnimalLimit: 'You keep all {{animalCount, number}} animals. Adding more needs Premium.',
+};
+
+export const paywallFailures = {
+  recoveryCodeInvalid: 'Check the code. It has 16 letters and digits.',
+  recoveryCodeUnknown: 'No purchase has this code. Check it for typing mistakes.',
+  purchaseRefunded: 'This purchase was refunded.',
+  purchasePending: 'The payment is still pending. Try again once it has gone through.',
+  storeUnreachable: 'Store unreachable, try later',
 };

@@ -36,7 +36,7 @@ export const paywall: typeof english.paywall = {
   result: {
     pending: {
       title: 'Pago pendiente',
-      message: 'Cuando se complete, toca «Restaurar compras». No hace falta pagar de nuevo.',
+      message: 'Premium se activará en cuanto tu banco confirme el pago. No hace falta pagar de nuevo.',
     },
     cancelled: {
       title: 'Compra cancelada',
@@ -52,11 +52,33 @@ export const paywall: typeof english.paywall = {
     },
     notFound: {
       title: 'No se encontró ninguna compra',
-      message: 'Si acabas de pagar, vuelve a intentarlo en unos minutos.',
+      message: '¿Compraste Premium en otro teléfono o antes de reinstalar? Recupéralo con tu código de recuperación.',
     },
     unreachable: {
       title: 'Tienda no disponible, inténtalo más tarde',
       message: 'Para comprar y restaurar hace falta conexión. Todo lo demás funciona sin ella.',
     },
   },
+  terms: 'Un solo pago, en el navegador. Sin suscripción.',
+  recoveryCode: {
+    label: 'Código de recuperación',
+    explanation:
+      'Guárdalo en un lugar seguro. Lo necesitas para restaurar Premium en otro teléfono y no está en tus copias de seguridad.',
+    copy: 'Copiar código',
+    copied: 'Copiado',
+    enter: 'Introducir el código',
+    title: 'Hola de nuevo',
+    instructions:
+      'Introduce el código que recibiste al comprar Premium. También está en los ajustes de la app en tu otro teléfono.',
+    restore: 'Restaurar Premium',
+  },
+  aboveAnimalLimit: 'Conservas tus {{animalCount, number}} animales. Para añadir más necesitas Premium.',
+};
+
+export const paywallFailures: typeof english.paywallFailures = {
+  recoveryCodeInvalid: 'Revisa el código. Tiene 16 letras y cifras.',
+  recoveryCodeUnknown: 'Ninguna compra tiene este código. Comprueba que esté bien escrito.',
+  purchaseRefunded: 'Esta compra se reembolsó.',
+  purchasePending: 'El pago sigue pendiente. Inténtalo de nuevo cuando se complete.',
+  storeUnreachable: 'Tienda no disponible, inténtalo más tarde',
 };

@@ -36,7 +36,7 @@ export const paywall: typeof english.paywall = {
   result: {
     pending: {
       title: 'Paiement en attente',
-      message: 'Une fois le paiement validé, touchez « Restaurer les achats ». Inutile de payer à nouveau.',
+      message: 'Premium s’activera dès que votre banque aura confirmé le paiement. Inutile de payer à nouveau.',
     },
     cancelled: {
       title: 'Achat annulé',
@@ -53,11 +53,34 @@ export const paywall: typeof english.paywall = {
     },
     notFound: {
       title: 'Aucun achat trouvé',
-      message: 'Si vous venez de payer, réessayez dans quelques minutes.',
+      message:
+        'Premium acheté sur un autre téléphone ou avant une réinstallation ? Votre code de récupération le rétablit.',
     },
     unreachable: {
       title: 'Boutique injoignable, réessayez plus tard',
       message: 'L’achat et la restauration nécessitent une connexion. Tout le reste fonctionne hors ligne.',
     },
   },
+  terms: 'Un seul paiement, dans le navigateur. Sans abonnement.',
+  recoveryCode: {
+    label: 'Code de récupération',
+    explanation:
+      'Gardez-le en lieu sûr. Il sert à restaurer Premium sur un nouveau téléphone et ne figure pas dans vos sauvegardes.',
+    copy: 'Copier le code',
+    copied: 'Copié',
+    enter: 'Saisir le code',
+    title: 'Bon retour',
+    instructions:
+      'Saisissez le code reçu à l’achat de Premium. Il figure aussi dans les réglages de l’app sur votre autre téléphone.',
+    restore: 'Restaurer Premium',
+  },
+  aboveAnimalLimit: 'Vous gardez vos {{animalCount, number}} animaux. Pour en ajouter, il faut Premium.',
+};
+
+export const paywallFailures: typeof english.paywallFailures = {
+  recoveryCodeInvalid: 'Vérifiez le code. Il compte 16 lettres et chiffres.',
+  recoveryCodeUnknown: 'Aucun achat ne correspond à ce code. Vérifiez la saisie.',
+  purchaseRefunded: 'Cet achat a été remboursé.',
+  purchasePending: 'Le paiement est en attente. Réessayez une fois qu’il aura abouti.',
+  storeUnreachable: 'Boutique injoignable, réessayez plus tard',
 };

@@ -11,7 +11,7 @@ import { list, listFailures } from './list';
 import { litters, littersFailures } from './litters';
 import { merge, mergeFailures } from './merge';
 import { onboarding } from './onboarding';
-import { paywall } from './paywall';
+import { paywall, paywallFailures } from './paywall';
 import { pedigree } from './pedigree';
 import { photos, photosFailures } from './photos';
 import { report, reportFailures } from './report';
@@ -59,6 +59,7 @@ export const it: Catalog = {
     ...listFailures,
     ...littersFailures,
     ...mergeFailures,
+    ...paywallFailures,
     ...photosFailures,
     ...reportFailures,
     ...salesFailures,

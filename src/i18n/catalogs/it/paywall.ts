@@ -36,7 +36,7 @@ export const paywall: typeof english.paywall = {
   result: {
     pending: {
       title: 'Pagamento in sospeso',
-      message: 'Quando sarà completato, tocca «Ripristina acquisti». Non serve pagare di nuovo.',
+      message: 'Premium si attiverà appena la banca confermerà il pagamento. Non serve pagare di nuovo.',
     },
     cancelled: {
       title: 'Acquisto annullato',
@@ -52,11 +52,34 @@ export const paywall: typeof english.paywall = {
     },
     notFound: {
       title: 'Nessun acquisto trovato',
-      message: 'Se hai appena pagato, riprova tra qualche minuto.',
+      message:
+        'Hai acquistato Premium su un altro telefono o prima di reinstallare? Ripristinalo con il codice di recupero.',
     },
     unreachable: {
       title: 'Store non raggiungibile, riprova più tardi',
       message: 'Per acquistare e ripristinare serve una connessione. Tutto il resto funziona offline.',
     },
   },
+  terms: 'Paghi una volta, nel browser. Nessun abbonamento.',
+  recoveryCode: {
+    label: 'Codice di recupero',
+    explanation:
+      'Conservalo al sicuro. Serve per ripristinare Premium su un nuovo telefono e non è incluso nei backup.',
+    copy: 'Copia il codice',
+    copied: 'Copiato',
+    enter: 'Inserisci il codice',
+    title: 'Che bello rivederti',
+    instructions:
+      'Inserisci il codice ricevuto all’acquisto di Premium. Lo trovi anche nelle impostazioni dell’app sull’altro telefono.',
+    restore: 'Ripristina Premium',
+  },
+  aboveAnimalLimit: 'I tuoi {{animalCount, number}} animali restano. Per aggiungerne altri serve Premium.',
+};
+
+export const paywallFailures: typeof english.paywallFailures = {
+  recoveryCodeInvalid: 'Controlla il codice. Ha 16 lettere e cifre.',
+  recoveryCodeUnknown: 'Nessun acquisto ha questo codice. Controlla di averlo scritto bene.',
+  purchaseRefunded: 'Questo acquisto è stato rimborsato.',
+  purchasePending: 'Il pagamento è in sospeso. Riprova quando sarà completato.',
+  storeUnreachable: 'Store non raggiungibile, riprova più tardi',
 };

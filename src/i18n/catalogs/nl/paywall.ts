@@ -36,7 +36,7 @@ export const paywall: typeof english.paywall = {
   result: {
     pending: {
       title: 'Betaling in behandeling',
-      message: 'Tik op ‘Aankopen herstellen’ zodra de betaling is verwerkt. Je hoeft niet opnieuw te betalen.',
+      message: 'Premium start vanzelf zodra je bank de betaling bevestigt. Je hoeft niet opnieuw te betalen.',
     },
     cancelled: {
       title: 'Aankoop geannuleerd',
@@ -52,11 +52,34 @@ export const paywall: typeof english.paywall = {
     },
     notFound: {
       title: 'Geen aankoop gevonden',
-      message: 'Heb je net betaald? Probeer het dan over een paar minuten opnieuw.',
+      message:
+        'Premium gekocht op een andere telefoon of vóór een herinstallatie? Met je herstelcode krijg je het terug.',
     },
     unreachable: {
       title: 'Winkel onbereikbaar, probeer het later',
       message: 'Voor kopen en herstellen is internet nodig. Al het andere werkt offline.',
     },
   },
+  terms: 'Eenmalig betalen in je browser. Geen abonnement.',
+  recoveryCode: {
+    label: 'Herstelcode',
+    explanation:
+      'Bewaar hem goed. Je hebt hem nodig voor Premium op een nieuwe telefoon, en hij staat niet in je back-ups.',
+    copy: 'Code kopiëren',
+    copied: 'Gekopieerd',
+    enter: 'Herstelcode invoeren',
+    title: 'Welkom terug',
+    instructions:
+      'Voer de code in die je bij de aankoop van Premium kreeg. Hij staat ook bij Instellingen op je andere telefoon.',
+    restore: 'Premium herstellen',
+  },
+  aboveAnimalLimit: 'Je houdt alle {{animalCount, number}} dieren. Voor meer heb je Premium nodig.',
+};
+
+export const paywallFailures: typeof english.paywallFailures = {
+  recoveryCodeInvalid: 'Controleer de code. Hij heeft 16 letters en cijfers.',
+  recoveryCodeUnknown: 'Bij deze code hoort geen aankoop. Controleer op typefouten.',
+  purchaseRefunded: 'Deze aankoop is terugbetaald.',
+  purchasePending: 'De betaling is nog in behandeling. Probeer het opnieuw zodra die is verwerkt.',
+  storeUnreachable: 'Winkel onbereikbaar, probeer het later',
 };

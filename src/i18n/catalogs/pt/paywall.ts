@@ -36,7 +36,7 @@ export const paywall: typeof english.paywall = {
   result: {
     pending: {
       title: 'Pagamento pendente',
-      message: 'Quando for concluído, toque em “Restaurar compras”. Não é preciso pagar de novo.',
+      message: 'O Premium será ativado assim que o banco confirmar o pagamento. Não é preciso pagar de novo.',
     },
     cancelled: {
       title: 'Compra cancelada',
@@ -52,11 +52,32 @@ export const paywall: typeof english.paywall = {
     },
     notFound: {
       title: 'Nenhuma compra encontrada',
-      message: 'Se você acabou de pagar, tente de novo em alguns minutos.',
+      message: 'Comprou o Premium em outro celular ou antes de reinstalar? Use seu código de recuperação.',
     },
     unreachable: {
       title: 'Loja indisponível, tente mais tarde',
       message: 'Comprar e restaurar exigem conexão. Todo o resto funciona offline.',
     },
   },
+  terms: 'Pague uma vez, no navegador. Sem assinatura.',
+  recoveryCode: {
+    label: 'Código de recuperação',
+    explanation: 'Guarde-o em local seguro. Ele restaura o Premium em um celular novo e não fica nos seus backups.',
+    copy: 'Copiar código',
+    copied: 'Copiado',
+    enter: 'Digitar o código',
+    title: 'Que bom ter você de volta',
+    instructions:
+      'Digite o código que você recebeu ao comprar o Premium. Ele também está nas configurações do app no outro celular.',
+    restore: 'Restaurar Premium',
+  },
+  aboveAnimalLimit: 'Você mantém seus {{animalCount, number}} animais. Para adicionar mais, é preciso o Premium.',
+};
+
+export const paywallFailures: typeof english.paywallFailures = {
+  recoveryCodeInvalid: 'Confira o código. Ele tem 16 letras e números.',
+  recoveryCodeUnknown: 'Nenhuma compra tem este código. Confira a digitação.',
+  purchaseRefunded: 'Esta compra foi reembolsada.',
+  purchasePending: 'O pagamento ainda está pendente. Tente de novo quando for concluído.',
+  storeUnreachable: 'Loja indisponível, tente mais tarde',
 };

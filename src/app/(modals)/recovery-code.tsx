@@ -1,0 +1,1 @@
+export { RecoveryCodeScreen as default } from '../../screens/paywall/recovery-code-screen';

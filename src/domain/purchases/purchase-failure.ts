@@ -1,0 +1,4 @@
+export interface PurchaseFailure {
+  readonly code:
+    'recoveryCodeInvalid' | 'recoveryCodeUnknown' | 'purchaseRefunded' | 'purchasePending' | 'storeUnreachable';
+}

@@ -1,0 +1,54 @@
+import { useNavigation, useRouter } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+
+import { FormTextField } from '../../components/forms/form-text-input';
+import { HeroHeading } from '../../components/hero-heading';
+import { formatRecoveryCode, RECOVERY_CODE_LENGTH } from '../../domain/purchases/recovery-code';
+import { useEditForm } from '../../hooks/use-edit-form';
+import { useLocalizer } from '../../hooks/use-localizer';
+import { restoreWithCode } from '../../operations/purchases/restore-with-code';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { Screen } from '../../ui/screen';
+import { ScreenHeader } from '../../ui/screen-header';
+import { ScrollContent } from '../../ui/scroll-content';
+
+const PLACEHOLDER = formatRecoveryCode('X'.repeat(RECOVERY_CODE_LENGTH));
+
+/** Opens above the paywall, which shows the success state once this screen closes. */
+export function RecoveryCodeScreen(): ReactElement {
+  const { t } = useLocalizer();
+  const router = useRouter();
+  const navigation = useNavigation();
+  const { form, submitForm, isSaving } = useEditForm({
+    defaultValues: { recoveryCode: '' },
+    save: restoreWithCode,
+    onSaved: () => {
+      // The keeper can close the screen before the server responds.
+      if (navigation.isFocused()) router.back();
+    },
+  });
+
+  const closeButton = <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={router.back} />;
+  const restoreButton = <Button label={t('paywall.recoveryCode.restore')} isBusy={isSaving} onPress={submitForm} />;
+  return (
+    <Screen header={<ScreenHeader leading={closeButton} />} footer={restoreButton}>
+      <ScrollContent>
+        <HeroHeading title={t('paywall.recoveryCode.title')} message={t('paywall.recoveryCode.instructions')} />
+        <FormTextField
+          form={form}
+          name="recoveryCode"
+          label={t('paywall.recoveryCode.label')}
+          placeholder={PLACEHOLDER}
+          autoFocus
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          onSubmitEditing={submitForm}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
