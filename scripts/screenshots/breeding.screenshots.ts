@@ -6,6 +6,8 @@ test('lists', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ ...SAMPLE, route: '/breeding' });
   await page.getByText(t('breeding.agenda.thisWeek')).waitFor();
   await captureScreen('active');
+  await page.getByText('Willow × Barley').evaluate((element) => element.scrollIntoView());
+  await captureScreen('active-end');
   for (const listName of ['litters', 'finished'] as const) {
     await page.getByRole('radio', { name: t(`breeding.lists.${listName}`) }).click();
     await page.getByText('Mallow × Moss').waitFor();
@@ -13,6 +15,7 @@ test('lists', async ({ app, page, t, captureScreen }) => {
   }
   for (const animalName of ['clover', 'pippin']) {
     await app.pushRoute(`/animal/sample-${animalName}`);
+    if (animalName === 'clover') await captureScreen('expecting-dam');
     const historyTab = page.getByRole('radio', { name: t('animals.detail.tabs.history') });
     await historyTab.click();
     await page.getByRole('button', { name: t('litters.action.record') }).waitFor();
@@ -50,7 +53,7 @@ test('empty states', async ({ app, page, t, captureScreen }) => {
   await captureScreen('plan-edit-first');
 });
 
-test('plan statuses', async ({ app, captureScreen }) => {
+test('plan statuses', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ ...SAMPLE, route: '/breeding' });
   for (const status of ['pregnant', 'overdue', 'mated', 'planned', 'delivered', 'failed', 'cancelled']) {
     await app.pushRoute(`/plan/sample-plan-${status}`);
@@ -61,6 +64,12 @@ test('plan statuses', async ({ app, captureScreen }) => {
   );
   await app.pushRoute('/plan/sample-plan-ruby');
   await captureScreen('plan-due-today-long-names');
+  await app.pushRoute('/animal/sample-duke');
+  await page.getByRole('radio', { name: t('animals.detail.tabs.history') }).click();
+  await page.getByRole('button', { name: t('litters.action.record') }).scrollIntoViewIfNeeded();
+  await captureScreen('history-long-names');
+  await app.pushRoute('/plan/deleted');
+  await captureScreen('plan-deleted');
 });
 
 test('plan forms', async ({ app, page, t, captureScreen }) => {
@@ -125,4 +134,10 @@ test('litter', async ({ app, page, t, captureScreen }) => {
   await page.getByRole('button', { name: t('breeding.timeline.yesterday') }).click();
   await saveButton.click();
   await captureScreen('litter-correction');
+  await page.getByRole('button', { name: t('litters.correction.litterAndAnimals') }).click();
+  await app.evaluateWithServices(
+    ({ pdfPrinter }) => void Object.assign(pdfPrinter, { printToFile: () => new Promise(() => undefined) }),
+  );
+  await page.getByRole('button', { name: t('litters.action.export') }).click();
+  await captureScreen('litter-export');
 });

@@ -24,11 +24,19 @@ export interface ParentPickerProps {
   role: ParentRole;
   /** Lists every species of the tree. A new parent still takes `child.speciesId`. */
   includesAllSpecies?: boolean;
+  /** Creates a new parent as the keeper's own animal, instead of marking it "Not mine". */
+  createsOwnAnimal?: boolean;
   onSelect: (parentId: string) => void;
 }
 
 /** Content for a tall sheet: searches the possible parents, and creates one from the typed name. */
-export function ParentPicker({ child, role, includesAllSpecies = false, onSelect }: ParentPickerProps): ReactElement {
+export function ParentPicker({
+  child,
+  role,
+  includesAllSpecies = false,
+  createsOwnAnimal = false,
+  onSelect,
+}: ParentPickerProps): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { closeSheet } = useSheet();
@@ -54,8 +62,10 @@ export function ParentPicker({ child, role, includesAllSpecies = false, onSelect
       {name === '' ? null : (
         <CreateFromSearchRow
           name={name}
-          subtitle={t('animals.picker.createHint')}
-          onPress={() => creation.run(null, { ...createBlankParentFields(child, role), name })}
+          subtitle={createsOwnAnimal ? t('animals.edit.newTitle') : t('animals.picker.createHint')}
+          onPress={() =>
+            creation.run(null, { ...createBlankParentFields(child, role), name, isExternal: !createsOwnAnimal })
+          }
         />
       )}
       <QueryContent query={query}>

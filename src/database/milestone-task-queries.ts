@@ -1,10 +1,10 @@
-import { and, asc, eq, gte, inArray, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import { and, asc, eq, gte, inArray, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import {
   MAX_MILESTONE_DAY_OFFSET,
   type MilestoneAnchor,
   type MilestoneTask,
-  type PendingTask,
+  type ScheduledTask,
 } from '../domain/breeding/milestone';
 import { EXPECTING_PLAN_STATUSES } from '../domain/breeding/plan-status';
 import { addCalendarDays, type IsoDate } from '../domain/dates/iso-date';
@@ -27,7 +27,7 @@ const OWNER_BY_ANCHOR = {
   },
 } as const;
 
-type TaskRow = Omit<PendingTask, 'date'> & MilestoneTask;
+type TaskRow = Omit<ScheduledTask, 'date'> & MilestoneTask;
 
 function toTaskDate(anchor: MilestoneAnchor): SQL<IsoDate | null> {
   return sql`date(${OWNER_BY_ANCHOR[anchor].anchorDate}, ${milestones.dayOffset} || ' days')`;
@@ -81,29 +81,34 @@ export function selectTasks(
   return selectTaskRows(session, anchor, eq(OWNER_BY_ANCHOR[anchor].table.id, ownerId));
 }
 
-interface PendingTaskQuery {
+interface ScheduledTaskQuery {
   readonly startDate: IsoDate;
   readonly endDate?: IsoDate;
   readonly treeId?: string;
   readonly hasReminder?: true;
+  /** Also selects the tasks that were completed on this date. */
+  readonly completedDate?: IsoDate;
 }
 
 /** Returns the pending `mating` tasks of mated and pregnant plans, or the pending `birth` tasks of litters. */
-export async function selectPendingTasks(
+export async function selectScheduledTasks(
   session: DatabaseSession,
   anchor: MilestoneAnchor,
-  { startDate, endDate, treeId, hasReminder }: PendingTaskQuery,
-): Promise<PendingTask[]> {
+  { startDate, endDate, treeId, hasReminder, completedDate }: ScheduledTaskQuery,
+): Promise<ScheduledTask[]> {
   const { table, anchorDate, planId } = OWNER_BY_ANCHOR[anchor];
   const condition = and(
     gte(anchorDate, addCalendarDays(startDate, -MAX_MILESTONE_DAY_OFFSET)),
     gte(toTaskDate(anchor), startDate),
-    isNull(milestoneCompletions.completedDate),
+    or(
+      isNull(milestoneCompletions.completedDate),
+      completedDate === undefined ? undefined : eq(milestoneCompletions.completedDate, completedDate),
+    ),
     anchor === 'mating' ? inArray(breedingPlans.status, EXPECTING_PLAN_STATUSES) : undefined,
     endDate === undefined ? undefined : lte(toTaskDate(anchor), endDate),
     treeId === undefined ? undefined : eq(table.treeId, treeId),
     hasReminder && sql`(SELECT has_reminder FROM ${breedingPlans} AS owner_plan WHERE owner_plan.id = ${planId})`,
   );
   const rows = await selectTaskRows(session, anchor, condition);
-  return rows.filter((row): row is PendingTask => row.date !== null);
+  return rows.filter((row): row is ScheduledTask => row.date !== null);
 }

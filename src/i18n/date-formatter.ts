@@ -51,7 +51,7 @@ export function createDateFormatter(
 }
 
 const MAX_DAYS_WITHOUT_YEAR = 180;
-const MAX_DAYS_WITH_WEEKDAY = 7;
+const MAX_DAYS_WITH_WEEKDAY = 6;
 
 /** Returns a formatter that omits the year of a date near `today`, and adds the weekday to one in the coming week. */
 export function createNearDateFormatter(

@@ -27,6 +27,7 @@ export function PairFieldsSection<Values extends PairFields>({ form }: { form: U
         role={role}
         child={{ treeId, speciesId: mate?.speciesId ?? defaultSpeciesId }}
         includesAllSpecies={!mate}
+        createsOwnAnimal={role === 'dam'}
       />
     );
   }

@@ -17,7 +17,7 @@ import { PlanStatusBadge } from './plan-status-badge';
 
 interface PairRowProps {
   pair: Pair;
-  details: readonly string[];
+  subtitle: string;
   badge?: ReactNode;
   route: string;
 }
@@ -37,7 +37,7 @@ export function PlanRow({ plan }: { plan: PlanSummary }): ReactElement {
   return (
     <PairRow
       pair={plan}
-      details={[describeMating(localizer, plan, today)]}
+      subtitle={describeMating(localizer, plan, today)}
       badge={<PlanStatusBadge plan={plan} />}
       route={`/plan/${plan.id}`}
     />
@@ -50,7 +50,7 @@ export function LitterRow({ litter }: { litter: LitterSummary }): ReactElement {
   return (
     <PairRow
       pair={litter}
-      details={[joinDetails([localizer.formatDate(litter.birthDate), describeLitterCounts(localizer, litter)])]}
+      subtitle={joinDetails([localizer.formatDate(litter.birthDate), describeLitterCounts(localizer, litter)])}
       badge={age ? <Badge label={age} /> : null}
       route={`/litter/${litter.id}`}
     />

@@ -6,34 +6,35 @@ import { useLocalizer } from '../../hooks/use-localizer';
 import { describePair } from '../../i18n/breeding-text';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { PairAvatars } from './pair-avatars';
 
 interface PairSummaryProps {
   pair: Pair;
-  /** Lines of text below the names. */
-  details?: readonly string[];
+  subtitle?: string;
   badge?: ReactNode;
 }
 
 /** The avatars and names of a pair. `badge` moves below the names when they need the width. */
-export function PairSummary({ pair, details = [], badge }: PairSummaryProps): ReactElement {
+export function PairSummary({ pair, subtitle, badge }: PairSummaryProps): ReactElement {
   const localizer = useLocalizer();
+  const isStacked = useIsLargeText();
 
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       <PairAvatars pair={pair} size={36} />
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <Text variant="name" numberOfLines={3} style={styles.names}>
+          <Text variant="name" numberOfLines={4} style={styles.names}>
             {describePair(localizer, pair)}
           </Text>
           {badge}
         </View>
-        {details.map((line) => (
-          <Text key={line} variant="caption" color="textMuted">
-            {line}
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
           </Text>
-        ))}
+        ) : null}
       </View>
     </View>
   );
@@ -41,7 +42,8 @@ export function PairSummary({ pair, details = [], badge }: PairSummaryProps): Re
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  stack: { gap: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

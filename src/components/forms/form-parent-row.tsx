@@ -22,6 +22,7 @@ export function FormParentRow<Values extends FieldValues>({
   child,
   role,
   includesAllSpecies,
+  createsOwnAnimal,
   ...fieldProps
 }: FormParentRowProps<Values>): ReactElement {
   const localizer = useLocalizer();
@@ -32,7 +33,13 @@ export function FormParentRow<Values extends FieldValues>({
 
   function openPicker(): void {
     openSheet(
-      <ParentPicker child={child} role={role} includesAllSpecies={includesAllSpecies} onSelect={setValue} />,
+      <ParentPicker
+        child={child}
+        role={role}
+        includesAllSpecies={includesAllSpecies}
+        createsOwnAnimal={createsOwnAnimal}
+        onSelect={setValue}
+      />,
       'tall',
     );
   }

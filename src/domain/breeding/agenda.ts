@@ -2,16 +2,17 @@ import { addCalendarDays, type IsoDate } from '../dates/iso-date';
 import { sortByDate } from '../dates/sort-by-date';
 import { getTargetDate } from './gestation';
 import type { LitterSummary } from './litter';
-import { MISSED_TASK_DAYS, type PendingTask } from './milestone';
+import { MISSED_TASK_DAYS, type ScheduledTask } from './milestone';
 import type { PlanSummary } from './plan';
 
-const LOOKAHEAD_DAYS = 7;
+/** "This week" is today and this many following days. */
+const LOOKAHEAD_DAYS = 6;
 
 /** Sorts after every real date. */
 const LAST_DATE: IsoDate = '9999-12-31';
 
-/** An active plan or a litter, with the tasks that are pending for it this week. */
-export type AgendaEntry = { readonly tasks: readonly PendingTask[] } & (
+/** An active plan or a litter, with its tasks of this week. */
+export type AgendaEntry = { readonly tasks: readonly ScheduledTask[] } & (
   { readonly kind: 'plan'; readonly record: PlanSummary } | { readonly kind: 'litter'; readonly record: LitterSummary }
 );
 

@@ -34,8 +34,8 @@ export interface MilestoneTask {
   readonly completedDate: IsoDate | null;
 }
 
-/** A task that has a date and is not completed. */
-export interface PendingTask extends MilestoneTask, PairIds {
+/** A task that has a date, with the parents and the plan of its owner. */
+export interface ScheduledTask extends MilestoneTask, PairIds {
   readonly date: IsoDate;
   /** Null for a litter that was recorded without a plan. */
   readonly planId: string | null;

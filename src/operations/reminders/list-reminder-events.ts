@@ -1,7 +1,7 @@
-import { selectPendingTasks } from '../../database/milestone-task-queries';
+import { selectScheduledTasks } from '../../database/milestone-task-queries';
 import { selectPlans } from '../../database/plan-queries';
 import { getTargetDate } from '../../domain/breeding/gestation';
-import type { PendingTask } from '../../domain/breeding/milestone';
+import type { ScheduledTask } from '../../domain/breeding/milestone';
 import type { Pair, PairIds } from '../../domain/breeding/pair';
 import type { Plan } from '../../domain/breeding/plan';
 import { ACTIVE_PLAN_STATUSES } from '../../domain/breeding/plan-status';
@@ -28,7 +28,7 @@ function toTargetEvents(plan: Plan): PlanEvent[] {
   return date === null ? [] : [{ kind: status === 'planned' ? 'mating' : 'due', planId, damId, sireId, date }];
 }
 
-function toMilestoneEvents({ planId, milestoneId, label, damId, sireId, date }: PendingTask): PlanEvent[] {
+function toMilestoneEvents({ planId, milestoneId, label, damId, sireId, date }: ScheduledTask): PlanEvent[] {
   return planId === null ? [] : [{ kind: 'milestone', milestoneId, label, planId, damId, sireId, date }];
 }
 
@@ -37,8 +37,8 @@ export function listReminderEvents(services: Services): Promise<ReminderEvent[]>
   return services.database.runQuery(async (session) => {
     const startDate = getToday(services);
     const plans = await selectPlans(session, { statuses: ACTIVE_PLAN_STATUSES, hasReminder: true });
-    const matingTasks = await selectPendingTasks(session, 'mating', { startDate, hasReminder: true });
-    const birthTasks = await selectPendingTasks(session, 'birth', { startDate, hasReminder: true });
+    const matingTasks = await selectScheduledTasks(session, 'mating', { startDate, hasReminder: true });
+    const birthTasks = await selectScheduledTasks(session, 'birth', { startDate, hasReminder: true });
 
     const events = [
       ...plans.flatMap(toTargetEvents).filter(({ date }) => date >= startDate),

@@ -5,6 +5,7 @@ import { FormIntegerRow } from '../../components/forms/form-integer-row';
 import { FormRecentDateRow } from '../../components/forms/form-recent-date-row';
 import type { PlanFields } from '../../domain/breeding/plan';
 import type { Species } from '../../domain/species/species';
+import { MAX_GESTATION_DAYS } from '../../domain/species/species-input';
 import { useAnimalSummary } from '../../hooks/use-animal';
 import { useAppState } from '../../hooks/use-app-state';
 import { useLocalizer } from '../../hooks/use-localizer';
@@ -51,7 +52,7 @@ export function PlanDateFields({ form, isPlanned }: PlanDateFieldsProps): ReactE
           form={form}
           name="gestationDays"
           label={t('breeding.field.gestationDays')}
-          placeholder={String(defaultGestationDays ?? '')}
+          placeholder={String(defaultGestationDays ?? `1–${MAX_GESTATION_DAYS}`)}
         />
         <DueDateRow matingDate={matingDate} gestationDays={gestationDays ?? defaultGestationDays} />
       </RowGroup>

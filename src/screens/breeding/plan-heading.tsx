@@ -68,7 +68,7 @@ export function PlanHeading({ plan }: { plan: PlanSummary }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.md },
+  heading: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
   dayCount: { fontSize: 56, lineHeight: 64 },
   centered: { textAlign: 'center' },

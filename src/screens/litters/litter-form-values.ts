@@ -14,7 +14,7 @@ export function createBlankOffspring(): OffspringFields[] {
   return Array.from({ length: MAX_LITTER_SIZE }, () => ({ name: '', sex: 'unknown' }));
 }
 
-/** Returns `count` limited to [0, `maximum`]. A blank or unreadable count gives 0. */
+/** Returns `count` limited to `maximum`. A blank count gives 0. */
 export function clampRowCount(count: number | null, maximum: number): number {
-  return count !== null && count > 0 ? Math.min(count, maximum) : 0;
+  return Math.min(count ?? 0, maximum);
 }

@@ -42,7 +42,7 @@ function OffspringForm({ litter }: { litter: LitterDetail }): ReactElement {
   return (
     <FormScreen title={t('litters.action.addOffspring')} onSave={submitForm} isSaving={isSaving}>
       <Card>
-        <PairSummary pair={litter} details={[describeLitterCounts(localizer, litter)]} />
+        <PairSummary pair={litter} subtitle={describeLitterCounts(localizer, litter)} />
       </Card>
       <OffspringRows form={form} rowCount={clampRowCount(offspringCount, maximum)} suggestion={suggestion}>
         <FormCountRow form={form} name="offspringCount" label={t('litters.form.offspringCount')} maximum={maximum} />

@@ -7,7 +7,12 @@ import { FormLoader } from '../../components/forms/form-loader';
 import { FormScreen } from '../../components/forms/form-screen';
 import { FormTextField, nextFieldProps } from '../../components/forms/form-text-input';
 import { useFormField } from '../../components/forms/use-form-field';
-import { MILESTONE_ANCHORS, type MilestoneAnchor, type MilestoneFields } from '../../domain/breeding/milestone';
+import {
+  MAX_MILESTONE_DAY_OFFSET,
+  MILESTONE_ANCHORS,
+  type MilestoneAnchor,
+  type MilestoneFields,
+} from '../../domain/breeding/milestone';
 import { useEditForm } from '../../hooks/use-edit-form';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperationQuery } from '../../hooks/use-operation-query';
@@ -52,7 +57,12 @@ function MilestoneForm({ milestoneId, initialFields }: MilestoneFormProps): Reac
         onChange={anchorField.setValue}
       />
       <RowGroup>
-        <FormIntegerRow form={form} name="dayOffset" label={t('breeding.milestones.dayOffset')} />
+        <FormIntegerRow
+          form={form}
+          name="dayOffset"
+          label={t('breeding.milestones.dayOffset')}
+          placeholder={`0–${MAX_MILESTONE_DAY_OFFSET}`}
+        />
       </RowGroup>
       {milestoneId ? (
         <FormDeleteButton

@@ -17,11 +17,13 @@ function useReminderReconciliation(): void {
   const services = useServices();
   const localizer = useLocalizer();
   const permission = useReminderPermission();
-  const { data: events } = useOperationQuery(['reminderEvents'], listReminderEvents);
+  const { data: events, isPending } = useOperationQuery(['reminderEvents'], listReminderEvents);
   const { showError } = useDialogs();
   const reportError = useEffectEvent(showError);
 
   useEffect(() => {
+    if (isPending) return undefined;
+
     function startReconciliation(): void {
       reconcileReminders(services, localizer).catch((error: unknown) => reportError(error as Error));
     }
@@ -29,7 +31,7 @@ function useReminderReconciliation(): void {
     startReconciliation();
     // The time zone can change while the app is in the background.
     return services.appEnvironment.subscribeToForeground(startReconciliation);
-  }, [services, localizer, permission, events]);
+  }, [services, localizer, permission, events, isPending]);
 }
 
 /** Schedules the reminders, and opens the plan of one that is tapped. */
