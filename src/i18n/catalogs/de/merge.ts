@@ -17,7 +17,7 @@ export const merge: typeof english.merge = {
   menuAction: 'Mit Dublette zusammenführen',
   pickerTitle: 'Dublette wählen',
   title: 'Zusammenführen',
-  submit: 'Zu einem Tier zusammenführen',
+  submit: 'Tiere zusammenführen',
   offspringCount_one: '{{count, number}} Nachkomme',
   offspringCount_other: '{{count, number}} Nachkommen',
   conflicts: 'Wähle, was gilt',
