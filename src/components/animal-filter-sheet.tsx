@@ -12,6 +12,7 @@ import {
 import { useFilterOptions, useMatchCount } from '../hooks/use-animal-filter';
 import { useLocalizer } from '../hooks/use-localizer';
 import { useSheet } from '../hooks/use-sheet';
+import { joinDetails } from '../i18n/animal-text';
 import { listFilterChoices } from '../i18n/filter-text';
 import { Button } from '../ui/button';
 import { Chip } from '../ui/chip';
@@ -57,15 +58,17 @@ export function AnimalFilterSheet({
   }
 
   const footer = (
-    <>
-      <Button label={getCloseLabel()} onPress={closeSheet} />
+    <View style={styles.footer}>
       <Button
         variant="plain"
-        label={t('list.filter.reset')}
+        label={t('list.results.reset')}
         isDisabled={countCriteria(filter, criterionNames) === 0}
         onPress={() => changeFilter(clearCriteria(filter, criterionNames))}
       />
-    </>
+      <View style={styles.closeButton}>
+        <Button label={getCloseLabel()} onPress={closeSheet} />
+      </View>
+    </View>
   );
 
   return (
@@ -76,7 +79,7 @@ export function AnimalFilterSheet({
           return (
             <ScrollContent contentContainerStyle={styles.sections}>
               {hasSortOrder ? (
-                <Section title={t('list.sort.title')} footnote={t(`list.sortHint.${sortOrder}`)}>
+                <Section title={joinDetails([t('list.sort.title'), t(`list.sortHint.${sortOrder}`)])}>
                   <SegmentedControl
                     label={t('list.sort.title')}
                     options={ANIMAL_SORT_ORDERS.map((value) => ({ value, label: t(`list.sort.${value}`) }))}
@@ -109,6 +112,8 @@ export function AnimalFilterSheet({
 }
 
 const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.sm },
+  closeButton: { flexGrow: 1, maxWidth: '100%' },
   sections: { gap: spacing.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.xs },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconComponent } from './icon';
 import { MAX_HEADER_FONT_SCALE, Text } from './text';
-import { radii, sizes, spacing } from './tokens';
+import { radii, spacing } from './tokens';
 import { Touchable } from './touchable';
 import { useColors } from './use-colors';
 
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     gap: 2,
-    minWidth: 2 * sizes.touchTarget,
+    minWidth: '28%',
     padding: spacing.sm,
   },
   label: { textAlign: 'center' },

@@ -42,7 +42,7 @@ export function SaleStatusPicker({ selectedStatus, onSelect }: SaleStatusPickerP
             style={[surfaceStyle, styles.option, isLargeText && styles.fullWidth, isSelected && selectedStyle]}
           >
             <Icon icon={SALE_APPEARANCES[status].icon} size={20} color={isSelected ? foreground : 'textMuted'} />
-            <Text variant="control" color={isSelected ? foreground : 'text'} style={styles.label}>
+            <Text variant="control" style={styles.label}>
               {t(`sales.status.${status}`)}
             </Text>
           </Touchable>

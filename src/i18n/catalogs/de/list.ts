@@ -23,7 +23,6 @@ export const list: typeof english.list = {
   filter: {
     title: 'Filter',
     activeLabel: 'Filter, aktiv: {{count, number}}',
-    reset: 'Filter zurücksetzen',
     showAnimals_one: '{{count, number}} Tier anzeigen',
     showAnimals_other: '{{count, number}} Tiere anzeigen',
     titleWithSort: 'Sortieren und filtern',
@@ -35,7 +34,7 @@ export const list: typeof english.list = {
     noMatchesMessage: 'Kein Tier in diesem Stammbaum passt zu allen Filtern.',
   },
   sort: {
-    title: 'Sortieren nach',
+    title: 'Reihenfolge',
     name: 'Name',
     age: 'Alter',
     newest: 'Neueste',

@@ -21,7 +21,6 @@ export const list = {
   filter: {
     title: 'Filter',
     activeLabel: 'Filter, active: {{count, number}}',
-    reset: 'Reset filters',
     showAnimals_one: 'Show {{count, number}} animal',
     showAnimals_other: 'Show {{count, number}} animals',
     titleWithSort: 'Sort and filter',
@@ -33,7 +32,7 @@ export const list = {
     noMatchesMessage: 'No animal in this tree fits all of these filters.',
   },
   sort: {
-    title: 'Sort by',
+    title: 'Order',
     name: 'Name',
     age: 'Age',
     newest: 'Newest',

@@ -23,7 +23,6 @@ export const list: typeof english.list = {
   filter: {
     title: 'Filtrar',
     activeLabel: 'Filtrar, activos: {{count, number}}',
-    reset: 'Restablecer filtros',
     showAnimals_one: 'Mostrar {{count, number}} animal',
     showAnimals_other: 'Mostrar {{count, number}} animales',
     titleWithSort: 'Ordenar y filtrar',
@@ -35,7 +34,7 @@ export const list: typeof english.list = {
     noMatchesMessage: 'Ningún animal de este árbol cumple todos estos filtros.',
   },
   sort: {
-    title: 'Ordenar por',
+    title: 'Orden',
     name: 'Nombre',
     age: 'Edad',
     newest: 'Recientes',

@@ -23,7 +23,6 @@ export const list: typeof english.list = {
   filter: {
     title: 'Filtrer',
     activeLabel: 'Filtrer, actifs : {{count, number}}',
-    reset: 'Réinitialiser les filtres',
     showAnimals_one: 'Afficher {{count, number}} animal',
     showAnimals_other: 'Afficher {{count, number}} animaux',
     titleWithSort: 'Trier et filtrer',
@@ -35,7 +34,7 @@ export const list: typeof english.list = {
     noMatchesMessage: 'Aucun animal de cet arbre ne correspond à tous ces filtres.',
   },
   sort: {
-    title: 'Trier par',
+    title: 'Tri',
     name: 'Nom',
     age: 'Âge',
     newest: 'Récents',

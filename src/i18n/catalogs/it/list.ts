@@ -23,7 +23,6 @@ export const list: typeof english.list = {
   filter: {
     title: 'Filtra',
     activeLabel: 'Filtra, attivi: {{count, number}}',
-    reset: 'Azzera i filtri',
     showAnimals_one: 'Mostra {{count, number}} animale',
     showAnimals_other: 'Mostra {{count, number}} animali',
     titleWithSort: 'Ordina e filtra',
@@ -35,7 +34,7 @@ export const list: typeof english.list = {
     noMatchesMessage: 'Nessun animale di questo albero soddisfa tutti i filtri.',
   },
   sort: {
-    title: 'Ordina per',
+    title: 'Ordine',
     name: 'Nome',
     age: 'Età',
     newest: 'Recenti',

@@ -23,7 +23,6 @@ export const list: typeof english.list = {
   filter: {
     title: 'Filter',
     activeLabel: 'Filter, actief: {{count, number}}',
-    reset: 'Filters wissen',
     showAnimals_one: '{{count, number}} dier tonen',
     showAnimals_other: '{{count, number}} dieren tonen',
     titleWithSort: 'Sorteren en filteren',
@@ -35,7 +34,7 @@ export const list: typeof english.list = {
     noMatchesMessage: 'Geen dier in deze stamboom voldoet aan alle filters.',
   },
   sort: {
-    title: 'Sorteren op',
+    title: 'Volgorde',
     name: 'Naam',
     age: 'Leeftijd',
     newest: 'Nieuwste',

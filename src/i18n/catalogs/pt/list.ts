@@ -23,7 +23,6 @@ export const list: typeof english.list = {
   filter: {
     title: 'Filtrar',
     activeLabel: 'Filtrar, ativos: {{count, number}}',
-    reset: 'Limpar filtros',
     showAnimals_one: 'Mostrar {{count, number}} animal',
     showAnimals_other: 'Mostrar {{count, number}} animais',
     titleWithSort: 'Ordenar e filtrar',
@@ -35,7 +34,7 @@ export const list: typeof english.list = {
     noMatchesMessage: 'Nenhum animal desta árvore atende a todos os filtros.',
   },
   sort: {
-    title: 'Ordenar por',
+    title: 'Ordem',
     name: 'Nome',
     age: 'Idade',
     newest: 'Recentes',
