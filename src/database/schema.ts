@@ -100,7 +100,7 @@ export const animals = sqliteTable(
     index('animals_by_dam').on(table.damId),
     index('animals_by_litter').on(table.litterId),
     index('animals_by_primary_photo').on(table.primaryPhotoId),
-    index('animals_by_life_status').on(table.treeId, table.isDeceased),
+    index('animals_by_life_status').on(table.treeId, table.isDeceased, table.isExternal, table.sex),
   ],
 );
 

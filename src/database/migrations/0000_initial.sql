@@ -48,7 +48,7 @@ CREATE INDEX `animals_by_sire` ON `animals` (`sire_id`);--> statement-breakpoint
 CREATE INDEX `animals_by_dam` ON `animals` (`dam_id`);--> statement-breakpoint
 CREATE INDEX `animals_by_litter` ON `animals` (`litter_id`);--> statement-breakpoint
 CREATE INDEX `animals_by_primary_photo` ON `animals` (`primary_photo_id`);--> statement-breakpoint
-CREATE INDEX `animals_by_life_status` ON `animals` (`tree_id`,`is_deceased`);--> statement-breakpoint
+CREATE INDEX `animals_by_life_status` ON `animals` (`tree_id`,`is_deceased`,`is_external`,`sex`);--> statement-breakpoint
 CREATE TABLE `breeding_plans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`tree_id` text NOT NULL,
