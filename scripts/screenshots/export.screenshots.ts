@@ -57,6 +57,9 @@ test('missing fields', async ({ app, page, t, captureScreen }) => {
   await openExport(app, 3, `DELETE FROM custom_field_values WHERE value LIKE '15%' OR value LIKE 'FH%'`);
   await page.getByText(t('certificate.export.incompleteMessage')).waitFor();
   await captureScreen('missing-fields');
+  await page.getByRole('button', { name: /^Barley/ }).click();
+  await page.getByRole('button', { name: t('common.save') }).waitFor();
+  await captureScreen('missing-field-form');
 });
 
 test('trial pedigree with COI', async ({ app, page, t, captureScreen, capturePdf }) => {

@@ -10,13 +10,24 @@ export function useStagedFiles(): (stagedImages: readonly StagedPhoto[]) => void
   const services = useServices();
   const { showError } = useDialogs();
   const stagedImagesRef = useRef<StagedPhoto[]>([]);
+  const isMountedRef = useRef(false);
 
-  const deleteRegisteredFiles = useEffectEvent(() => {
-    deleteStagedFiles(services, stagedImagesRef.current).catch(showError);
-  });
-  useEffect(() => (): void => deleteRegisteredFiles(), []);
+  function deleteRegisteredFiles(): void {
+    deleteStagedFiles(services, stagedImagesRef.current.splice(0)).catch(showError);
+  }
+
+  const handleUnmount = useEffectEvent(deleteRegisteredFiles);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return (): void => {
+      isMountedRef.current = false;
+      handleUnmount();
+    };
+  }, []);
 
   return (stagedImages) => {
     stagedImagesRef.current.push(...stagedImages);
+    // An image that is being encoded when the form closes arrives afterwards.
+    if (!isMountedRef.current) deleteRegisteredFiles();
   };
 }

@@ -13,8 +13,8 @@ export interface DetailedAnimal extends AnimalSummary {
   readonly photoDataUri: string | undefined;
   /** The values of the custom fields that certificates print. */
   readonly extraFacts: readonly CertificateFact[];
-  /** The labels of the printed custom fields for which the animal has no value. */
-  readonly missingLabels: readonly string[];
+  /** The printed custom fields for which the animal has no value. */
+  readonly missingFields: readonly CustomField[];
 }
 
 function describeValues(localizer: Localizer, fields: readonly CustomField[], values: CustomValues): CertificateFact[] {
@@ -47,7 +47,7 @@ export async function loadDetailedAnimals(
       ...animal,
       photoDataUri: await readThumbnailDataUri(services, animal.photoFileName),
       extraFacts: describeValues(localizer, fields, values),
-      missingLabels: fields.filter((field) => values[field.id] === undefined).map((field) => field.label),
+      missingFields: fields.filter((field) => values[field.id] === undefined),
     });
   }
   return animalsById;

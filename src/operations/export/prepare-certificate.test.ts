@@ -23,7 +23,10 @@ async function describeCertificate(subject) {
   return {
     text: page.elements.flatMap((element) => element.text ?? []).join(' '),
     imageUris: page.elements.flatMap((element) => element.dataUri ?? []),
-    missingFields: incompleteAnimals.map(({ name, missingLabels }) => [name, ...missingLabels]),
+    missingFields: incompleteAnimals.map(({ name, missingFields }) => [
+      name,
+      ...missingFields.map(({ label }) => label),
+    ]),
   };
 }
 

@@ -67,7 +67,7 @@ export async function prepareCertificate(
     isPlannedLitter: isPlannedLitter(subject),
   };
   const incompleteAnimals = [...detailedAnimalsById.values()].filter(
-    (animal) => animal.missingLabels.length > 0 && !isPlannedLitter(animal),
+    (animal) => animal.missingFields.length > 0 && !isPlannedLitter(animal),
   );
   return { pedigree, page: layOutCertificate(certificate, settings.paperSize, localizer), incompleteAnimals };
 }

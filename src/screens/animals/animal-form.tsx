@@ -18,6 +18,7 @@ import { PhotoField } from './photo-field';
 import { SexField } from './sex-field';
 import { StatusFields } from './status-fields';
 import { TagField } from './tag-field';
+import { useCustomFieldFocus } from './use-custom-field-focus';
 import { useFormPhotos } from './use-form-photos';
 import { useSpeciesChangeGuard } from './use-species-change-guard';
 
@@ -43,6 +44,7 @@ export function AnimalForm({ animalId, initialFields, photoFileName = null }: An
   });
   const photos = useFormPhotos(form, animalId);
   const requestSave = useSpeciesChangeGuard(form, submitForm);
+  useCustomFieldFocus(form);
 
   return (
     <FormScreen

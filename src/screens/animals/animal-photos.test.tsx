@@ -77,6 +77,26 @@ describe('the form of a new animal', () => {
     await waitFor(() => expect(listImageFileDirectories(services)).toEqual([]));
   });
 
+  test('leaves no file when it closes while a photo is being encoded', async () => {
+    const { user, pressDialogButton, services } = await renderFormWithPhoto();
+    const { encodeImage } = services.imageProcessor;
+    let finishEncoding;
+    jest.spyOn(services.imageProcessor, 'encodeImage').mockImplementationOnce(async (request) => {
+      await new Promise((resolve) => (finishEncoding = resolve));
+      return encodeImage(request);
+    });
+    services.photoPicker.setNextPhotos([await createPhotoFixture()]);
+    await user.press(screen.getByRole('button', { name: 'Add photos' }));
+    await pressDialogButton('Take photo');
+    await waitFor(() => expect(finishEncoding).toBeDefined());
+
+    act(() => router.back());
+    await pressDialogButton('Discard');
+    finishEncoding();
+
+    await waitFor(() => expect(listImageFileDirectories(services)).toEqual([]));
+  });
+
   test('removes a picked photo', async () => {
     const { user } = await renderFormWithPhoto();
 

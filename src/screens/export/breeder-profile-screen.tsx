@@ -9,6 +9,7 @@ import { useLocalizer } from '../../hooks/use-localizer';
 import { saveBreederProfile } from '../../operations/export/save-breeder-profile';
 import { Text } from '../../ui/text';
 import { LogoField } from './logo-field';
+import { useLogoPicker } from './use-logo-picker';
 
 export function BreederProfileScreen(): ReactElement {
   const { t } = useLocalizer();
@@ -19,13 +20,14 @@ export function BreederProfileScreen(): ReactElement {
     save: saveBreederProfile,
     onSaved: () => router.back(),
   });
+  const logoPicker = useLogoPicker(form);
 
   return (
-    <FormScreen title={t('certificate.profile.title')} onSave={submitForm} isSaving={isSaving}>
+    <FormScreen title={t('certificate.profile.title')} onSave={submitForm} isSaving={isSaving || logoPicker.isPending}>
       <Text variant="caption" color="textMuted">
         {t('certificate.profile.hint')}
       </Text>
-      <LogoField form={form} />
+      <LogoField form={form} logoPicker={logoPicker} />
       <FormTextField
         {...nextFieldProps}
         form={form}

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createTestCollection, US_LOCALE } from '../../../test/builders';
-import { addPedigree, LONGEST_NAMES } from '../../../test/certificate-builders';
+import { addPedigree, addRabbitFields, LONGEST_NAMES } from '../../../test/certificate-builders';
 import { renderApp } from '../../../test/render-app';
 import { FailureError } from '../../domain/failures/failure';
 import { getSettings } from '../../operations/settings/get-settings';
@@ -139,6 +139,27 @@ describe('with more text than one page holds', () => {
 
     await waitFor(() => expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled());
   });
+});
+
+test('saves the choice to print the COI', async () => {
+  const { services, user } = await renderExport();
+
+  await user.press(screen.getByRole('switch', { name: 'Print inbreeding (COI)' }));
+  await screen.findByRole('switch', { name: 'Print inbreeding (COI)', checked: true });
+
+  expect(await getSettings(services)).toMatchObject({ showCoiOnCertificate: true });
+});
+
+test('stops listing a field that was filled in through its link', async () => {
+  const { services, tree, addAnimal } = await createTestCollection();
+  await addRabbitFields(services, tree.defaultSpeciesId);
+  const { user } = await renderApp(services, `/export?animalId=${(await addPedigree(addAnimal, 1)).id}`);
+
+  await user.press(await screen.findByRole('button', { name: 'Animal 2, Missing: Ear number, Weight' }));
+  await user.paste(await screen.findByLabelText('Ear number'), 'WB02');
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByRole('button', { name: 'Animal 2, Missing: Weight' })).toBeOnTheScreen();
 });
 
 test('says so if the animal has been deleted', async () => {

@@ -22,6 +22,10 @@ export function IncompleteAnimalList({ animals }: { animals: readonly DetailedAn
   const [isExpanded, setIsExpanded] = useState(false);
   if (animals.length === 0) return null;
 
+  function openForm({ id, missingFields }: DetailedAnimal): void {
+    router.navigate({ pathname: '/animal-edit', params: { animalId: id, focusedFieldId: missingFields[0]?.id } });
+  }
+
   const visibleAnimals = isExpanded ? animals : animals.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <View style={styles.list}>
@@ -37,9 +41,11 @@ export function IncompleteAnimalList({ animals }: { animals: readonly DetailedAn
             key={animal.id}
             animal={animal}
             avatarSize={40}
-            subtitle={t('certificate.export.missingFields', { labels: animal.missingLabels.join(', ') })}
+            subtitle={t('certificate.export.missingFields', {
+              labels: animal.missingFields.map((field) => field.label).join(', '),
+            })}
             trailing={<Icon icon={Pencil} size={18} color="primary" />}
-            onPress={() => router.navigate({ pathname: '/animal-edit', params: { animalId: animal.id } })}
+            onPress={() => openForm(animal)}
           />
         ))}
         {visibleAnimals.length < animals.length ? (

@@ -7,12 +7,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useFormField } from '../../components/forms/use-form-field';
 import type { BreederProfile } from '../../domain/settings/settings';
 import { useLocalizer } from '../../hooks/use-localizer';
-import { useOperation } from '../../hooks/use-operation';
-import { usePhotoDialogs } from '../../hooks/use-photo-dialogs';
+import type { OperationHandle } from '../../hooks/use-operation';
 import { useServices } from '../../hooks/use-services';
-import { useStagedFiles } from '../../hooks/use-staged-files';
 import { getPhotoPath, PHOTO_STAGING_DIRECTORY } from '../../operations/photos/photo-paths';
-import { pickLogo } from '../../operations/photos/pick-photos';
 import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-group';
@@ -37,22 +34,15 @@ function LogoPreview({ fileName, isStaged }: { fileName: string; isStaged: boole
   );
 }
 
-export function LogoField({ form }: { form: UseFormReturn<BreederProfile> }): ReactElement {
+interface LogoFieldProps {
+  form: UseFormReturn<BreederProfile>;
+  logoPicker: OperationHandle<[]>;
+}
+
+export function LogoField({ form, logoPicker }: LogoFieldProps): ReactElement {
   const { t } = useLocalizer();
   const colors = useColors();
-  const { showPickerError } = usePhotoDialogs();
-  const registerStagedFiles = useStagedFiles();
   const { value: fileName, setValue } = useFormField({ form, name: 'logoFileName' });
-  const picking = useOperation(pickLogo, {
-    isReadOnly: true,
-    onSuccess: (stagedLogo) => {
-      if (!stagedLogo) return;
-      registerStagedFiles([stagedLogo]);
-      setValue(stagedLogo.fileName);
-    },
-    onError: showPickerError,
-  });
-
   const isStaged = fileName !== form.formState.defaultValues?.logoFileName;
   return (
     <RowGroup>
@@ -66,8 +56,8 @@ export function LogoField({ form }: { form: UseFormReturn<BreederProfile> }): Re
         }
         title={t(fileName ? 'certificate.profile.changeLogo' : 'certificate.profile.addLogo')}
         subtitle={t('certificate.profile.logoHint')}
-        trailing={picking.isPending ? <ActivityIndicator color={colors.primary} /> : null}
-        onPress={() => picking.run()}
+        trailing={logoPicker.isPending ? <ActivityIndicator color={colors.primary} /> : null}
+        onPress={() => logoPicker.run()}
       />
       {fileName ? (
         <ListRow isDestructive title={t('certificate.profile.removeLogo')} onPress={() => setValue(null)} />

@@ -108,7 +108,7 @@ export function PhotoViewer({ photos, photo, onIndexChange }: PhotoViewerProps):
         photos={photos}
         initialIndex={index}
         onIndexChange={onIndexChange}
-        onSwipeDown={() => router.back()}
+        onDismiss={() => router.back()}
       />
     </Screen>
   );
