@@ -48,6 +48,11 @@ const forbiddenDependencies = [
     to: { path: '^src/(device|purchases)/' },
   },
   {
+    name: 'server-shares-only-the-api',
+    from: { path: '^server/' },
+    to: { path: '^(src|dev|test|scripts)/', pathNot: '^src/purchases/purchase-api\\.ts$' },
+  },
+  {
     name: 'no-unlisted-layers',
     from: {},
     to: { path: '^src/[^/]+/', pathNot: `^src/(${Object.keys(ALLOWED_IMPORTS_BY_LAYER).join('|')})/` },

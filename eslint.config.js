@@ -15,7 +15,7 @@ const {
   HERMES_SYNTAX_RESTRICTIONS,
 } = require('./scripts/eslint-restrictions');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'server/test/**'];
 
 const commonConfig = {
   extends: [javascript.configs.recommended],

@@ -1,10 +1,19 @@
 import { createDatabase } from './src/database/create-database';
 import { createDeviceServices } from './src/device/create-device-services';
-import { createUnreachablePurchaseService } from './src/purchases/unreachable-purchase-service';
+import { createDeviceCheckoutBrowser } from './src/device/device-checkout-browser';
+import { getPurchaseServerUrl } from './src/device/purchase-server-url';
+import { createPurchaseService } from './src/purchases/create-purchase-service';
 import { registerApp } from './src/register-app';
 
+const deviceServices = createDeviceServices();
+
 registerApp({
-  ...createDeviceServices(),
+  ...deviceServices,
   database: createDatabase(),
-  purchaseService: createUnreachablePurchaseService(),
+  purchaseService: createPurchaseService({
+    serverUrl: getPurchaseServerUrl(),
+    checkoutBrowser: createDeviceCheckoutBrowser(deviceServices.appEnvironment),
+    cryptography: deviceServices.cryptography,
+    deviceStateStore: deviceServices.deviceStateStore,
+  }),
 });

@@ -9,7 +9,7 @@ type Platform = (typeof PLATFORMS)[number];
 const OUTPUT_DIRECTORY = join(REPOSITORY_ROOT, 'dist');
 /** Source map paths start at the repository root. */
 const ENTRY_SOURCE = '/index.ts';
-const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test|scripts)\/|^\/src\/.*\.test\.tsx?$/;
+const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test|scripts|server)\/|^\/src\/.*\.test\.tsx?$/;
 
 interface ExportMetadata {
   readonly fileMetadata: Record<Platform, { readonly bundle: string }>;
@@ -26,7 +26,7 @@ function checkBundle(platform: Platform, bundlePath: string): void {
   }
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
   if (forbiddenSources.length > 0) {
-    throw new Error(`The ${platform} bundle contains development code: ${forbiddenSources.join(', ')}`);
+    throw new Error(`The ${platform} bundle contains development or server code: ${forbiddenSources.join(', ')}`);
   }
   const megabyteCount = statSync(bundlePath).size / 1e6;
   console.log(`${platform}: ${megabyteCount.toFixed(2)} MB of Hermes bytecode from ${sources.length} modules`);
@@ -37,6 +37,8 @@ async function checkBundles(): Promise<void> {
   await runExpo({
     projectRoot: '.',
     commandArguments: ['export', ...platformArguments, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
+    // A release build requires an address. These bundles are only inspected.
+    environment: { PURCHASE_SERVER_URL: 'https://purchases.invalid' },
   });
   const { fileMetadata } = readJson(join(OUTPUT_DIRECTORY, 'metadata.json')) as ExportMetadata;
   for (const platform of PLATFORMS) checkBundle(platform, join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle));

@@ -93,3 +93,15 @@ test.each([
     failure: { code },
   });
 });
+
+test('refreshEntitlement ignores a refund that a purchase superseded during the request', async () => {
+  const services = createTestServices();
+  services.purchaseService.currentEntitlement = async () => {
+    await buyPremium(services);
+    return { status: 'refunded' };
+  };
+
+  await refreshEntitlement(services);
+
+  expect(await hasPremium(services)).toBe(true);
+});
