@@ -12,6 +12,8 @@ import { DRAG_HANDLE_WIDTH, DragHandle } from './drag-handle';
 
 /** The list's pan gesture would block scrolling, so it responds only in the column of the handles. */
 const DRAG_HIT_SLOP = { right: 0, width: DRAG_HANDLE_WIDTH + spacing.lg };
+/** Below the scroll view's touch slop, so that a drag from a handle activates before a scroll can. */
+const DRAG_ACTIVATION_DISTANCE = 5;
 
 interface ReorderableListProps<Item> {
   items: readonly Item[];
@@ -79,6 +81,7 @@ export function ReorderableList<Item extends { readonly id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
       dragHitSlop={DRAG_HIT_SLOP}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
       onDragBegin={() => haptics.playFeedback('impact')}
       onPlaceholderIndexChange={() => haptics.playFeedback('selection')}
       onDragEnd={({ from, to }) => moveItem(from, to)}

@@ -9,7 +9,7 @@ export const customFields: typeof english.customFields = {
     moveDown: 'Nach unten',
   },
   title: 'Eigene Felder',
-  settingsTitle: 'Deine Aufzeichnungen',
+  settingsTitle: 'Tierakten',
   settingsHint: 'Chipnummer, Gewicht, Genotyp und mehr',
   add: 'Feld hinzufügen',
   emptyTitle: 'Noch keine Felder',

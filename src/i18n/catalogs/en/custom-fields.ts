@@ -7,7 +7,7 @@ export const customFields = {
     moveDown: 'Move down',
   },
   title: 'Custom fields',
-  settingsTitle: 'Your records',
+  settingsTitle: 'Animal records',
   settingsHint: 'Chip ID, weight, genotype and more',
   add: 'Add a field',
   emptyTitle: 'No fields yet',

@@ -9,7 +9,7 @@ export const customFields: typeof english.customFields = {
     moveDown: 'Bajar',
   },
   title: 'Campos personalizados',
-  settingsTitle: 'Tus registros',
+  settingsTitle: 'Fichas de animales',
   settingsHint: 'Microchip, peso, genotipo y más',
   add: 'Añadir un campo',
   emptyTitle: 'Aún no hay campos',

@@ -9,7 +9,7 @@ export const customFields: typeof english.customFields = {
     moveDown: 'Descendre',
   },
   title: 'Champs personnalisés',
-  settingsTitle: 'Vos fiches',
+  settingsTitle: 'Fiches des animaux',
   settingsHint: 'N° de puce, poids, génotype et plus',
   add: 'Ajouter un champ',
   emptyTitle: 'Aucun champ pour l’instant',

@@ -9,7 +9,7 @@ export const customFields: typeof english.customFields = {
     moveDown: 'Sposta giù',
   },
   title: 'Campi personalizzati',
-  settingsTitle: 'Le tue schede',
+  settingsTitle: 'Schede degli animali',
   settingsHint: 'Microchip, peso, genotipo e altro',
   add: 'Aggiungi un campo',
   emptyTitle: 'Ancora nessun campo',

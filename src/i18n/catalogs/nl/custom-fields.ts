@@ -9,7 +9,7 @@ export const customFields: typeof english.customFields = {
     moveDown: 'Omlaag',
   },
   title: 'Eigen velden',
-  settingsTitle: 'Je gegevens',
+  settingsTitle: 'Dierkaarten',
   settingsHint: 'Chipnummer, gewicht, genotype en meer',
   add: 'Veld toevoegen',
   emptyTitle: 'Nog geen velden',

@@ -9,7 +9,7 @@ export const customFields: typeof english.customFields = {
     moveDown: 'Mover para baixo',
   },
   title: 'Campos personalizados',
-  settingsTitle: 'Seus registros',
+  settingsTitle: 'Fichas dos animais',
   settingsHint: 'Microchip, peso, genótipo e mais',
   add: 'Adicionar um campo',
   emptyTitle: 'Nenhum campo ainda',
