@@ -42,7 +42,11 @@ async function readBackupText(app: PreviewApp): Promise<string> {
 
 async function pickFile(page: Page, buttonName: string, latin1Text: string): Promise<void> {
   const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, buttonName)]);
-  await fileChooser.setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer: Buffer.from(latin1Text, 'latin1') });
+  await fileChooser.setFiles({
+    name: 'backup.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(latin1Text, 'latin1'),
+  });
 }
 
 async function createNewerBackupText(): Promise<string> {
@@ -87,7 +91,7 @@ test('create, check and restore', async ({ app, page, t, captureScreen }) => {
 
   await app.executeSql(`DELETE FROM trees WHERE id = 'sample-pythons'`);
   await app.executeSql(`INSERT INTO litters (id, tree_id, birth_date, born_count, alive_count)
-    VALUES ('new', 'sample-rabbits', '2027-01-08', 4, 4)`);
+    VALUES ('first', 'sample-rabbits', '2027-01-07', 4, 4), ('second', 'sample-rabbits', '2027-01-08', 6, 5)`);
   await pressButton(page, t('backup.restore.action'));
   await waitForText(page, t('backup.restore.reviewTitle'));
   await captureScreen('restore-review');

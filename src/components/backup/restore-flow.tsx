@@ -1,16 +1,16 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { useLocalizer } from '../../hooks/use-localizer';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { CloseHeader } from '../close-header';
 import { ProgressState } from '../progress-state';
 import { BackupErrorState } from './backup-error-state';
-import { CloseHeader } from './close-header';
 import { RestoreReview } from './restore-review';
 import { RestoreSourceChooser } from './restore-source-chooser';
 import { useRestoreFlow } from './use-restore-flow';
+import { VerificationProgress } from './verification-progress';
 
 interface RestoreFlowProps {
   /** The local backup to start with. Without it, the keeper chooses a source. */
@@ -38,14 +38,16 @@ export function RestoreFlow({ backupId, onClose, onRestored }: RestoreFlowProps)
       );
     }
     if (stagedRestore) return <RestoreReview stagedRestore={stagedRestore} />;
-    if (staging.isPending) {
-      const texts = { title: t('backup.verify.progress'), message: t('backup.verify.progressMessage') };
-      return <ProgressState {...texts} icon={ScanSearch} progress={staging.progress} onCancel={staging.cancel} />;
-    }
+    if (staging.isPending) return <VerificationProgress progress={staging.progress} onCancel={staging.cancel} />;
     if (restoring.isPending) {
-      const texts = { title: t('backup.restore.progress'), message: t('backup.keepAppOpen') };
       return (
-        <ProgressState {...texts} icon={ArchiveRestore} progress={restoring.progress} onCancel={restoring.cancel} />
+        <ProgressState
+          icon={ArchiveRestore}
+          title={t('backup.restore.progress')}
+          message={t('backup.keepAppOpen')}
+          progress={restoring.progress}
+          onCancel={restoring.cancel}
+        />
       );
     }
     return <RestoreSourceChooser onChoose={staging.run} onError={setError} />;

@@ -1,6 +1,10 @@
 import { type } from 'arktype';
 
+import { countDaysBetween, type IsoDate, type Timestamp, toIsoDate } from '../dates/iso-date';
+
 export const BYTES_PER_MEGABYTE = 1_000_000;
+
+const REMINDER_INTERVAL_DAYS = 30;
 
 /** The row count of each table, by its SQL name. */
 export type RecordCounts = Readonly<Record<string, number>>;
@@ -16,6 +20,10 @@ export const backupSummarySchema = type({
 
 export type BackupSummary = typeof backupSummarySchema.infer;
 export type BackupKind = BackupSummary['kind'];
+
+export function isWithinReminderInterval(timestamp: Timestamp | null, today: IsoDate): boolean {
+  return timestamp !== null && countDaysBetween(toIsoDate(new Date(timestamp)), today) < REMINDER_INTERVAL_DAYS;
+}
 
 export function areRecordCountsEqual(first: RecordCounts, second: RecordCounts): boolean {
   return Object.keys({ ...first, ...second }).every((tableName) => first[tableName] === second[tableName]);

@@ -1,23 +1,17 @@
 import { hasRowWrittenAfter, selectRecordCounts } from '../../database/backup-queries';
 import { countLimitedRecords } from '../../database/limit-queries';
-import { areRecordCountsEqual } from '../../domain/backup/backup';
-import { countDaysBetween, type Timestamp, toIsoDate } from '../../domain/dates/iso-date';
+import { areRecordCountsEqual, isWithinReminderInterval } from '../../domain/backup/backup';
+import type { Timestamp } from '../../domain/dates/iso-date';
 import type { DatabaseSession } from '../../services/database';
 import type { Services } from '../../services/services';
 import { getToday } from '../current-time';
 import { getBackupState, type LastBackup } from './backup-state';
 
 const MIN_ANIMAL_COUNT = 3;
-const REMINDER_INTERVAL_DAYS = 30;
 
 export interface BackupReminder {
   readonly lastBackupAt: Timestamp | null;
   readonly isCloudEnabled: boolean;
-}
-
-function isWithinInterval(services: Services, timestamp: Timestamp | null): boolean {
-  if (timestamp === null) return false;
-  return countDaysBetween(toIsoDate(new Date(timestamp)), getToday(services)) < REMINDER_INTERVAL_DAYS;
 }
 
 async function hasChangedSince(session: DatabaseSession, { createdAt, recordCounts }: LastBackup): Promise<boolean> {
@@ -29,7 +23,9 @@ async function hasChangedSince(session: DatabaseSession, { createdAt, recordCoun
 export async function getBackupReminder(services: Services): Promise<BackupReminder | null> {
   const { lastBackup, isCloudEnabled, reminderDismissedAt } = await getBackupState(services);
   const lastBackupAt = lastBackup?.createdAt ?? null;
-  if (isWithinInterval(services, lastBackupAt) || isWithinInterval(services, reminderDismissedAt)) return null;
+  const today = getToday(services);
+  if (isWithinReminderInterval(lastBackupAt, today) || isWithinReminderInterval(reminderDismissedAt, today))
+    return null;
 
   const isDue = await services.database.runQuery(async (session) => {
     if ((await countLimitedRecords(session, 'animals')) < MIN_ANIMAL_COUNT) return false;

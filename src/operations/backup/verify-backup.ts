@@ -5,7 +5,11 @@ import type { StoragePath } from '../../services/file-store';
 import type { Services } from '../../services/services';
 
 /** Reads a local backup in full and compares every entry with its hash in the manifest. */
-export async function verifyBackup(services: Services, monitor: ProgressMonitor, archivePath: StoragePath): Promise<void> {
+export async function verifyBackup(
+  services: Services,
+  monitor: ProgressMonitor,
+  archivePath: StoragePath,
+): Promise<void> {
   try {
     await readBackupArchive(services, archivePath, (archive) => archive.verifyEntries(monitor));
   } catch (cause) {

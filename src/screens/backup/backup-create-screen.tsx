@@ -5,10 +5,10 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BackupErrorState } from '../../components/backup/backup-error-state';
-import { CloseHeader } from '../../components/backup/close-header';
 import { LocalBackupRows } from '../../components/backup/local-backup-rows';
 import { MissingPhotosNotice } from '../../components/backup/missing-photos-notice';
 import { StatusHeading } from '../../components/backup/status-heading';
+import { CloseHeader } from '../../components/close-header';
 import { ProgressState } from '../../components/progress-state';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useLongOperation } from '../../hooks/use-long-operation';
@@ -38,11 +38,7 @@ export function BackupCreateScreen(): ReactElement {
     if (outcome === null) startBackup();
   }, [outcome]);
 
-  function closeScreen(): void {
-    router.back();
-  }
-
-  const header = <CloseHeader title={t('backup.create.action')} onClose={closeScreen} />;
+  const header = <CloseHeader title={t('backup.create.action')} />;
   if (outcome === null) {
     return (
       <Screen header={header}>
@@ -51,7 +47,7 @@ export function BackupCreateScreen(): ReactElement {
           title={t('backup.create.progress')}
           message={t('backup.keepAppOpen')}
           progress={creation.progress}
-          onCancel={closeScreen}
+          onCancel={() => router.back()}
         />
       </Screen>
     );
@@ -69,7 +65,7 @@ export function BackupCreateScreen(): ReactElement {
   const footer = (
     <>
       <ShareBackupButton backup={outcome} />
-      <Button variant="plain" label={t('common.done')} onPress={closeScreen} />
+      <Button variant="plain" label={t('common.done')} onPress={() => router.back()} />
     </>
   );
   return (

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { type ReactElement, useState } from 'react';
 
 import { BackHeader } from '../../components/back-header';
@@ -7,7 +6,7 @@ import { BACKUP_TILES, getBackupTitle } from '../../components/backup/local-back
 import { MissingPhotosNotice } from '../../components/backup/missing-photos-notice';
 import { RecordCountTable } from '../../components/backup/record-count-table';
 import { StatusHeading } from '../../components/backup/status-heading';
-import { ProgressState } from '../../components/progress-state';
+import { VerificationProgress } from '../../components/backup/verification-progress';
 import { QueryContent } from '../../components/query-content';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useLongOperation } from '../../hooks/use-long-operation';
@@ -23,33 +22,15 @@ import { BackupActions } from './backup-actions';
 import { ShareBackupButton } from './share-backup-button';
 import { VerificationNotice, type VerificationResult } from './verification-notice';
 
-function BackupDetail({ backup }: { backup: LocalBackup }): ReactElement {
+interface BackupDetailProps {
+  backup: LocalBackup;
+  verificationResult: VerificationResult | null;
+  onVerify: (backup: LocalBackup) => void;
+}
+
+function BackupDetail({ backup, verificationResult, onVerify }: BackupDetailProps): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const [result, setResult] = useState<VerificationResult | null>(null);
-  const verification = useLongOperation(verifyBackup, {
-    isReadOnly: true,
-    onSuccess: () => setResult('intact'),
-    onError: setResult,
-  });
-
-  function startVerification(): void {
-    setResult(null);
-    verification.run(backup.archivePath);
-  }
-
-  if (verification.isPending) {
-    return (
-      <ProgressState
-        icon={ScanSearch}
-        title={t('backup.verify.progress')}
-        message={t('backup.verify.progressMessage')}
-        progress={verification.progress}
-        onCancel={verification.cancel}
-      />
-    );
-  }
-
   const { summary, byteCount } = backup;
   const kind = summary?.kind ?? 'manual';
   return (
@@ -59,11 +40,11 @@ function BackupDetail({ backup }: { backup: LocalBackup }): ReactElement {
         title={getBackupTitle(localizer, backup)}
         message={joinDetails([kind !== 'manual' && t(`backup.kinds.${kind}`), formatFileSize(localizer, byteCount)])}
       />
-      {result ? <VerificationNotice result={result} /> : null}
+      {verificationResult ? <VerificationNotice result={verificationResult} /> : null}
       {isRestorable(backup) ? null : <Notice tone="warning" message={t('backup.local.rawFiles')} />}
       <MissingPhotosNotice count={summary?.missingPhotoCount} />
+      <BackupActions backup={backup} onVerify={() => onVerify(backup)} />
       {summary && isRestorable(backup) ? <RecordCountTable recordCounts={summary.recordCounts} /> : null}
-      <BackupActions backup={backup} onVerify={startVerification} />
     </ScrollContent>
   );
 }
@@ -72,12 +53,31 @@ export function BackupDetailScreen(): ReactElement {
   const { t } = useLocalizer();
   const { backupId } = useLocalSearchParams<{ backupId: string }>();
   const query = useOperationQuery(['localBackup', backupId], (services) => getLocalBackup(services, backupId));
+  const [result, setResult] = useState<VerificationResult | null>(null);
+  const verification = useLongOperation(verifyBackup, {
+    isReadOnly: true,
+    onSuccess: () => setResult('intact'),
+    onError: setResult,
+  });
+
+  function startVerification({ archivePath }: LocalBackup): void {
+    setResult(null);
+    verification.run(archivePath);
+  }
+
+  const header = <BackHeader title={t('backup.kinds.manual')} />;
+  if (verification.isPending) {
+    return (
+      <Screen header={header}>
+        <VerificationProgress progress={verification.progress} onCancel={verification.cancel} />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      header={<BackHeader title={t('backup.kinds.manual')} />}
-      footer={query.data ? <ShareBackupButton backup={query.data} /> : null}
-    >
-      <QueryContent query={query}>{(backup) => <BackupDetail backup={backup} />}</QueryContent>
+    <Screen header={header} footer={query.data ? <ShareBackupButton backup={query.data} /> : null}>
+      <QueryContent query={query}>
+        {(backup) => <BackupDetail backup={backup} verificationResult={result} onVerify={startVerification} />}
+      </QueryContent>
     </Screen>
   );
 }

@@ -4,7 +4,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isWithinReminderInterval } from '../../domain/backup/backup';
 import { useLocalizer } from '../../hooks/use-localizer';
+import { useToday } from '../../hooks/use-today';
 import { formatTimestamp } from '../../i18n/backup-text';
 import type { LastBackup } from '../../operations/backup/backup-state';
 import { Button } from '../../ui/button';
@@ -17,10 +19,11 @@ export function LastBackupCard({ lastBackup }: { lastBackup: LastBackup | null }
   const localizer = useLocalizer();
   const { t } = localizer;
   const router = useRouter();
+  const isRecent = isWithinReminderInterval(lastBackup?.createdAt ?? null, useToday());
   return (
     <Card>
       <View accessible style={styles.status}>
-        <IconTile icon={lastBackup ? ShieldCheck : ShieldAlert} tone={lastBackup ? 'primary' : 'warning'} size={52} />
+        <IconTile icon={isRecent ? ShieldCheck : ShieldAlert} tone={isRecent ? 'primary' : 'warning'} size={52} />
         <View style={styles.texts}>
           {lastBackup ? (
             <Text variant="label" color="textMuted">

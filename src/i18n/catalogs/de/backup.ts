@@ -93,7 +93,7 @@ export const backup: typeof english.backup = {
       allFiles:
         'Umfasst deine Einträge, Fotos und die Backups auf diesem Handy, sofern das iCloud-Backup aktiv ist und genug Platz hat.',
       databaseOnly:
-        'Umfasst deine Einträge, aber keine Fotos, sofern das Handy-Backup aktiv ist. Daten über 25 MB überspringt Android. Erstelle ein Backup, um deine Fotos zu sichern.',
+        'Umfasst deine Einträge, aber keine Fotos, sofern das Handy-Backup aktiv ist. Ab insgesamt 25 MB sichert Android nichts mehr. Erstelle ein Backup, um deine Fotos zu sichern.',
       unavailable: 'Diese Version der App kann das Cloud-Backup des Handys nicht ändern.',
     },
     withoutPhotos: 'Nur Einträge, ohne Fotos',

@@ -91,7 +91,7 @@ export const backup = {
       allFiles:
         'Covers your records, photos and the backups on this phone, as long as iCloud Backup is on and has enough space.',
       databaseOnly:
-        'Covers your records but not your photos, as long as the phone’s backup is on. Android skips records larger than 25 MB. To keep your photos safe, create a backup.',
+        'Covers your records but not your photos, as long as the phone’s backup is on. Android stops once they total more than 25 MB. To keep your photos safe, create a backup.',
       unavailable: 'This version of the app cannot change the phone’s cloud backup.',
     },
     withoutPhotos: 'Records only, without photos',
