@@ -1,15 +1,10 @@
 import { and, asc, eq, gte, inArray, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
 
-import {
-  MAX_MILESTONE_DAY_OFFSET,
-  type MilestoneAnchor,
-  type MilestoneTask,
-  type ScheduledTask,
-} from '../domain/breeding/milestone';
+import type { MilestoneAnchor, MilestoneTask, ScheduledTask } from '../domain/breeding/milestone';
 import { EXPECTING_PLAN_STATUSES } from '../domain/breeding/plan-status';
-import { addCalendarDays, type IsoDate } from '../domain/dates/iso-date';
+import type { IsoDate } from '../domain/dates/iso-date';
 import type { DatabaseSession } from '../services/database';
-import { animals, breedingPlans, litters, milestoneCompletions, milestones } from './schema';
+import { animals, breedingPlans, litters, milestoneCompletions, milestones, trees } from './schema';
 
 /** For each anchor: the table of the records that own its tasks, and the columns that differ between the two tables. */
 const OWNER_BY_ANCHOR = {
@@ -97,8 +92,11 @@ export async function selectScheduledTasks(
   { startDate, endDate, treeId, hasReminder, completedDate }: ScheduledTaskQuery,
 ): Promise<ScheduledTask[]> {
   const { table, anchorDate, planId } = OWNER_BY_ANCHOR[anchor];
+  const maxDayOffset = sql`(SELECT max(day_offset) FROM ${milestones})`;
   const condition = and(
-    gte(anchorDate, addCalendarDays(startDate, -MAX_MILESTONE_DAY_OFFSET)),
+    // The first two terms select a range of the index on the tree and the birth date.
+    inArray(table.treeId, treeId === undefined ? sql`(SELECT id FROM ${trees})` : [treeId]),
+    gte(anchorDate, sql`date(${startDate}, -${maxDayOffset} || ' days')`),
     gte(toTaskDate(anchor), startDate),
     or(
       isNull(milestoneCompletions.completedDate),
@@ -106,7 +104,7 @@ export async function selectScheduledTasks(
     ),
     anchor === 'mating' ? inArray(breedingPlans.status, EXPECTING_PLAN_STATUSES) : undefined,
     endDate === undefined ? undefined : lte(toTaskDate(anchor), endDate),
-    treeId === undefined ? undefined : eq(table.treeId, treeId),
+
     hasReminder && sql`(SELECT has_reminder FROM ${breedingPlans} AS owner_plan WHERE owner_plan.id = ${planId})`,
   );
   const rows = await selectTaskRows(session, anchor, condition);

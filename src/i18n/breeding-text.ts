@@ -1,6 +1,6 @@
 import { getGestation } from '../domain/breeding/gestation';
 import type { Litter } from '../domain/breeding/litter';
-import type { Pair } from '../domain/breeding/pair';
+import type { PairPreview } from '../domain/breeding/pair';
 import type { Plan } from '../domain/breeding/plan';
 import { getAge } from '../domain/dates/age';
 import type { IsoDate } from '../domain/dates/iso-date';
@@ -8,7 +8,7 @@ import { joinDetails } from './animal-text';
 import type { Localizer } from './localizer';
 
 /** Returns "Dam × Sire". */
-export function describePair({ t }: Localizer, { dam, sire }: Pair): string {
+export function describePair({ t }: Localizer, { dam, sire }: PairPreview): string {
   return [dam, sire].map((parent) => parent?.name ?? t('common.unknown')).join(' × ');
 }
 

@@ -2,14 +2,13 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { AnimalSummary } from '../../domain/animals/animal';
-import type { Pair } from '../../domain/breeding/pair';
+import type { PairPreview, ParentPreview } from '../../domain/breeding/pair';
 import { IconTile } from '../../ui/icon-tile';
 import { AnimalAvatar } from '../animal-avatar';
 
 /** The dam, then the sire. */
-export function PairAvatars({ pair, size }: { pair: Pair; size: number }): ReactElement {
-  function renderAvatar(parent: AnimalSummary | null): ReactElement {
+export function PairAvatars({ pair, size }: { pair: PairPreview; size: number }): ReactElement {
+  function renderAvatar(parent: ParentPreview | null): ReactElement {
     return parent ? (
       <AnimalAvatar animal={parent} size={size} />
     ) : (

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { LitterSummary } from '../../domain/breeding/litter';
-import type { Pair } from '../../domain/breeding/pair';
+import type { PairPreview } from '../../domain/breeding/pair';
 import type { PlanSummary } from '../../domain/breeding/plan';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useToday } from '../../hooks/use-today';
@@ -16,7 +16,7 @@ import { PairSummary } from './pair-summary';
 import { PlanStatusBadge } from './plan-status-badge';
 
 interface PairRowProps {
-  pair: Pair;
+  pair: PairPreview;
   subtitle: string;
   badge?: ReactNode;
   route: string;

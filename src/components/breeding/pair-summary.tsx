@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Pair } from '../../domain/breeding/pair';
+import type { PairPreview } from '../../domain/breeding/pair';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { describePair } from '../../i18n/breeding-text';
 import { Text } from '../../ui/text';
@@ -10,7 +10,7 @@ import { useIsLargeText } from '../../ui/use-is-large-text';
 import { PairAvatars } from './pair-avatars';
 
 interface PairSummaryProps {
-  pair: Pair;
+  pair: PairPreview;
   subtitle?: string;
   badge?: ReactNode;
 }

@@ -1,5 +1,5 @@
 import type { IsoDate } from '../dates/iso-date';
-import type { Pair, PairFields, PairIds } from './pair';
+import type { PairFields, PairIds, PairPreview } from './pair';
 
 export const MAX_LITTER_SIZE = 50;
 
@@ -18,7 +18,7 @@ export interface Litter extends LitterFields {
   readonly aliveCount: number;
 }
 
-export type LitterSummary = Litter & Pair;
+export type LitterSummary = Litter & PairPreview;
 
 /** Sums over all the litters of one parent. */
 export interface LitterTotals {

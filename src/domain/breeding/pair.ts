@@ -21,6 +21,14 @@ export interface Pair {
   readonly sire: AnimalSummary | null;
 }
 
+/** What a list row or a reminder shows of a parent. */
+export type ParentPreview = Pick<AnimalSummary, 'id' | 'name' | 'sex' | 'speciesKey' | 'photoFileName'>;
+
+export interface PairPreview {
+  readonly dam: ParentPreview | null;
+  readonly sire: ParentPreview | null;
+}
+
 /** The part of the schema definition that plans and litters share. */
 export const pairFieldsDefinition = {
   '+': 'delete',

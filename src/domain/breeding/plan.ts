@@ -1,5 +1,5 @@
 import type { IsoDate, Timestamp } from '../dates/iso-date';
-import type { Pair, PairFields } from './pair';
+import type { PairFields, PairPreview } from './pair';
 import type { PlanStatus } from './plan-status';
 
 /** The fields of a plan that the keeper edits. */
@@ -20,4 +20,4 @@ export interface Plan extends PlanFields {
   readonly createdAt: Timestamp;
 }
 
-export type PlanSummary = Plan & Pair;
+export type PlanSummary = Plan & PairPreview;

@@ -5,7 +5,7 @@ import type { LitterSummary, LitterTotals } from '../../domain/breeding/litter';
 import type { PlanSummary } from '../../domain/breeding/plan';
 import { requireRecord } from '../../domain/failures/failure';
 import type { Services } from '../../services/services';
-import { attachPairs, readLitterSummary } from './read-pairs';
+import { attachPairs, readLitterWithPair } from './read-pairs';
 
 export interface BreedingHistory {
   readonly birthLitter: LitterSummary | null;
@@ -23,7 +23,7 @@ export function getBreedingHistory(services: Services, animalId: string, limit: 
     const plans = await selectPlans(session, { parentId: animalId, limit: limit + 1 });
     const totals = await selectLitterTotals(session, animalId);
     return {
-      birthLitter: litterId === null ? null : await readLitterSummary(session, litterId),
+      birthLitter: litterId === null ? null : await readLitterWithPair(session, litterId),
       litters: await attachPairs(session, await selectParentLitters(session, animalId, limit)),
       plans: await attachPairs(session, plans.slice(0, limit)),
       totals,

@@ -4,12 +4,13 @@ import { selectPlan } from '../../database/plan-queries';
 import type { JournalNote } from '../../domain/breeding/journal-note';
 import type { LitterSummary } from '../../domain/breeding/litter';
 import type { MilestoneTask } from '../../domain/breeding/milestone';
-import type { PlanSummary } from '../../domain/breeding/plan';
+import type { Pair } from '../../domain/breeding/pair';
+import type { Plan } from '../../domain/breeding/plan';
 import { requireRecord } from '../../domain/failures/failure';
 import type { Services } from '../../services/services';
-import { readLitterSummary, readPair } from './read-pairs';
+import { readLitterWithPair, readPair } from './read-pairs';
 
-export interface PlanDetail extends PlanSummary {
+export interface PlanDetail extends Plan, Pair {
   readonly litter: LitterSummary | null;
   readonly matingTasks: readonly MilestoneTask[];
   /** Empty until the litter is recorded. */
@@ -23,7 +24,7 @@ export function getPlanDetail(services: Services, planId: string): Promise<PlanD
     return {
       ...plan,
       ...(await readPair(session, plan)),
-      litter: plan.litterId === null ? null : await readLitterSummary(session, plan.litterId),
+      litter: plan.litterId === null ? null : await readLitterWithPair(session, plan.litterId),
       matingTasks: await selectTasks(session, 'mating', planId),
       birthTasks: plan.litterId === null ? [] : await selectTasks(session, 'birth', plan.litterId),
       notes: await selectJournalNotes(session, planId),

@@ -1,23 +1,26 @@
 import { selectAnimalSummariesById } from '../../database/animal-summary-queries';
 import { selectLitter } from '../../database/litter-queries';
-import type { AnimalSummary } from '../../domain/animals/animal';
-import type { LitterSummary } from '../../domain/breeding/litter';
-import type { Pair, PairIds } from '../../domain/breeding/pair';
+import { selectParentPreviews } from '../../database/pairing-queries';
+import type { Litter } from '../../domain/breeding/litter';
+import type { Pair, PairIds, PairPreview, ParentPreview } from '../../domain/breeding/pair';
 import { requireRecord } from '../../domain/failures/failure';
 import type { DatabaseSession } from '../../services/database';
-
-function getPair(animalsById: ReadonlyMap<string | null, AnimalSummary>, { damId, sireId }: PairIds): Pair {
-  return { dam: animalsById.get(damId) ?? null, sire: animalsById.get(sireId) ?? null };
-}
 
 /** Adds the dam and the sire to each of `records`, in one query. */
 export async function attachPairs<PairedRecord extends PairIds>(
   session: DatabaseSession,
   records: readonly PairedRecord[],
-): Promise<(PairedRecord & Pair)[]> {
-  const parentIds = records.flatMap(({ damId, sireId }) => [damId, sireId]);
-  const animalsById = await selectAnimalSummariesById(session, parentIds);
-  return records.map((record) => ({ ...record, ...getPair(animalsById, record) }));
+): Promise<(PairedRecord & PairPreview)[]> {
+  if (records.length === 0) return [];
+
+  const parentIds = records.flatMap(({ damId, sireId }) => [damId, sireId]).filter((id) => id !== null);
+  const parents = await selectParentPreviews(session, parentIds);
+  const parentsById = new Map<string | null, ParentPreview>(parents.map((parent) => [parent.id, parent]));
+  return records.map((record) => ({
+    ...record,
+    dam: parentsById.get(record.damId) ?? null,
+    sire: parentsById.get(record.sireId) ?? null,
+  }));
 }
 
 /** Throws the `recordNotFound` failure if `damId` or `sireId` names a deleted animal. */
@@ -29,7 +32,7 @@ export async function readPair(session: DatabaseSession, { damId, sireId }: Pair
   };
 }
 
-export async function readLitterSummary(session: DatabaseSession, litterId: string): Promise<LitterSummary> {
+export async function readLitterWithPair(session: DatabaseSession, litterId: string): Promise<Litter & Pair> {
   const litter = requireRecord(await selectLitter(session, litterId));
   return { ...litter, ...(await readPair(session, litter)) };
 }

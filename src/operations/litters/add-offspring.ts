@@ -1,13 +1,14 @@
 import { updateLitterLinks } from '../../database/litter-queries';
 import { createBlankAnimalFields } from '../../domain/animals/animal-input';
-import type { LitterSummary } from '../../domain/breeding/litter';
+import type { Litter } from '../../domain/breeding/litter';
 import { assertLitterCapacity } from '../../domain/breeding/litter-input';
 import { getOffspringBreed, type OffspringFields, parseOffspring } from '../../domain/breeding/offspring';
+import type { Pair } from '../../domain/breeding/pair';
 import { FailureError } from '../../domain/failures/failure';
 import type { DatabaseSession } from '../../services/database';
 import type { Services } from '../../services/services';
 import { writeNewAnimal } from '../animals/write-animal';
-import { readLitterSummary } from '../breeding/read-pairs';
+import { readLitterWithPair } from '../breeding/read-pairs';
 import { assertAllowance } from '../premium/allowance';
 import { readOffspringSuggestion } from './suggest-offspring';
 
@@ -15,7 +16,7 @@ import { readOffspringSuggestion } from './suggest-offspring';
 export async function writeOffspring(
   services: Services,
   transaction: DatabaseSession,
-  litter: LitterSummary,
+  litter: Litter & Pair,
   offspring: readonly OffspringFields[],
 ): Promise<void> {
   if (offspring.length === 0) return;
@@ -44,6 +45,6 @@ export function addOffspring(
 ): Promise<void> {
   return services.database.runTransaction(async (transaction) => {
     await assertAllowance(services, transaction, 'animals');
-    await writeOffspring(services, transaction, await readLitterSummary(transaction, litterId), offspring);
+    await writeOffspring(services, transaction, await readLitterWithPair(transaction, litterId), offspring);
   });
 }

@@ -1,7 +1,7 @@
 import { upsertLitter } from '../../database/litter-queries';
-import type { Litter, LitterSummary } from '../../domain/breeding/litter';
+import type { Litter } from '../../domain/breeding/litter';
 import { assertBornAfterMating } from '../../domain/breeding/litter-input';
-import { findPairIssues } from '../../domain/breeding/pair';
+import { findPairIssues, type Pair } from '../../domain/breeding/pair';
 import type { Plan } from '../../domain/breeding/plan';
 import { assertNoIssues } from '../../domain/failures/failure';
 import type { DatabaseSession } from '../../services/database';
@@ -15,7 +15,7 @@ export async function writeLitter(
   transaction: DatabaseSession,
   litter: Litter,
   plan: Plan | null,
-): Promise<LitterSummary> {
+): Promise<Litter & Pair> {
   if (plan) assertBornAfterMating(litter, plan);
   const pair = await readPair(transaction, litter);
   assertNoIssues(findPairIssues(pair, litter.treeId, litter.birthDate));

@@ -2,7 +2,7 @@ import { selectScheduledTasks } from '../../database/milestone-task-queries';
 import { selectPlans } from '../../database/plan-queries';
 import { getTargetDate } from '../../domain/breeding/gestation';
 import type { ScheduledTask } from '../../domain/breeding/milestone';
-import type { Pair, PairIds } from '../../domain/breeding/pair';
+import type { PairIds, PairPreview } from '../../domain/breeding/pair';
 import type { Plan } from '../../domain/breeding/plan';
 import { ACTIVE_PLAN_STATUSES } from '../../domain/breeding/plan-status';
 import type { IsoDate } from '../../domain/dates/iso-date';
@@ -20,7 +20,7 @@ type EventSubject =
 
 type PlanEvent = EventSubject & PairIds & { readonly planId: string; readonly date: IsoDate };
 
-export type ReminderEvent = PlanEvent & Pair;
+export type ReminderEvent = PlanEvent & PairPreview;
 
 function toTargetEvents(plan: Plan): PlanEvent[] {
   const { id: planId, damId, sireId, status } = plan;

@@ -7,16 +7,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { ActionSheet, type SheetAction } from '../../components/action-sheet';
-import type { LitterSummary } from '../../domain/breeding/litter';
 import { useDialogs } from '../../hooks/use-dialogs';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperation } from '../../hooks/use-operation';
 import { useSheet } from '../../hooks/use-sheet';
 import { describePair } from '../../i18n/breeding-text';
 import { deleteLitter } from '../../operations/litters/delete-litter';
+import type { LitterDetail } from '../../operations/litters/get-litter-detail';
 import { IconButton } from '../../ui/icon-button';
 
-export function LitterMenuButton({ litter }: { litter: LitterSummary }): ReactElement {
+export function LitterMenuButton({ litter }: { litter: LitterDetail }): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const router = useRouter();
