@@ -1,7 +1,7 @@
 import { and, asc, desc, eq, exists, inArray, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { AnimalSummary } from '../domain/animals/animal';
-import { type AnimalFilter, type AnimalSortOrder, countCriteria } from '../domain/animals/animal-filter';
+import type { AnimalFilter, AnimalSortOrder } from '../domain/animals/animal-filter';
 import { SALE_STATUSES, type SaleStatus } from '../domain/sales/sale';
 import type { Species } from '../domain/species/species';
 import { toSearchTerms } from '../domain/text/search-key';
@@ -47,13 +47,16 @@ function hasAnyTag(tagIds: readonly string[]): SQL {
   return sql`${animals.id} IN (SELECT animal_id FROM ${animalTags} WHERE tag_id IN ${tagIds})`;
 }
 
+function listOtherStatuses(statuses: readonly SaleStatus[]): SaleStatus[] {
+  return SALE_STATUSES.filter((status) => !statuses.includes(status));
+}
+
 /** An animal without a sale record is `not_for_sale`, so that status is found by excluding the others. */
 function hasAnySaleStatus(statuses: readonly SaleStatus[]): SQL {
   if (!statuses.includes('not_for_sale')) {
     return sql`${animals.id} IN (SELECT animal_id FROM ${sales} WHERE status IN ${statuses})`;
   }
-  const otherStatuses = SALE_STATUSES.filter((status) => !statuses.includes(status));
-  return sql`${animals.id} NOT IN (SELECT animal_id FROM ${sales} WHERE status IN ${otherStatuses})`;
+  return sql`${animals.id} NOT IN (SELECT animal_id FROM ${sales} WHERE status IN ${listOtherStatuses(statuses)})`;
 }
 
 /** Returns a condition on the `animals` table. It needs no join. */
@@ -71,6 +74,7 @@ export function toFilterCondition(filter: AnimalFilter): SQL | undefined {
   } = filter;
   return and(
     eq(animals.treeId, treeId),
+    ...toSearchTerms(searchText).map(matchesSearchTerm),
     speciesId ? eq(animals.speciesId, speciesId) : undefined,
     sexes?.length ? inArray(animals.sex, sexes) : undefined,
     isDeceased === undefined ? undefined : eq(animals.isDeceased, isDeceased),
@@ -78,7 +82,6 @@ export function toFilterCondition(filter: AnimalFilter): SQL | undefined {
     excludedId ? ne(animals.id, excludedId) : undefined,
     tagIds?.length ? hasAnyTag(tagIds) : undefined,
     saleStatuses?.length ? hasAnySaleStatus(saleStatuses) : undefined,
-    ...toSearchTerms(searchText).map(matchesSearchTerm),
   );
 }
 
@@ -87,16 +90,25 @@ export function toFilterOrder({ sortOrder = 'name' }: AnimalFilter): SQL[] {
   return ORDERINGS[sortOrder].terms;
 }
 
-/** Names the index because, without statistics, SQLite's planner takes every index on `tree_id` for equally good. */
-function toRowIdQuery(filter: AnimalFilter, indexName: string): SQL {
-  return sql`SELECT ${rowId} AS row_id FROM ${animals} INDEXED BY ${sql.identifier(indexName)}
-    WHERE ${toFilterCondition(filter)}`;
+/** Tags and sale statuses give ids to look up. Any other filter scans the narrowest index that has its columns. */
+function getFilterIndexName({ tagIds = [], saleStatuses = [], searchText, speciesId }: AnimalFilter): string {
+  if (tagIds.length > 0 || (saleStatuses.length > 0 && !saleStatuses.includes('not_for_sale'))) return 'animals_by_id';
+  if (searchText || speciesId) return 'animals_by_search_key';
+  return saleStatuses.length > 0 ? 'animals_by_id' : 'animals_by_life_status';
 }
 
-/** Tags and sale statuses give ids to look up. Every other filter scans the tree. */
+/** Names the index because, without statistics, SQLite's planner takes every index on `tree_id` for equally good. */
+function toFromClause(filter: AnimalFilter, indexName: string): SQL {
+  return sql`FROM ${animals} INDEXED BY ${sql.identifier(indexName)} WHERE ${toFilterCondition(filter)}`;
+}
+
 function toUnorderedRowIdQuery(filter: AnimalFilter): SQL {
-  const hasIdCriteria = countCriteria(filter, ['tagIds', 'saleStatuses']) > 0;
-  return toRowIdQuery(filter, hasIdCriteria ? 'animals_by_id' : 'animals_by_search_key');
+  return sql`SELECT ${rowId} AS row_id ${toFromClause(filter, getFilterIndexName(filter))}`;
+}
+
+/** Equivalent to `toFilterCondition`, but faster in a query that reads every match and has few of them. */
+export function toIndexedFilterCondition(filter: AnimalFilter): SQL {
+  return sql`${rowId} IN (${toUnorderedRowIdQuery(filter)})`;
 }
 
 /** Returns the query for the row ids of `filter` that is the fastest to sort. */
@@ -105,7 +117,7 @@ async function planRowIdQuery(session: DatabaseSession, filter: AnimalFilter): P
     SELECT count(*), json_group_array(row_id)
     FROM (${toUnorderedRowIdQuery(filter)} LIMIT ${MAX_SORTED_MATCH_COUNT + 1})`);
   return matchCount > MAX_SORTED_MATCH_COUNT
-    ? toRowIdQuery(filter, ORDERINGS[filter.sortOrder ?? 'name'].indexName)
+    ? sql`SELECT ${rowId} ${toFromClause(filter, ORDERINGS[filter.sortOrder ?? 'name'].indexName)}`
     : sql`SELECT ${rowId} FROM ${animals} WHERE ${rowId} IN (SELECT value FROM json_each(${rowIdsJson}))`;
 }
 
@@ -131,7 +143,21 @@ export async function selectMatchingIds(session: DatabaseSession, filter: Animal
   return rows.map(({ id }) => id);
 }
 
+/** Reads one JSON value, which is many times faster than a row for each id. */
+export async function selectUnorderedIds(session: DatabaseSession, filter: AnimalFilter): Promise<string[]> {
+  const fromClause = toFromClause(filter, filter.searchText ? getFilterIndexName(filter) : 'animals_by_id');
+  const [idsJson] = await session.get<[string]>(sql`SELECT json_group_array(${animals.id}) ${fromClause}`);
+  return JSON.parse(idsJson) as string[];
+}
+
 export async function countMatchingAnimals(session: DatabaseSession, filter: AnimalFilter): Promise<number> {
+  if (filter.saleStatuses?.includes('not_for_sale')) {
+    // Subtracting the other statuses avoids a sale lookup for every animal.
+    const otherStatuses = listOtherStatuses(filter.saleStatuses);
+    const totalCount = await countMatchingAnimals(session, { ...filter, saleStatuses: [] });
+    if (otherStatuses.length === 0) return totalCount;
+    return totalCount - (await countMatchingAnimals(session, { ...filter, saleStatuses: otherStatuses }));
+  }
   const [matchCount] = await session.get<[number]>(sql`SELECT count(*) FROM (${toUnorderedRowIdQuery(filter)})`);
   return matchCount;
 }

@@ -5,7 +5,7 @@ import type { AnimalFilter } from '../domain/animals/animal-filter';
 import type { ReportCounts, ReportDetails } from '../domain/documents/report';
 import { requireRecord } from '../domain/failures/failure';
 import type { DatabaseSession } from '../services/database';
-import { toFilterCondition } from './animal-list-queries';
+import { toIndexedFilterCondition } from './animal-list-queries';
 import { animals, sales } from './schema';
 import { toIdSubquery } from './sql-fragments';
 
@@ -29,7 +29,7 @@ export async function selectReportCounts(session: DatabaseSession, filter: Anima
     })
     .from(animals)
     .leftJoin(sales, eq(sales.animalId, animals.id))
-    .where(toFilterCondition(filter))
+    .where(toIndexedFilterCondition(filter))
     .get();
   return requireRecord(counts);
 }

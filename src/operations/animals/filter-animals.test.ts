@@ -10,7 +10,7 @@ import { tagAnimals } from './tag-animals';
 
 async function createAnimals() {
   const { services, tree, addAnimal } = await createTestCollection();
-  const hazel = await addAnimal('Hazel', { sex: 'female', birthDate: '2024-04-27', registrationNo: 'HL-1788' });
+  const hazel = await addAnimal('Hazel', { sex: 'female', birthDate: '2025-04-27', registrationNo: 'HL-1788' });
   await addAnimal('Oakley', { sex: 'male', birthDate: '2019', isDeceased: true, isExternal: true, color: 'Sable' });
   const acorn = await addAnimal('Acorn', { sex: 'male', birthDate: '2025-01-02', breed: 'Mini Rex [*]' });
   const pixel = await addAnimal('Pixel', { speciesId: await findSpeciesId(services, 'cat') });
@@ -47,12 +47,22 @@ test.each([
   [{ searchText: 'sable' }, ['Oakley']],
   [{ searchText: '[*]' }, ['Acorn']],
   [{ searchText: '?' }, []],
-  [{ sortOrder: 'age' }, ['Acorn', 'Hazel', 'Oakley', 'Pixel']],
+  [{ sortOrder: 'age' }, ['Hazel', 'Acorn', 'Oakley', 'Pixel']],
   [{ sortOrder: 'newest', isDeceased: false }, ['Pixel', 'Acorn', 'Hazel']],
 ])('%j lists %j', async (filter, expectedNames) => {
   const { listNames } = await createAnimals();
 
   expect(await listNames(filter)).toEqual(expectedNames);
+});
+
+test.each([
+  [{ saleStatuses: ['not_for_sale'], sexes: ['male'] }, 1],
+  [{ saleStatuses: ['not_for_sale', 'sold'] }, 3],
+  [{ saleStatuses: ['not_for_sale', 'available', 'reserved', 'sold'] }, 4],
+])('the count of %j is %d', async (filter, expectedCount) => {
+  const { services, tree } = await createAnimals();
+
+  expect(await countFilteredAnimals(services, { ...filter, treeId: tree.id })).toBe(expectedCount);
 });
 
 test('filters by species', async () => {

@@ -1,4 +1,4 @@
-import { countMatchingAnimals, selectAnimalPage, selectMatchingIds } from '../../database/animal-list-queries';
+import { countMatchingAnimals, selectAnimalPage, selectUnorderedIds } from '../../database/animal-list-queries';
 import { selectTagsByAnimalId } from '../../database/tag-queries';
 import type { TaggedAnimalSummary } from '../../domain/animals/animal';
 import type { AnimalFilter } from '../../domain/animals/animal-filter';
@@ -30,6 +30,7 @@ export function countFilteredAnimals(services: Services, filter: AnimalFilter): 
   return services.database.runQuery((session) => countMatchingAnimals(session, filter));
 }
 
+/** The ids are in no particular order. */
 export function listAnimalIds(services: Services, filter: AnimalFilter): Promise<string[]> {
-  return services.database.runQuery((session) => selectMatchingIds(session, filter));
+  return services.database.runQuery((session) => selectUnorderedIds(session, filter));
 }

@@ -1,6 +1,6 @@
 import { createTestCollection } from '../../../test/builders';
 import { saveTag } from '../tags/save-tag';
-import { listAnimalIds, listAnimals } from './list-animals';
+import { listAnimals } from './list-animals';
 import { listSelectionTags, tagAnimals } from './tag-animals';
 
 /** Of three animals, the first and the last have the tag "Show". */
@@ -8,7 +8,7 @@ async function createTaggedAnimals() {
   const { services, tree } = await createTestCollection({ animalCount: 3 });
   const show = await saveTag(services, null, { name: 'Show', color: '#1F5740' });
   const pet = await saveTag(services, null, { name: 'Pet', color: '#AB3024' });
-  const ids = await listAnimalIds(services, { treeId: tree.id });
+  const ids = (await listAnimals(services, { treeId: tree.id })).animals.map(({ id }) => id);
   await tagAnimals(services, [ids[0], ids[2]], { [show.id]: true });
 
   async function listTagNames() {

@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Merge from 'lucide-react-native/icons/merge';
 import type { ReactElement } from 'react';
 
 import { ActionSheet, type SheetAction } from '../../components/action-sheet';
@@ -22,6 +24,16 @@ export function AnimalListMenu({ title, filter, onStartSelection }: AnimalListMe
   const actions: SheetAction[] = [
     { label: t('list.selection.start'), icon: ListChecks, onPress: onStartSelection },
     { label: t('report.title'), icon: FileText, onPress: () => router.navigate({ pathname: '/report', params }) },
+    {
+      label: t('transfer.spreadsheet.action'),
+      icon: FileSpreadsheet,
+      onPress: () => router.navigate({ pathname: '/spreadsheet-export', params }),
+    },
+    {
+      label: t('merge.duplicates.action'),
+      icon: Merge,
+      onPress: () => router.navigate({ pathname: '/duplicates', params: { treeId: filter.treeId } }),
+    },
   ];
   return <ActionSheet title={title} actions={actions} />;
 }

@@ -3,10 +3,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement } from 'react';
 
 import { AnimalRow } from '../../components/animal-row';
+import { BackupReminderCard } from '../../components/backup/backup-reminder-card';
 import { GroupedList } from '../../components/grouped-list';
 import { QueryContent } from '../../components/query-content';
 import type { TaggedAnimalSummary } from '../../domain/animals/animal';
-import { type AnimalFilter, countCriteria } from '../../domain/animals/animal-filter';
+import { type AnimalFilter, countCriteria, isRestricted } from '../../domain/animals/animal-filter';
 import { useAnimalList } from '../../hooks/use-animal-list';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { Button } from '../../ui/button';
@@ -63,6 +64,7 @@ export const AnimalResults = memo(function AnimalResults({
           <GroupedList
             items={animals}
             scrollResetKey={filter}
+            ListHeaderComponent={isRestricted(filter) ? null : BackupReminderCard}
             onEndReached={loadNextPage}
             renderRow={(animal) => (
               <ResultRow animal={animal} isSelected={selectedIds?.has(animal.id)} onToggle={toggleAnimal} />

@@ -1,9 +1,9 @@
-import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 
+import { CloseHeader } from '../../components/close-header';
 import { ProgressState } from '../../components/progress-state';
 import { QueryContent } from '../../components/query-content';
 import type { AnimalFilter } from '../../domain/animals/animal-filter';
@@ -17,9 +17,7 @@ import { useOperationQuery } from '../../hooks/use-operation-query';
 import { previewReport } from '../../operations/report/preview-report';
 import { shareReport } from '../../operations/report/share-report';
 import { Button } from '../../ui/button';
-import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollContent } from '../../ui/scroll-content';
 import { BreederProfileRow } from './breeder-profile-row';
 import { PaperSizeSection } from './paper-size-section';
@@ -30,7 +28,6 @@ import { ReportScopeSection } from './report-scope-section';
 function ReportForm({ listFilter }: { listFilter: AnimalFilter }): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const router = useRouter();
   const scopes = listReportScopes(listFilter);
   const [scope, setScope] = useState(scopes[0]);
   const [privateColumns, setPrivateColumns] = useState<readonly PrivateColumn[]>([]);
@@ -52,8 +49,7 @@ function ReportForm({ listFilter }: { listFilter: AnimalFilter }): ReactElement 
     sharing.cancel();
   }
 
-  const closeButton = <IconButton icon={X} label={t('common.close')} onPress={() => router.back()} />;
-  const header = <ScreenHeader title={t('report.title')} leading={closeButton} />;
+  const header = <CloseHeader title={t('report.title')} />;
   if (sharing.isPending && !isCancelled) {
     return (
       <Screen header={header}>
