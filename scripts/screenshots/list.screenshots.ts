@@ -6,8 +6,6 @@ test('filters and selection', async ({ app, page, t, captureScreen }) => {
   const pressButton = (name: string): Promise<void> => page.getByRole('button', { name, exact: true }).last().click();
   await app.openApp(SAMPLE);
   await page.getByText('Acorn').waitFor();
-  await captureScreen('backup-reminder');
-  await pressButton(t('backup.reminder.dismiss'));
   await captureScreen('all');
   await pressButton(t('list.filter.title'));
   await page.getByRole('radio', { name: t('list.sort.age') }).click();
