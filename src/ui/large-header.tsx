@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
-import { Text } from './text';
+import { MAX_HEADER_FONT_SCALE, Text } from './text';
 import { sizes, spacing } from './tokens';
 import { Touchable } from './touchable';
 
@@ -12,6 +12,8 @@ const MAX_DISPLAY_TITLE_LENGTH = 16;
 
 interface LargeHeaderProps {
   title: string;
+  /** Sets a short title in the smaller variant too. */
+  isCompact?: boolean;
   subtitle?: string;
   onTitlePress?: () => void;
   titleAccessibilityHint?: string;
@@ -20,6 +22,7 @@ interface LargeHeaderProps {
 
 export function LargeHeader({
   title,
+  isCompact = false,
   subtitle,
   onTitlePress,
   titleAccessibilityHint,
@@ -28,7 +31,7 @@ export function LargeHeader({
   const heading = (
     <Text
       role="heading"
-      variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+      variant={isCompact || title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
       numberOfLines={2}
       style={styles.title}
     >
@@ -47,7 +50,7 @@ export function LargeHeader({
           <View style={styles.titleRow}>{heading}</View>
         )}
         {subtitle ? (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

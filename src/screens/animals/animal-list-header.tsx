@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useTreeSwitcher } from '../../components/tree-switcher';
 import { FREE_TIER_LIMITS } from '../../domain/premium/limits';
@@ -10,6 +11,11 @@ import { useLocalizer } from '../../hooks/use-localizer';
 import { joinDetails } from '../../i18n/animal-text';
 import { IconButton } from '../../ui/icon-button';
 import { LargeHeader } from '../../ui/large-header';
+
+/** The margins, the chevron and both buttons. */
+const RESERVED_WIDTH = 162;
+/** The average in the `display` text variant. */
+const CHARACTER_WIDTH = 17.5;
 
 interface AnimalListHeaderProps {
   tree: TreeSummary;
@@ -21,6 +27,7 @@ export function AnimalListHeader({ tree, onAddAnimal, onOpenMenu }: AnimalListHe
   const { t } = useLocalizer();
   const openTreeSwitcher = useTreeSwitcher();
   const { trees, isPremium } = useAppState();
+  const { width, fontScale } = useWindowDimensions();
   const usedCount = trees.reduce((sum, { animalCount }) => sum + animalCount, 0);
   const subtitle =
     isPremium || usedCount > FREE_TIER_LIMITS.animals
@@ -33,6 +40,7 @@ export function AnimalListHeader({ tree, onAddAnimal, onOpenMenu }: AnimalListHe
   return (
     <LargeHeader
       title={tree.name}
+      isCompact={tree.name.length * CHARACTER_WIDTH * fontScale > width - RESERVED_WIDTH}
       subtitle={subtitle}
       titleAccessibilityHint={t('animals.list.switchTree')}
       onTitlePress={openTreeSwitcher}

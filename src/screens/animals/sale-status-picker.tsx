@@ -41,7 +41,7 @@ export function SaleStatusPicker({ selectedStatus, onSelect }: SaleStatusPickerP
             onPress={() => onSelect(status)}
             style={[surfaceStyle, styles.option, isLargeText && styles.fullWidth, isSelected && selectedStyle]}
           >
-            <Icon icon={SALE_APPEARANCES[status].icon} size={20} color={isSelected ? foreground : 'textMuted'} />
+            <Icon icon={SALE_APPEARANCES[status].icon} size={18} color={isSelected ? foreground : 'textMuted'} />
             <Text variant="control" style={styles.label}>
               {t(`sales.status.${status}`)}
             </Text>
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     minHeight: sizes.button,
     paddingVertical: spacing.sm,
     paddingStart: spacing.md,

@@ -34,7 +34,7 @@ function SaleForm({ sale }: { sale: Sale }): ReactElement {
   }
 
   return (
-    <FormScreen title={t('sales.details')} onSave={submitForm} isSaving={isSaving}>
+    <FormScreen title={t('sales.title')} onSave={submitForm} isSaving={isSaving}>
       <FormTextField
         form={form}
         name="priceText"
@@ -65,7 +65,7 @@ export function SaleEditScreen(): ReactElement {
   const { t } = useLocalizer();
   const { animalId } = useLocalSearchParams<{ animalId: string }>();
   return (
-    <FormLoader title={t('sales.details')} query={useSale(animalId)}>
+    <FormLoader title={t('sales.title')} query={useSale(animalId)}>
       {(sale) => <SaleForm sale={sale} />}
     </FormLoader>
   );

@@ -32,7 +32,7 @@ export const animals: typeof english.animals = {
     livingCount_one: '{{count, number}} lebend',
     livingCount_other: '{{count, number}} lebend',
     freeUsage: '{{usedCount, number}} von {{limit, number}} kostenlosen Tieren',
-    searchPlaceholder: 'Name, Nummer oder Chip',
+    searchPlaceholder: 'Name, Nr. oder Chip',
     emptyTitle: 'Noch keine Tiere',
     emptyMessage: 'Beginne mit einem Tier aus deinem Bestand. Die Eltern kannst du gleich danach ergänzen.',
     noMatchesMessage: 'Prüfe die Schreibweise oder suche mit weniger Wörtern.',

@@ -19,6 +19,7 @@ export const sales: typeof english.sales = {
   buyerNotePlaceholder: 'Name, Telefon, Anzahlung, Abholtag',
   privacy: 'Preise und Käufernotizen stehen nie auf Ahnentafeln.',
   priceIn: 'Preis in {{currency}}',
+  title: 'Verkauf',
 };
 
 export const salesFailures: typeof english.salesFailures = {

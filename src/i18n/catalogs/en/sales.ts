@@ -17,6 +17,7 @@ export const sales = {
   buyerNotePlaceholder: 'Name, phone, deposit, collection day',
   privacy: 'Prices and buyer notes are never printed on certificates.',
   priceIn: 'Price in {{currency}}',
+  title: 'Sale',
 };
 
 export const salesFailures = {

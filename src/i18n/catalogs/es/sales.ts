@@ -19,6 +19,7 @@ export const sales: typeof english.sales = {
   buyerNotePlaceholder: 'Nombre, teléfono, señal, día de recogida',
   privacy: 'Los precios y las notas del comprador nunca aparecen en los certificados.',
   priceIn: 'Precio en {{currency}}',
+  title: 'Venta',
 };
 
 export const salesFailures: typeof english.salesFailures = {

@@ -19,6 +19,7 @@ export const sales: typeof english.sales = {
   buyerNotePlaceholder: 'Nom, téléphone, acompte, jour du départ',
   privacy: 'Les prix et les notes sur l’acheteur ne figurent jamais sur les certificats.',
   priceIn: 'Prix en {{currency}}',
+  title: 'Vente',
 };
 
 export const salesFailures: typeof english.salesFailures = {

@@ -32,7 +32,7 @@ export const animals: typeof english.animals = {
     livingCount_one: '{{count, number}} in vita',
     livingCount_other: '{{count, number}} in vita',
     freeUsage: '{{usedCount, number}} di {{limit, number}} animali gratuiti',
-    searchPlaceholder: 'Nome, numero o microchip',
+    searchPlaceholder: 'Nome, numero o chip',
     emptyTitle: 'Ancora nessun animale',
     emptyMessage: 'Inizia da uno dei tuoi animali. Potrai aggiungere i genitori subito dopo.',
     noMatchesMessage: 'Controlla l’ortografia o usa meno parole.',

@@ -19,6 +19,7 @@ export const sales: typeof english.sales = {
   buyerNotePlaceholder: 'Nome, telefono, caparra, giorno del ritiro',
   privacy: 'Prezzi e note sull’acquirente non compaiono mai sui certificati.',
   priceIn: 'Prezzo in {{currency}}',
+  title: 'Vendita',
 };
 
 export const salesFailures: typeof english.salesFailures = {

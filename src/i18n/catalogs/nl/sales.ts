@@ -19,6 +19,7 @@ export const sales: typeof english.sales = {
   buyerNotePlaceholder: 'Naam, telefoon, aanbetaling, ophaaldag',
   privacy: 'Prijzen en notities over kopers staan nooit op certificaten.',
   priceIn: 'Prijs in {{currency}}',
+  title: 'Verkoop',
 };
 
 export const salesFailures: typeof english.salesFailures = {

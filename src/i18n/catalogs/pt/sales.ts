@@ -19,6 +19,7 @@ export const sales: typeof english.sales = {
   buyerNotePlaceholder: 'Nome, telefone, sinal, dia da retirada',
   privacy: 'Preços e notas do comprador nunca aparecem nos certificados.',
   priceIn: 'Preço em {{currency}}',
+  title: 'Venda',
 };
 
 export const salesFailures: typeof english.salesFailures = {
