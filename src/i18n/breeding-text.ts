@@ -33,8 +33,10 @@ export function describeDueDate({ t, formatNearDate }: Localizer, dueDate: IsoDa
   return t(dueDate < today ? 'breeding.due.past' : 'breeding.due.future', { date: formatNearDate(dueDate, today) });
 }
 
+/** Its spaces are non-breaking, so that both counts wrap to the next line together. */
 export function describeLitterCounts({ t }: Localizer, { bornCount, aliveCount }: Litter): string {
-  return joinDetails([t('litters.bornCount', { count: bornCount }), t('litters.aliveCount', { count: aliveCount })]);
+  const counts = [t('litters.bornCount', { count: bornCount }), t('litters.aliveCount', { count: aliveCount })];
+  return joinDetails(counts).replace(/ /g, '\u00a0');
 }
 
 /** Returns the age of a litter while it is counted in days or weeks, and null afterwards. */

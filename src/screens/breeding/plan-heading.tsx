@@ -18,7 +18,7 @@ function Countdown({ gestation: { remainingDays, progress, isOverdue } }: { gest
   if (remainingDays === 0) {
     return (
       <ProgressRing progress={progress} label={t('breeding.due.today')}>
-        <Text variant="display" style={styles.centered}>
+        <Text variant="title" style={styles.centered}>
           {t('breeding.due.today')}
         </Text>
       </ProgressRing>

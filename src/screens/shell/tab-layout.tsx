@@ -36,7 +36,7 @@ export function TabLayout(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: { fontFamily: fontFamilies.medium, fontWeight: 'normal', fontSize: 11, lineHeight: 16 },
+        tabBarLabelStyle: { fontFamily: fontFamilies.medium, fontWeight: 'normal', fontSize: 10, lineHeight: 16 },
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
