@@ -56,14 +56,14 @@ async function inspectImport(services: TestServices, filePath: string): Promise<
     return { animals: [], warnings: [], questions: [`${localizer.t('importing.question.sheet')} (${sheetNames})`] };
   }
   const { request, questions } = await proposeImport(services, sheet);
-  const { treeId, warnings } = await importAnimals(services, UNMONITORED, request);
+  const { treeId, warnings, skippedRows } = await importAnimals(services, UNMONITORED, request);
   return {
     animals: reportAnimals(await readTreeAnimals(services, treeId)),
     warnings: [
       ...warnings
         .map((warning) => describeWarning(localizer, warning))
         .map(({ title, message }) => `${title}: ${message}`),
-      ...request.table.skippedRows.map((row) => describeSkippedRow(localizer, row)),
+      ...skippedRows.map((row) => describeSkippedRow(localizer, row)),
     ],
     questions: questions
       .filter(({ kind }) => kind !== 'species')

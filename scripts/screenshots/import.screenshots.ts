@@ -109,7 +109,7 @@ test('import over the free limit', async ({ app, page, t, captureScreen }) => {
 
   // The import reads the entitlement between planning and writing, so it stays at that progress.
   await app.evaluateWithServices((services) => {
-    Object.assign(services.deviceStateStore, { readValue: () => new Promise(() => undefined) });
+    Object.assign(services.deviceStateStore, { getItem: () => new Promise(() => undefined) });
   });
   await findButton(page, t('importing.preview.import', { count: 2 })).click();
   await page.getByRole('progressbar', { name: t('importing.progress.importing') }).waitFor();

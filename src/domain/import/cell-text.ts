@@ -47,3 +47,13 @@ export function truncateText(text: string, maxLength: number): string {
     .replace(/[\ud800-\udbff]$/, '')
     .trim();
 }
+
+/** Returns `parseCell` with a cache, because a column repeats few distinct dates, sexes or weights. */
+export function memoizeParser<Value>(parseCell: (cell: string) => Value): (cell: string) => Value {
+  const results = new Map<string, { value: Value }>();
+  return (cell) => {
+    const result = results.get(cell) ?? { value: parseCell(cell) };
+    results.set(cell, result);
+    return result.value;
+  };
+}

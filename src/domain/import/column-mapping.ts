@@ -1,6 +1,6 @@
 import { type ColumnTarget, type HeaderMatch, isMarkingHeader, matchHeader } from './column-headers';
 import { decodeCustomHeader } from './own-format';
-import { listColumnValues, type Table } from './table';
+import { listColumnValues, type SheetRow, type Table } from './table';
 
 /** The target of each column of a table. */
 export type ColumnMapping = readonly ColumnTarget[];
@@ -46,6 +46,13 @@ export function assignTarget(mapping: ColumnMapping, columnIndex: number, target
 
 export function findColumnIndexes(mapping: ColumnMapping, targets: readonly ColumnTarget[]): number[] {
   return mapping.flatMap((target, columnIndex) => (targets.includes(target) ? [columnIndex] : []));
+}
+
+/** Skips the rows that have text only in columns that are left out, such as pre-numbered empty rows. */
+export function skipUnmappedRows(table: Table, mapping: ColumnMapping): Table {
+  const hasMappedText = ({ cells }: SheetRow): boolean => cells.some((cell, index) => cell !== '' && mapping[index] !== 'omitted');
+  const skippedRows = [...table.skippedRows, ...table.rows.filter((row) => !hasMappedText(row))];
+  return { ...table, rows: table.rows.filter(hasMappedText), skippedRows };
 }
 
 export interface ColumnSummary {

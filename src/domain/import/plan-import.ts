@@ -3,7 +3,7 @@ import { FailureError } from '../failures/failure';
 import { createStepMonitor, type ProgressMonitor } from '../progress';
 import type { Species } from '../species/species';
 import { applyStoredValues, type ImportMatch } from './apply-stored-values';
-import { hasIdentityColumn } from './column-mapping';
+import { hasIdentityColumn, skipUnmappedRows } from './column-mapping';
 import type { DraftAnimal } from './draft-animal';
 import { flagDuplicates } from './flag-duplicates';
 import type { ImportContext } from './import-context';
@@ -12,6 +12,7 @@ import { matchStoredAnimals } from './match-stored-animals';
 import { readRows } from './read-rows';
 import { repairConflicts } from './repair-conflicts';
 import { resolveParents } from './resolve-parents';
+import type { SheetRow } from './table';
 
 /** What an import writes, which is also what its preview shows. */
 export interface ImportPlan {
@@ -21,6 +22,7 @@ export interface ImportPlan {
   readonly newSpecies: readonly Species[];
   readonly newFields: readonly CustomField[];
   readonly warnings: readonly ImportWarning[];
+  readonly skippedRows: readonly SheetRow[];
 }
 
 function compareWarnings(first: ImportWarning, second: ImportWarning): number {
@@ -34,9 +36,10 @@ function listNewAnimals(drafts: readonly DraftAnimal[]): DraftAnimal[] {
   return drafts.filter((draft) => !draft.stored && (draft.rowNumber !== null || parents.has(draft)));
 }
 
-export async function planImport(context: ImportContext, monitor: ProgressMonitor): Promise<ImportPlan> {
-  if (context.table.rows.length === 0) throw new FailureError({ code: 'importNoRows' });
+export async function planImport(fullContext: ImportContext, monitor: ProgressMonitor): Promise<ImportPlan> {
+  const context = { ...fullContext, table: skipUnmappedRows(fullContext.table, fullContext.mapping) };
   if (!hasIdentityColumn(context.mapping)) throw new FailureError({ code: 'importNoNameColumn' });
+  if (context.table.rows.length === 0) throw new FailureError({ code: 'importNoRows' });
   const warnings: ImportWarning[] = [];
   const monitorStep = (start: number, end: number): ProgressMonitor => createStepMonitor(monitor, start, end);
 
@@ -53,5 +56,6 @@ export async function planImport(context: ImportContext, monitor: ProgressMonito
     newSpecies,
     newFields: [...newFields].sort((first, second) => first.sortOrder - second.sortOrder),
     warnings: warnings.sort(compareWarnings),
+    skippedRows: context.table.skippedRows,
   };
 }

@@ -2,15 +2,15 @@ import { type ProgressMonitor, reportProgress } from '../progress';
 
 const CHUNK_SIZE = 1000;
 
-/** Reports progress, and so allows cancellation, after each chunk of `items`. */
+/** Reports progress, and so allows cancellation, between chunks of `items`. */
 export async function processInChunks<Item>(
   items: readonly Item[],
   monitor: ProgressMonitor,
   processChunk: (chunk: Item[]) => Promise<void> | void,
 ): Promise<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += CHUNK_SIZE) {
+    if (startIndex > 0) await reportProgress(monitor, startIndex / items.length);
     await processChunk(items.slice(startIndex, startIndex + CHUNK_SIZE));
-    await reportProgress(monitor, Math.min((startIndex + CHUNK_SIZE) / items.length, 1));
   }
 }
 

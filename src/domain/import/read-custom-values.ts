@@ -6,7 +6,7 @@ import {
 } from '../custom-fields/custom-field-input';
 import { MAX_CUSTOM_TEXT_LENGTH, parseCustomValue } from '../custom-fields/custom-value';
 import { toNameKey } from '../text/name-key';
-import { isPlaceholder, toMatchKey, truncateText } from './cell-text';
+import { isPlaceholder, memoizeParser, toMatchKey, truncateText } from './cell-text';
 import { splitHeader } from './column-headers';
 import { findColumnIndexes } from './column-mapping';
 import { parseDateCell } from './date-cell';
@@ -15,12 +15,17 @@ import { decodeCustomHeader } from './own-format';
 import { getHeaderWeightUnit, removeGroupSeparator } from './questions';
 import { rejectCell, type RowReader } from './row-reader';
 
+interface FieldParser {
+  readonly field: CustomField;
+  readonly parseValue: (cell: string) => string | null;
+}
+
 interface CustomColumn {
   readonly columnIndex: number;
   readonly definition: CustomFieldDefinition;
   /** False if the file states no type, so that a stored field of any type can take the values. */
   readonly isTyped: boolean;
-  readonly fieldsBySpeciesId: Map<string, CustomField>;
+  readonly parsersBySpeciesId: Map<string, FieldParser>;
 }
 
 export interface CustomValueReader {
@@ -50,7 +55,7 @@ function describeColumn({ table, mapping }: ImportContext, columnIndex: number):
     columnIndex,
     definition: ownDefinition ?? { ...BLANK_CUSTOM_FIELD, label, type: isWeight ? 'weight' : 'text' },
     isTyped: ownDefinition !== null || isWeight,
-    fieldsBySpeciesId: new Map(),
+    parsersBySpeciesId: new Map(),
   };
 }
 
@@ -107,9 +112,16 @@ export function createCustomValueReader(context: ImportContext): CustomValueRead
       newFields.push(newField);
       return newField;
     }
-    const isTaken = columns.some(({ fieldsBySpeciesId }) => fieldsBySpeciesId.get(speciesId) === field);
+    const isTaken = columns.some(({ parsersBySpeciesId }) => parsersBySpeciesId.get(speciesId)?.field === field);
     const isUsable = !isTaken && (!column.isTyped || field.type === column.definition.type);
     return isUsable ? field : findOrAddField(column, speciesId, labelNumber + 1);
+  }
+
+  function addParser(column: CustomColumn, speciesId: string): FieldParser {
+    const field = findOrAddField(column, speciesId, 1);
+    const parser = { field, parseValue: memoizeParser((cell) => parseCell(context, column.columnIndex, field, cell)) };
+    column.parsersBySpeciesId.set(speciesId, parser);
+    return parser;
   }
 
   function readCustomValues(reader: RowReader): CustomValues {
@@ -118,9 +130,8 @@ export function createCustomValueReader(context: ImportContext): CustomValueRead
     for (const column of columns) {
       const text = reader.cells[column.columnIndex] ?? '';
       if (isMissingValue(context, column, text)) continue;
-      const field = column.fieldsBySpeciesId.get(speciesId) ?? findOrAddField(column, speciesId, 1);
-      column.fieldsBySpeciesId.set(speciesId, field);
-      const value = parseCell(context, column.columnIndex, field, text);
+      const { field, parseValue } = column.parsersBySpeciesId.get(speciesId) ?? addParser(column, speciesId);
+      const value = parseValue(text);
       const warningCode = text.length > MAX_CUSTOM_TEXT_LENGTH ? 'valueTooLong' : 'unreadableValue';
       if (value === null) rejectCell(reader, { target: 'custom', label: field.label, text }, warningCode);
       else values[field.id] = value;

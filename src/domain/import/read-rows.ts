@@ -1,10 +1,10 @@
-import type { ParentRole, Sex } from '../animals/animal';
+import type { ParentRole } from '../animals/animal';
 import { MAX_ANIMAL_TEXT_LENGTHS } from '../animals/animal-input';
 import type { CustomField } from '../custom-fields/custom-field';
 import { FailureError, ValidationError } from '../failures/failure';
 import type { ProgressMonitor } from '../progress';
 import type { Species } from '../species/species';
-import { toMatchKey, truncateText } from './cell-text';
+import { memoizeParser, toMatchKey, truncateText } from './cell-text';
 import { parseBooleanWord, parseDeceasedWord, parseSexWord } from './cell-words';
 import { parseDateCell } from './date-cell';
 import { createBlankDraft, type DraftAnimal, type Identifiers } from './draft-animal';
@@ -63,18 +63,12 @@ function createImportKey(reader: RowReader): string {
   return `row:${name ?? ''}|${details}`;
 }
 
-function readSex(reader: RowReader): Sex {
-  const codedSex = reader.context.answers[`sexCode:${toMatchKey(getCell(reader, 'sex'))}`];
-  return codedSex ?? readValue(reader, 'sex', parseSexWord) ?? 'unknown';
-}
-
 function parseDeceased(text: string): boolean | null {
   return parseBooleanWord(text) ?? parseDeceasedWord(text);
 }
 
 function readLife(reader: RowReader): void {
-  const { context, draft } = reader;
-  const parseDate = (text: string): string | null => parseDateCell(text, context.answers.dateOrder, context.today);
+  const { draft, parseDate } = reader;
   // A column of death dates can say "yes" where the date is unknown.
   const death = readValue(reader, 'deathDate', (text) => parseDate(text) ?? parseDeceased(text));
   const status = readText(reader, 'status');
@@ -90,10 +84,11 @@ function parseTagNames(text: string): string[] | null {
 }
 
 function readAnimalFields(reader: RowReader): void {
-  const { draft } = reader;
+  const { draft, parseSex } = reader;
   readIdentity(reader);
   readLife(reader);
-  draft.sex = readSex(reader);
+  // A sex code such as 0 would otherwise count as a placeholder.
+  draft.sex = parseSex(getCell(reader, 'sex')) ?? readValue(reader, 'sex', parseSex) ?? 'unknown';
   draft.breed = readValue(reader, 'breed', (text) => fitText(reader, 'breed', text));
   draft.color = readValue(reader, 'color', (text) => fitText(reader, 'color', text));
   draft.isExternal = readValue(reader, 'isExternal', parseBooleanWord) ?? false;
@@ -111,14 +106,17 @@ export async function readRows(
 ): Promise<RowDrafts> {
   const { resolveSpeciesId, newSpecies } = createSpeciesResolver(context);
   const { readCustomValues, newFields } = createCustomValueReader(context);
+  const { answers, today } = context;
+  const parseDate = memoizeParser((cell) => parseDateCell(cell, answers.dateOrder, today));
+  const parseSex = memoizeParser((cell) => answers[`sexCode:${toMatchKey(cell)}`] ?? parseSexWord(cell));
   const hasSales = SALE_TARGETS.some((target) => context.mapping.includes(target));
   const drafts: DraftAnimal[] = [];
   const tagNames = new Set<string>();
 
   await processEach(context.table.rows, monitor, ({ rowNumber, cells }) => {
     const draft = createBlankDraft(context.treeId, '');
-    const reader = { context, cells, draft, warnings };
-    const speciesId = readValue(reader, 'species', resolveSpeciesId) ?? context.answers.speciesId;
+    const reader = { context, cells, draft, warnings, parseDate, parseSex };
+    const speciesId = readValue(reader, 'species', resolveSpeciesId) ?? answers.speciesId;
     if (!speciesId) throw new ValidationError({ field: 'speciesId', failure: { code: 'required' } });
     draft.speciesId = speciesId;
     draft.rowNumber = rowNumber;

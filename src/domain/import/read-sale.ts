@@ -3,7 +3,6 @@ import { isCurrencyCode, toPriceMinor } from '../sales/price';
 import { parseDecimalText } from '../text/decimal-text';
 import { MAX_NOTES_LENGTH } from '../validation/field-schemas';
 import { parseSaleStatusWord } from './cell-words';
-import { parseDateCell } from './date-cell';
 import type { DraftSale } from './draft-animal';
 import { removeGroupSeparator } from './questions';
 import { getCell, readValue, type RowReader } from './row-reader';
@@ -28,7 +27,7 @@ function parsePrice(text: string, currency: string, decimalSeparator: string): n
 
 /** Returns null if the row says nothing about a sale. */
 export function readSale(reader: RowReader): DraftSale | null {
-  const { answers, defaultCurrency, today } = reader.context;
+  const { answers, defaultCurrency } = reader.context;
   const status = readValue(reader, 'saleStatus', parseSaleStatusWord) ?? parseSaleStatusWord(getCell(reader, 'status'));
   const currency =
     readValue(reader, 'currency', (text) => parseCurrency(text, defaultCurrency)) ??
@@ -37,7 +36,7 @@ export function readSale(reader: RowReader): DraftSale | null {
   const priceMinor = readValue(reader, 'price', (text) => parsePrice(text, currency, answers.decimalSeparator ?? '.'));
   const buyerNote = readValue(reader, 'buyerNote', (text) => (text.length <= MAX_NOTES_LENGTH ? text : null));
   const saleDate = readValue(reader, 'saleDate', (text) => {
-    const date = parseDateCell(text, answers.dateOrder, today);
+    const date = reader.parseDate(text);
     return date && isIsoDate(date) ? date : null;
   });
   if ((status ?? priceMinor ?? buyerNote ?? saleDate) === null) return null;

@@ -1,3 +1,5 @@
+import type { Sex } from '../animals/animal';
+import type { PartialDate } from '../dates/partial-date';
 import { isFormulaError, isPlaceholder } from './cell-text';
 import type { ColumnTarget } from './column-headers';
 import type { DraftAnimal } from './draft-animal';
@@ -10,9 +12,11 @@ export interface RowReader {
   readonly cells: readonly string[];
   readonly draft: DraftAnimal;
   readonly warnings: ImportWarning[];
+  readonly parseDate: (cell: string) => PartialDate | null;
+  readonly parseSex: (cell: string) => Sex | null;
 }
 
-const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 
 export function rejectCell(
   { draft, warnings }: RowReader,
@@ -28,8 +32,10 @@ export function getCell({ context, cells }: RowReader, target: ColumnTarget): st
   const columnIndex = context.mapping.indexOf(target);
   if (columnIndex === -1) return '';
   const cell = cells[columnIndex] ?? '';
+  if (context.table.isOwnFormat || PRINTABLE_ASCII_PATTERN.test(cell)) return cell;
   // macOS can store an accent as a character of its own.
-  return !context.table.isOwnFormat && NON_ASCII_PATTERN.test(cell) ? cell.normalize('NFC') : cell;
+  const text = cell.normalize('NFC');
+  return target === 'notes' || target === 'buyerNote' ? text : text.replace(/\s+/g, ' ');
 }
 
 /** Returns null for a placeholder or a formula error. The app's own format has neither. */

@@ -3,9 +3,8 @@ import { insertSpecies } from '../../database/species-queries';
 import { selectTree } from '../../database/tree-queries';
 import { requireRecord } from '../../domain/failures/failure';
 import { groupByKey } from '../../domain/import/group-by-key';
-import type { ImportWarning } from '../../domain/import/import-warning';
 import type { ImportPlan } from '../../domain/import/plan-import';
-import { createStepMonitor, type ProgressMonitor } from '../../domain/progress';
+import { createStepMonitor, type ProgressMonitor, reportProgress } from '../../domain/progress';
 import type { Tree } from '../../domain/trees/tree';
 import type { DatabaseSession } from '../../services/database';
 import type { Services } from '../../services/services';
@@ -14,12 +13,11 @@ import { writeNewTree } from '../trees/create-tree';
 import { type ImportRequest, prepareImport } from './prepare-import';
 import { writeImportPlan } from './write-import-plan';
 
-export interface ImportResult {
+export interface ImportResult extends Pick<ImportPlan, 'warnings' | 'skippedRows'> {
   readonly treeId: string;
   readonly treeName: string;
   readonly newCount: number;
   readonly matchedCount: number;
-  readonly warnings: readonly ImportWarning[];
 }
 
 function findCommonestSpeciesId({ newAnimals }: ImportPlan): string {
@@ -54,12 +52,14 @@ export function importAnimals(
     if (plan.newSpecies.length > 0) await insertSpecies(transaction, [...plan.newSpecies]);
     const tree = await writeDestination(services, transaction, request, plan);
     await writeImportPlan(services, transaction, { plan, treeId: tree.id }, createStepMonitor(monitor, 0.4, 1));
+    await reportProgress(monitor, 1);
     return {
       treeId: tree.id,
       treeName: tree.name,
       newCount: plan.newAnimals.length,
       matchedCount: plan.matches.length,
       warnings: plan.warnings,
+      skippedRows: plan.skippedRows,
     };
   });
 }

@@ -21,7 +21,8 @@ export function ChangesSection({ preview: { request, plan } }: { preview: Import
   const { table, mapping } = request;
   const columns = useMemo(() => summarizeColumns(table), [table]);
   const omittedColumns = columns.filter(({ columnIndex }) => mapping[columnIndex] === 'omitted');
-  const skippedRows = table.skippedRows.slice(0, MAX_LISTED_ROW_COUNT).map((row) => describeSkippedRow(localizer, row));
+  const skippedRows = plan.skippedRows.slice(0, MAX_LISTED_ROW_COUNT).map((row) => describeSkippedRow(localizer, row));
+  if (plan.skippedRows.length > MAX_LISTED_ROW_COUNT) skippedRows.push('…');
   const changes = [
     { key: 'newSpecies', icon: PawPrint, text: plan.newSpecies.map(({ name }) => name).join(' · ') },
     { key: 'newFields', icon: ListPlus, text: [...new Set(plan.newFields.map(({ label }) => label))].join(' · ') },
