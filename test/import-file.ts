@@ -22,9 +22,9 @@ interface FileOptions {
 interface RequestOptions {
   /** The default is a new tree. */
   readonly treeId?: string;
-  /** The species defaults to Dog, and every other question stays unanswered. */
+  /** The species defaults to Dog, and the values behind every other question stay unknown. */
   readonly answers?: ImportAnswers;
-  readonly separateKeys?: readonly string[];
+  readonly fieldLabels?: ImportRequest['fieldLabels'];
 }
 
 export async function createTestLocalizer(services: TestServices): Promise<Localizer> {
@@ -43,16 +43,19 @@ export async function pickFile(
 export async function proposeImport(
   services: TestServices,
   sheet: Sheet,
-  { treeId, answers, separateKeys = [] }: RequestOptions = {},
+  { treeId, answers, fieldLabels = {} }: RequestOptions = {},
 ): Promise<{ request: ImportRequest; questions: ImportQuestion[] }> {
   const table = findTable(sheet);
   const mapping = proposeMapping(table);
   const { questions, settledAnswers } = inspectTable(table, mapping, getToday(services));
+  const defaultAnswers: ImportAnswers = { speciesId: await findSpeciesId(services, 'dog') };
+  for (const question of questions) if (question.kind === 'sexCode') defaultAnswers[question.id] = 'unknown';
   const request = {
     table,
     mapping,
-    answers: { speciesId: await findSpeciesId(services, 'dog'), ...answers, ...settledAnswers },
-    separateKeys,
+    fieldLabels,
+    answers: { ...defaultAnswers, ...answers, ...settledAnswers },
+    separateKeys: [],
     treeId: treeId ?? null,
     newTreeName: 'Imported',
     localizer: await createTestLocalizer(services),

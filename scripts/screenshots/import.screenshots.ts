@@ -34,6 +34,7 @@ async function chooseFile(button: Locator, name: string, buffer: Buffer): Promis
 
 test('import of a workbook with questions', async ({ app, page, t, captureScreen }) => {
   await app.openApp({ route: '/trees', hasSample: true, hasPremium: true });
+  await captureScreen('entry');
   await page.getByRole('button', { name: t('importing.action') }).click();
   await page.getByText(t('importing.pick.title')).waitFor();
   await captureScreen('pick');
@@ -48,9 +49,10 @@ test('import of a workbook with questions', async ({ app, page, t, captureScreen
 
   await page.getByRole('button', { name: /^Herd/ }).click();
   await captureScreen('questions');
-  for (const answer of [t('speciesNames.rabbit'), t('animals.sex.unknown'), 'kg'])
-    await findButton(page, answer).click();
-  await page.getByRole('button', { name: t('importing.question.dayMonthYear') }).click();
+  await findButton(page, t('speciesNames.rabbit')).click();
+  for (const name of [t('importing.question.dayMonthYear'), t('animals.sex.unknown'), 'kg']) {
+    await page.getByRole('radio', { name }).click();
+  }
   await page.getByRole('button', { name: /^Name:/ }).scrollIntoViewIfNeeded();
   await captureScreen('answers');
   await page.getByText(t('importing.mapping.columnsHint')).scrollIntoViewIfNeeded();
@@ -84,6 +86,9 @@ test('import into a tree that has the animals', async ({ app, page, t, captureSc
   await findButton(page, t('importing.mapping.preview')).click();
   await page.getByText(t('importing.matches.hint')).waitFor();
   await captureScreen('matches');
+  await findButton(page, t('importing.showAll')).click();
+  await captureScreen('all-matches');
+  await findButton(page, t('common.close')).click();
 
   await findButton(page, t('importing.preview.fillOnly')).click();
   await page.getByText(t('importing.result.title')).waitFor();

@@ -94,16 +94,16 @@ export function createNoteLine(localizer: Localizer, rejected: RejectedValue): s
 export function describeDifference(
   localizer: Localizer,
   { target, customField, storedText, fileText }: Difference,
-): string {
+): { field: string; storedValue: string; fileValue: string } {
   const formatText = (text: string): string =>
     abbreviateText(
       customField ? formatCustomValue(localizer, customField, text) : formatValue(localizer, target, text),
     );
-  return localizer.t('importing.matches.difference', {
+  return {
     field: describeField(localizer, { target, label: customField?.label }),
     storedValue: formatText(storedText),
     fileValue: formatText(fileText),
-  });
+  };
 }
 
 export function describeQuestion({ t }: Localizer, question: ImportQuestion): string {

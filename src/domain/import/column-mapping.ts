@@ -50,7 +50,8 @@ export function findColumnIndexes(mapping: ColumnMapping, targets: readonly Colu
 
 /** Skips the rows that have text only in columns that are left out, such as pre-numbered empty rows. */
 export function skipUnmappedRows(table: Table, mapping: ColumnMapping): Table {
-  const hasMappedText = ({ cells }: SheetRow): boolean => cells.some((cell, index) => cell !== '' && mapping[index] !== 'omitted');
+  const hasMappedText = ({ cells }: SheetRow): boolean =>
+    cells.some((cell, index) => cell !== '' && mapping[index] !== 'omitted');
   const skippedRows = [...table.skippedRows, ...table.rows.filter((row) => !hasMappedText(row))];
   return { ...table, rows: table.rows.filter(hasMappedText), skippedRows };
 }

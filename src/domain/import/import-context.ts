@@ -11,6 +11,8 @@ import type { Table } from './table';
 export interface ImportSource {
   readonly table: Table;
   readonly mapping: ColumnMapping;
+  /** By column index, the label of a stored custom field that takes the values. The default is the header. */
+  readonly fieldLabels: Readonly<Record<number, string | undefined>>;
   readonly answers: ImportAnswers;
   /** The import keys of the animals that are added although their name matches a stored animal. */
   readonly separateKeys: readonly string[];

@@ -1,15 +1,26 @@
 import fc from 'fast-check';
 
-import { decodeCustomHeader, decodeTagNames, encodeCustomHeader, encodeTagNames, escapeFormula, getPortableId, unescapeFormula } from './own-format';
+import {
+  decodeCustomHeader,
+  decodeTagNames,
+  encodeCustomHeader,
+  encodeTagNames,
+  escapeFormula,
+  getPortableId,
+  unescapeFormula,
+} from './own-format';
 
-const specialText = fc.string({ unit: fc.constantFrom(...'\'=+-@\\,;a'), minLength: 1 });
+const specialText = fc.string({ unit: fc.constantFrom(..."'=+-@\\,;a"), minLength: 1 });
 
 test.each(['=1+1', '+49 30', '-5', '@home'])('escapeFormula makes %s text', (text) => {
   expect(escapeFormula(text)).toBe(`'${text}`);
 });
 
 test('unescapeFormula reverses escapeFormula', () => {
-  fc.assert(fc.property(specialText, (text) => unescapeFormula(escapeFormula(text)) === text), { seed: 1 });
+  fc.assert(
+    fc.property(specialText, (text) => unescapeFormula(escapeFormula(text)) === text),
+    { seed: 1 },
+  );
 });
 
 test('decodeTagNames reverses encodeTagNames', () => {
@@ -22,7 +33,14 @@ test('decodeTagNames reverses encodeTagNames', () => {
 });
 
 test('decodeCustomHeader reverses encodeCustomHeader', () => {
-  const field = { label: 'Coat {x}', species: 'rabbit', type: 'choice', unit: null, choices: ['Rex', '"Satin"'], showOnCertificate: true };
+  const field = {
+    label: 'Coat {x}',
+    species: 'rabbit',
+    type: 'choice',
+    unit: null,
+    choices: ['Rex', '"Satin"'],
+    showOnCertificate: true,
+  };
   expect(decodeCustomHeader(encodeCustomHeader(field))).toEqual(field);
 });
 

@@ -46,11 +46,12 @@ function hasMeaningfulIds({ table, mapping }: ImportContext): boolean {
   });
 }
 
-function describeColumn({ table, mapping }: ImportContext, columnIndex: number): CustomColumn {
+function describeColumn({ table, mapping, fieldLabels }: ImportContext, columnIndex: number): CustomColumn {
   const header = table.headers[columnIndex] ?? '';
-  const ownDefinition = table.isOwnFormat ? decodeCustomHeader(header) : null;
+  const chosenLabel = fieldLabels[columnIndex];
+  const ownDefinition = table.isOwnFormat && !chosenLabel ? decodeCustomHeader(header) : null;
   const isWeight = mapping[columnIndex] === 'weight';
-  const label = isWeight && getHeaderWeightUnit(header) ? splitHeader(header).label : header;
+  const label = chosenLabel ?? (isWeight && getHeaderWeightUnit(header) ? splitHeader(header).label : header);
   return {
     columnIndex,
     definition: ownDefinition ?? { ...BLANK_CUSTOM_FIELD, label, type: isWeight ? 'weight' : 'text' },

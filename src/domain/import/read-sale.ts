@@ -1,3 +1,4 @@
+import type { IsoDate } from '../dates/iso-date';
 import { isIsoDate } from '../dates/partial-date';
 import { isCurrencyCode, toPriceMinor } from '../sales/price';
 import { parseDecimalText } from '../text/decimal-text';
@@ -5,7 +6,7 @@ import { MAX_NOTES_LENGTH } from '../validation/field-schemas';
 import { parseSaleStatusWord } from './cell-words';
 import type { DraftSale } from './draft-animal';
 import { removeGroupSeparator } from './questions';
-import { getCell, readValue, type RowReader } from './row-reader';
+import { getCell, readValue, rejectCell, type RowReader } from './row-reader';
 
 export const SALE_TARGETS = ['saleStatus', 'status', 'price', 'saleDate', 'buyerNote'] as const;
 
@@ -25,6 +26,14 @@ function parsePrice(text: string, currency: string, decimalSeparator: string): n
   return price === null ? null : toPriceMinor(price, currency);
 }
 
+function readSaleDate(reader: RowReader): IsoDate | null {
+  const date = readValue(reader, 'saleDate', reader.parseDate);
+  if (date === null) return null;
+  const rejected = { target: 'saleDate', text: date } as const;
+  if (!isIsoDate(date)) return rejectCell(reader, rejected);
+  return date > reader.context.today ? rejectCell(reader, rejected, 'futureDate') : date;
+}
+
 /** Returns null if the row says nothing about a sale. */
 export function readSale(reader: RowReader): DraftSale | null {
   const { answers, defaultCurrency } = reader.context;
@@ -35,10 +44,7 @@ export function readSale(reader: RowReader): DraftSale | null {
     defaultCurrency;
   const priceMinor = readValue(reader, 'price', (text) => parsePrice(text, currency, answers.decimalSeparator ?? '.'));
   const buyerNote = readValue(reader, 'buyerNote', (text) => (text.length <= MAX_NOTES_LENGTH ? text : null));
-  const saleDate = readValue(reader, 'saleDate', (text) => {
-    const date = reader.parseDate(text);
-    return date && isIsoDate(date) ? date : null;
-  });
+  const saleDate = readSaleDate(reader);
   if ((status ?? priceMinor ?? buyerNote ?? saleDate) === null) return null;
   return { status: status ?? (saleDate ? 'sold' : 'not_for_sale'), priceMinor, currency, buyerNote, saleDate };
 }

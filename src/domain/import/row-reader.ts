@@ -21,7 +21,7 @@ const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 export function rejectCell(
   { draft, warnings }: RowReader,
   rejected: RejectedValue,
-  code: 'unreadableValue' | 'valueTooLong' = 'unreadableValue',
+  code: ImportWarning['code'] = 'unreadableValue',
 ): null {
   warnings.push({ code, animal: draft, rejected });
   return null;

@@ -39,13 +39,20 @@ export function createSheetRow(rowNumber: number, rawCells: readonly string[]): 
   return cells.length === 0 ? null : { rowNumber, cells };
 }
 
-/** Returns the leading row with the most known headers or, if no header is known, with the most cells. */
+/** One known word among other cells, such as "No" or "Dam", can as well be a value. */
+function scoreHeaderRow({ cells }: SheetRow): number {
+  const knownHeaderCount = countKnownHeaders(cells);
+  return knownHeaderCount === 1 && cells.length > 1 ? 0 : knownHeaderCount;
+}
+
+/** Returns the leading row with the most known headers or, without such a row, the first that is not a title. */
 export function findHeaderRow({ rows }: Sheet): { index: number; knownHeaderCount: number } {
   const leadingRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const knownCounts = leadingRows.map(({ cells }) => countKnownHeaders(cells));
-  const knownHeaderCount = Math.max(0, ...knownCounts);
-  const scores = knownHeaderCount > 0 ? knownCounts : leadingRows.map(({ cells }) => cells.length);
-  return { index: scores.indexOf(Math.max(...scores)), knownHeaderCount };
+  const scores = leadingRows.map(scoreHeaderRow);
+  const knownHeaderCount = Math.max(0, ...scores);
+  if (knownHeaderCount > 0) return { index: scores.indexOf(knownHeaderCount), knownHeaderCount };
+  const firstWideIndex = leadingRows.findIndex(({ cells }) => cells.filter(Boolean).length > 1);
+  return { index: Math.max(firstWideIndex, 0), knownHeaderCount };
 }
 
 export function countDataRows(sheet: Sheet): number {

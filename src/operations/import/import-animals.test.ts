@@ -16,7 +16,12 @@ describe.each(FIXTURE_NAMES)('%s', (fileName) => {
   });
 
   test('reads the row of Barley', () => {
-    expect(result.animals.Barley).toMatchObject({ sex: 'male', birthDate: '2024-02-09', sireName: 'Oakley', damName: 'Juniper' });
+    expect(result.animals.Barley).toMatchObject({
+      sex: 'male',
+      birthDate: '2024-02-09',
+      sireName: 'Oakley',
+      damName: 'Juniper',
+    });
   });
 
   test('gives Clover a COI of 0.125', () => {
@@ -34,6 +39,12 @@ test.each([
   ['another status', 'Status', 'Shipped', { isDeceased: false, valuesByLabel: { Status: 'Shipped' }, tagNames: [] }],
   ['a sale status', 'Status', 'For sale', { sale: { status: 'available' } }],
   ['a price with a symbol', 'Price', '1.250,50 €', { sale: { priceMinor: 125_050, currency: 'EUR' } }],
+  [
+    'a future sale date in the notes',
+    'Sale date',
+    '2031-01-01',
+    { sale: null, notes: 'Not imported – Sale date: 2031-01-01' },
+  ],
   ['tags', 'Tags', 'Show team, Carrier', { tagNames: ['Carrier', 'Show team'] }],
   ['a wrapped cell on one line', 'Colour', '"Black\ntortoise"', { color: 'Black tortoise' }],
   ['SQL', 'Notes', "') DROP TABLE animals --", { notes: "') DROP TABLE animals --" }],
@@ -117,6 +128,8 @@ test('rolls back when it is cancelled after the last row', async () => {
   const { services } = await createTestCollection();
   const signal = { aborted: false };
   const monitor = { signal, onProgress: (fraction) => (signal.aborted = fraction === 1) };
-  await expect(importFile(services, { contents: 'Name\nRex' }, monitor)).rejects.toMatchObject({ failure: { code: 'cancelled' } });
+  await expect(importFile(services, { contents: 'Name\nRex' }, monitor)).rejects.toMatchObject({
+    failure: { code: 'cancelled' },
+  });
   expect(await listAnimalCounts(services)).toEqual([0]);
 });

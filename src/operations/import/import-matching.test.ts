@@ -24,6 +24,14 @@ test('fills only the empty fields of a match', async () => {
   expect(animals.Clover).toMatchObject({ color: 'Black', birthDate: '2025', sireName: 'Barley' });
 });
 
+test('reads a column into the stored custom field that the keeper chose', async () => {
+  await importIntoTree(collection, ['Name,Ear number', 'Ash,WB1']);
+  const { animals } = await importIntoTree(collection, ['Name,Tattoo', 'Elm,WB2'], {
+    fieldLabels: { 1: 'Ear number' },
+  });
+  expect(animals.Elm.valuesByLabel).toEqual({ 'Ear number': 'WB2' });
+});
+
 test('the preview lists the values that differ', async () => {
   const { services, tree, addAnimal } = collection;
   await addAnimal('Clover', { color: 'Black' });
@@ -37,7 +45,10 @@ test('the preview lists the values that differ', async () => {
 
 test('matches a registration number under another name', async () => {
   await collection.addAnimal('Fernhill Oakley', { registrationNo: 'HL-0912' });
-  expect(await importIntoTree(collection, ['Name,Reg', 'Oakley,hl-0912'])).toMatchObject({ newCount: 0, matchedCount: 1 });
+  expect(await importIntoTree(collection, ['Name,Reg', 'Oakley,hl-0912'])).toMatchObject({
+    newCount: 0,
+    matchedCount: 1,
+  });
 });
 
 test('links a stored parent that the file gives by registration number', async () => {
@@ -75,7 +86,10 @@ test('does not match the serial id of another file', async () => {
 test('leaves a parent unlinked if its name fits two stored animals', async () => {
   await collection.addAnimal('Bella');
   await collection.addAnimal('Bella');
-  expect(await importIntoTree(collection, ['Name,Dam', 'Kit,Bella'])).toMatchObject({ newCount: 1, warningCodes: ['ambiguousParent'] });
+  expect(await importIntoTree(collection, ['Name,Dam', 'Kit,Bella'])).toMatchObject({
+    newCount: 1,
+    warningCodes: ['ambiguousParent'],
+  });
 });
 
 test('clears the date of the file rather than a stored one', async () => {
@@ -87,7 +101,10 @@ test('clears the date of the file rather than a stored one', async () => {
 test('drops a link rather than a stored sex', async () => {
   await collection.addAnimal('Bella', { sex: 'female', registrationNo: 'B1' });
   const { animals } = await importIntoTree(collection, ['Name,Sire', 'Kit,B1']);
-  expect(animals).toMatchObject({ Bella: { sex: 'female' }, Kit: { sireId: null, notes: 'Not imported – Sire: Bella' } });
+  expect(animals).toMatchObject({
+    Bella: { sex: 'female' },
+    Kit: { sireId: null, notes: 'Not imported – Sire: Bella' },
+  });
 });
 
 test('drops the link of the file from a cycle with stored links', async () => {

@@ -20,7 +20,8 @@ async function readCells(contents) {
 function createWorkbook(rowsBySheetName, properties = {}) {
   const { utils, write } = loadXlsx();
   const workbook = { ...utils.book_new(), Workbook: { WBProps: properties } };
-  for (const [name, rows] of Object.entries(rowsBySheetName)) utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
+  for (const [name, rows] of Object.entries(rowsBySheetName))
+    utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
   return Buffer.from(write(workbook, { type: 'array', bookType: 'xlsx' }));
 }
 
@@ -36,7 +37,14 @@ test.each([
   ['a repeated header', 'Name;Weight\nAsh;1,5\nName;Weight\nElm;2'],
   ['a totals row', 'Name;Weight\nAsh;1,5\nElm;2\nTotal;3,5'],
 ])('reads a file with %s', async (_title, contents) => {
-  expect(await readCells(contents)).toEqual([['Ash', '1,5'], ['Elm', '2']]);
+  expect(await readCells(contents)).toEqual([
+    ['Ash', '1,5'],
+    ['Elm', '2'],
+  ]);
+});
+
+test('does not take a value for the header of a file in another language', async () => {
+  expect((await readTable('Imię;Żyje\nAsh;Yes\nElm;No')).headers).toEqual(['Imię', 'Żyje']);
 });
 
 test('numbers rows as a spreadsheet program does', async () => {
@@ -65,7 +73,10 @@ test('reads a date in the 1904 date system', async () => {
   expect(await readCells(workbook)).toEqual([['2025-03-14']]);
 });
 
-const HERD_ROWS = [['Name', 'Sex'], ['Ash', 'm']];
+const HERD_ROWS = [
+  ['Name', 'Sex'],
+  ['Ash', 'm'],
+];
 
 test('proposes the only sheet that lists animals', async () => {
   expect(await readCells(createWorkbook({ About: [['Read me'], ['first']], Herd: HERD_ROWS }))).toEqual([['Ash', 'm']]);
@@ -92,9 +103,17 @@ test.each([
   ['100,001 rows', () => `Name\n${'a\n'.repeat(100_001)}`, { code: 'importTooManyRows', maxRowCount: 100_000 }],
   ['501 columns', () => `Name,Sex\n${'a,'.repeat(501)}`, { code: 'importTooManyColumns' }],
   ['over 50 MB of text', () => Buffer.alloc(50 * 1024 * 1024 + 1), { code: 'importFileTooLarge', maxMegabytes: 50 }],
-  ['a truncated workbook', () => createWorkbook({ Herd: HERD_ROWS }).subarray(0, 900), { code: 'importUnreadableWorkbook' }],
+  [
+    'a truncated workbook',
+    () => createWorkbook({ Herd: HERD_ROWS }).subarray(0, 900),
+    { code: 'importUnreadableWorkbook' },
+  ],
   ['a workbook that unpacks to over 40 MB', createOversizedWorkbook, { code: 'importWorkbookTooLarge' }],
-  ['20,001 worksheet rows', () => createWorkbook({ Herd: [['Name'], ...Array(20_001).fill([1])] }), { code: 'importTooManyWorkbookRows' }],
+  [
+    '20,001 worksheet rows',
+    () => createWorkbook({ Herd: [['Name'], ...Array(20_001).fill([1])] }),
+    { code: 'importTooManyWorkbookRows' },
+  ],
 ])('refuses %s', async (_title, createContents, failure) => {
   await expect(pickFile(services, { contents: createContents() })).rejects.toMatchObject({ failure });
 });

@@ -17,6 +17,8 @@ import { Touchable } from '../../ui/touchable';
 interface ColumnRowProps {
   column: ColumnSummary;
   target: ColumnTarget;
+  /** The stored custom field that takes the values. */
+  fieldLabel?: string;
   onPress: () => void;
 }
 
@@ -26,8 +28,9 @@ function getTargetTone(target: ColumnTarget): Tone {
   return target === 'omitted' ? 'neutral' : 'primary';
 }
 
-export function ColumnRow({ column, target, onPress }: ColumnRowProps): ReactElement {
-  const targetName = useLocalizer().t(TARGET_MESSAGE_KEYS[target]);
+export function ColumnRow({ column, target, fieldLabel, onPress }: ColumnRowProps): ReactElement {
+  const { t } = useLocalizer();
+  const targetName = fieldLabel ?? t(TARGET_MESSAGE_KEYS[target]);
   const samples = joinDetails(column.samples.map(abbreviateText));
   return (
     <Touchable

@@ -6,17 +6,19 @@ import type { ImportMatch } from '../../domain/import/apply-stored-values';
 import { type DraftAnimal, listFilledTargets } from '../../domain/import/draft-animal';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useSheet } from '../../hooks/use-sheet';
-import { describeDifference, TARGET_MESSAGE_KEYS } from '../../i18n/import-text';
+import { TARGET_MESSAGE_KEYS } from '../../i18n/import-text';
 import { Chip } from '../../ui/chip';
 import { Text } from '../../ui/text';
+import { DifferenceTable } from './difference-table';
 import { DraftRow } from './draft-row';
 import { ExcerptSection } from './excerpt-section';
 
 function MatchRow({ match, onSeparate }: { match: ImportMatch; onSeparate: () => void }): ReactElement {
-  const localizer = useLocalizer();
-  const { t } = localizer;
+  const { t } = useLocalizer();
   const { draft, differences } = match;
   const filledNames = listFilledTargets(draft).map((target) => t(TARGET_MESSAGE_KEYS[target]));
+  if (Object.keys(draft.customValues).length > 0) filledNames.push(t('customFields.title'));
+  if (draft.sale) filledNames.push(t('sales.details'));
   return (
     <DraftRow draft={draft} details={draft.matchReason ? t(`importing.matches.reason.${draft.matchReason}`) : ''}>
       {filledNames.length > 0 ? (
@@ -24,11 +26,7 @@ function MatchRow({ match, onSeparate }: { match: ImportMatch; onSeparate: () =>
           {t('importing.matches.filled', { fields: filledNames.join(', ') })}
         </Text>
       ) : null}
-      {differences.map((difference) => (
-        <Text key={difference.customField?.id ?? difference.target} variant="captionMedium" color="warning">
-          {describeDifference(localizer, difference)}
-        </Text>
-      ))}
+      {differences.length > 0 ? <DifferenceTable differences={differences} /> : null}
       {draft.matchReason === 'name' ? (
         <View style={styles.actions}>
           <Chip icon={Split} label={t('importing.matches.separate')} onPress={onSeparate} />

@@ -1,31 +1,29 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { SpeciesGrid } from '../../components/species-grid';
 import { SEXES } from '../../domain/animals/animal';
 import { DAY_MONTH_ORDERS } from '../../domain/import/date-cell';
 import { IMPORT_WEIGHT_UNITS, type ImportQuestion, removeGroupSeparator } from '../../domain/import/questions';
 import { useLocalizer } from '../../hooks/use-localizer';
-import { joinDetails } from '../../i18n/animal-text';
 import { describeQuestion } from '../../i18n/import-text';
 import type { Localizer } from '../../i18n/localizer';
-import { Chip } from '../../ui/chip';
-import { spacing } from '../../ui/tokens';
+import { type AnswerOption, AnswerTiles } from './answer-tiles';
 import { QuestionFrame } from './question-frame';
 import type { ImportForm } from './use-import-form';
 
-function listOptions({ t, formatDate }: Localizer, question: ImportQuestion): { value: string; label: string }[] {
+function listOptions(
+  { t, formatDate }: Localizer,
+  question: Exclude<ImportQuestion, { kind: 'species' }>,
+): AnswerOption[] {
   switch (question.kind) {
-    case 'species':
-      return [];
     case 'sexCode':
       return SEXES.map((value) => ({ value, label: t(`animals.sex.${value}`) }));
     case 'weightUnit':
       return IMPORT_WEIGHT_UNITS.map((value) => ({ value, label: value }));
     case 'dateOrder':
-      return DAY_MONTH_ORDERS.map((value) => {
+      return DAY_MONTH_ORDERS.flatMap((value) => {
         const date = question.readings[value];
-        return { value, label: joinDetails([t(`importing.question.${value}`), date && formatDate(date)]) };
+        return date ? { value, label: formatDate(date), caption: t(`importing.question.${value}`) } : [];
       });
     case 'decimalSeparator':
       return [',', '.'].map((value) => {
@@ -44,23 +42,15 @@ function describeHint({ t }: Localizer, question: ImportQuestion, { mapping }: I
 export function QuestionField({ question, form }: { question: ImportQuestion; form: ImportForm }): ReactElement {
   const localizer = useLocalizer();
   const title = describeQuestion(localizer, question);
-  const answer = form.answers[question.id];
+  const answer = form.answers[question.id] ?? '';
   const setAnswer = (value: string): void => form.setAnswer(question, value);
   return (
-    <QuestionFrame title={title} hint={describeHint(localizer, question, form)} isAnswered={answer !== undefined}>
+    <QuestionFrame title={title} hint={describeHint(localizer, question, form)} isAnswered={answer !== ''}>
       {question.kind === 'species' ? (
-        <SpeciesGrid selectedId={answer ?? ''} onSelect={setAnswer} />
+        <SpeciesGrid selectedId={answer} onSelect={setAnswer} />
       ) : (
-        <View role="group" aria-label={title} style={styles.options}>
-          {listOptions(localizer, question).map(({ value, label }) => (
-            <Chip key={value} label={label} isSelected={value === answer} onPress={() => setAnswer(value)} />
-          ))}
-        </View>
+        <AnswerTiles label={title} options={listOptions(localizer, question)} value={answer} onChange={setAnswer} />
       )}
     </QuestionFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
-});

@@ -40,9 +40,9 @@ export function SheetImport({ file, sheet, onChangeSheet }: SheetImportProps): R
   const isSlow = useIsSlow(isBusy);
 
   function loadPreview(separateKeys: readonly string[]): void {
-    const { table, mapping, answers, destination } = form;
+    const { table, mapping, fieldLabels, answers, destination } = form;
     Keyboard.dismiss();
-    checking.run({ table, mapping, answers, separateKeys, localizer, ...destination });
+    checking.run({ table, mapping, fieldLabels, answers, separateKeys, localizer, ...destination });
   }
 
   if (result) return <ResultStep result={result} />;

@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
 
-import { type ColumnMapping, proposeMapping } from '../../domain/import/column-mapping';
+import type { ColumnTarget } from '../../domain/import/column-headers';
+import { assignTarget, type ColumnMapping, proposeMapping } from '../../domain/import/column-mapping';
 import { type ImportDestination, proposeDestination } from '../../domain/import/destination';
+import type { ImportSource } from '../../domain/import/import-context';
 import { type ImportAnswers, type ImportQuestion, inspectTable } from '../../domain/import/questions';
 import { findHeaderRow, findTable, type Sheet, type Table } from '../../domain/import/table';
 import { useActiveTree, useAppState } from '../../hooks/use-app-state';
@@ -13,12 +15,14 @@ export interface ImportForm {
   /** Null if the header row was recognized, so that there is nothing to choose. */
   readonly hasHeaderRow: boolean | null;
   readonly mapping: ColumnMapping;
+  readonly fieldLabels: ImportSource['fieldLabels'];
   readonly questions: readonly ImportQuestion[];
   readonly answers: ImportAnswers;
   readonly destination: ImportDestination;
   readonly hasChanges: boolean;
   readonly setHasHeaderRow: (hasHeaderRow: boolean) => void;
-  readonly setMapping: (mapping: ColumnMapping) => void;
+  readonly setColumn: (columnIndex: number, target: ColumnTarget, fieldLabel?: string) => void;
+  readonly keepAllColumns: () => void;
   readonly setAnswer: (question: ImportQuestion, answer: string) => void;
   readonly setDestination: (destination: ImportDestination) => void;
 }
@@ -32,22 +36,30 @@ export function useImportForm(fileName: string, sheet: Sheet): ImportForm {
   const table = useMemo(() => findTable(sheet, hasHeaderRow), [sheet, hasHeaderRow]);
   const [proposedMapping] = useState(() => proposeMapping(table));
   const [mapping, setMapping] = useState(proposedMapping);
+  const [fieldLabels, setFieldLabels] = useState<ImportSource['fieldLabels']>({});
   const { questions, settledAnswers } = useMemo(() => inspectTable(table, mapping, today), [table, mapping, today]);
   const [givenAnswers, setGivenAnswers] = useState<ImportAnswers>({});
   const [destination, setDestination] = useState(() =>
     proposeDestination({ fileName, isOwnFormat: table.isOwnFormat, trees, activeTree, isPremium }),
   );
 
+  function setColumn(columnIndex: number, target: ColumnTarget, fieldLabel?: string): void {
+    setMapping(assignTarget(mapping, columnIndex, target));
+    setFieldLabels({ ...fieldLabels, [columnIndex]: fieldLabel });
+  }
+
   return {
     table,
     hasHeaderRow: isHeaderKnown ? null : hasHeaderRow,
     mapping,
+    fieldLabels,
     questions,
     answers: { ...givenAnswers, ...settledAnswers },
     destination,
     hasChanges: mapping !== proposedMapping || Object.keys(givenAnswers).length > 0,
     setHasHeaderRow,
-    setMapping,
+    setColumn,
+    keepAllColumns: () => setMapping(mapping.map((target) => (target === 'omitted' ? 'custom' : target))),
     setAnswer: ({ id }, answer) => setGivenAnswers((answers) => ({ ...answers, [id]: answer })),
     setDestination,
   };

@@ -115,6 +115,7 @@ export const importing: typeof english.importing = {
     filled: 'Ergänzt: {{fields}}',
     difference: '{{field}}: „{{storedValue}}“ bleibt, in der Datei steht „{{fileValue}}“',
     separate: 'Nicht dasselbe Tier',
+    inFile: 'In der Datei',
   },
   warning: {
     ownParent: 'Ist als eigenes Elternteil eingetragen. {{field}} wird nicht verknüpft.',

@@ -15,7 +15,7 @@ export const importing = {
     message: 'One row for each animal is all it takes. You see the result before anything is saved.',
     spreadsheet: {
       title: 'Your own spreadsheet',
-      description: 'xlsx, CSV or TSV, with columns in any order',
+      description: 'xlsx, CSV or TSV, in any column order',
     },
     program: {
       title: 'Another program’s export',
@@ -111,6 +111,7 @@ export const importing = {
     filled: 'Adds: {{fields}}',
     difference: '{{field}}: keeps “{{storedValue}}”, the file has “{{fileValue}}”',
     separate: 'Not the same animal',
+    inFile: 'In the file',
   },
   warning: {
     ownParent: 'Is listed as its own parent. {{field}} is not linked.',

@@ -113,6 +113,7 @@ export const importing: typeof english.importing = {
     filled: 'Añade: {{fields}}',
     difference: '{{field}}: se conserva «{{storedValue}}», el archivo dice «{{fileValue}}»',
     separate: 'No es el mismo animal',
+    inFile: 'En el archivo',
   },
   warning: {
     ownParent: 'Figura como su propio progenitor. El campo {{field}} queda vacío.',

@@ -114,6 +114,7 @@ export const importing: typeof english.importing = {
     filled: 'Ajoute : {{fields}}',
     difference: '{{field}} : « {{storedValue}} » est conservé, le fichier indique « {{fileValue}} »',
     separate: 'Ce n’est pas le même animal',
+    inFile: 'Dans le fichier',
   },
   warning: {
     ownParent: 'Figure comme son propre parent. Le champ {{field}} reste vide.',

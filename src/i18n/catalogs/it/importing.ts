@@ -114,6 +114,7 @@ export const importing: typeof english.importing = {
     filled: 'Aggiunge: {{fields}}',
     difference: '{{field}}: resta “{{storedValue}}”, il file indica “{{fileValue}}”',
     separate: 'Non è lo stesso animale',
+    inFile: 'Nel file',
   },
   warning: {
     ownParent: 'Risulta genitore di sé stesso. Il campo {{field}} resta vuoto.',

@@ -113,6 +113,7 @@ export const importing: typeof english.importing = {
     filled: 'Vult aan: {{fields}}',
     difference: '{{field}}: ‘{{storedValue}}’ blijft, het bestand heeft ‘{{fileValue}}’',
     separate: 'Niet hetzelfde dier',
+    inFile: 'In het bestand',
   },
   warning: {
     ownParent: 'Staat vermeld als eigen ouder. {{field}} wordt niet gekoppeld.',

@@ -114,6 +114,7 @@ export const importing: typeof english.importing = {
     filled: 'Adiciona: {{fields}}',
     difference: '{{field}}: mantém “{{storedValue}}”, o arquivo tem “{{fileValue}}”',
     separate: 'Não é o mesmo animal',
+    inFile: 'No arquivo',
   },
   warning: {
     ownParent: 'Consta como seu próprio genitor. O campo {{field}} fica vazio.',
