@@ -91,8 +91,8 @@ test('full storage', async ({ app, page, t, captureScreen }) => {
   await app.evaluateWithServices(({ imageProcessor }) => {
     const { encodeImage } = imageProcessor;
     const failEncoding: typeof encodeImage = (request) =>
-      encodeImage(request).catch((error: Error) => {
-        throw Object.assign(error, { failure: { code: 'storageFull' } });
+      encodeImage(request).catch((error: unknown) => {
+        throw Object.assign(error as Error, { failure: { code: 'storageFull' } });
       });
     Object.assign(imageProcessor, { encodeImage: failEncoding });
   });

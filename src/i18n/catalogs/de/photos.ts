@@ -13,7 +13,7 @@ export const photos: typeof english.photos = {
   count_one: '{{count, number}} Foto',
   count_other: '{{count, number}} Fotos',
   position: 'Foto {{position, number}} von {{total, number}}',
-  takenOn: 'Aufgenommen: {{takenDate, date}}',
+  takenOn: 'Vom {{takenDate, date}}',
   showMore: 'Mehr Fotos anzeigen',
   primary: 'Hauptfoto',
   openPrimary: 'Foto von {{name}} ansehen',
