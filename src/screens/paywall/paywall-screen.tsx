@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FREE_TIER_LIMITS, type LimitKind } from '../../domain/premium/limits';
@@ -37,10 +37,8 @@ export function PaywallScreen(): ReactElement {
   const unsuccessfulAttempt = isPremium ? null : purchase.unsuccessfulAttempt;
   const closePaywall = isPremium ? resumeAction : router.back;
 
-  function scrollToResult(): void {
-    if (unsuccessfulAttempt) scrollRef.current?.scrollToEnd();
-    if (isPremium) scrollRef.current?.scrollTo({ y: 0 });
-  }
+  // Each result appears at the top.
+  useEffect(() => scrollRef.current?.scrollTo({ y: 0 }), [unsuccessfulAttempt, isPremium]);
 
   const closeButton = <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={closePaywall} />;
   const footer = isPremium ? (
@@ -51,12 +49,10 @@ export function PaywallScreen(): ReactElement {
 
   return (
     <Screen header={<ScreenHeader leading={closeButton} />} footer={footer}>
-      <ScrollView ref={scrollRef} onContentSizeChange={scrollToResult} contentContainerStyle={styles.content}>
-        <UnlimitedIllustration />
+      <ScrollView ref={scrollRef} contentContainerStyle={[styles.content, isPremium && styles.centered]}>
+        {unsuccessfulAttempt ? <PurchaseNotice {...unsuccessfulAttempt} /> : <UnlimitedIllustration />}
         <PaywallHeading limitKind={limitKind} />
-        {isPremium ? <RecoveryCodeCard /> : null}
-        <BenefitList />
-        {unsuccessfulAttempt ? <PurchaseNotice {...unsuccessfulAttempt} /> : null}
+        {isPremium ? <RecoveryCodeCard /> : <BenefitList />}
       </ScrollView>
     </Screen>
   );
@@ -64,4 +60,5 @@ export function PaywallScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xl, padding: spacing.lg, paddingBottom: spacing.xs },
+  centered: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -25,10 +25,10 @@ export function RecoveryCodeCard(): ReactElement | null {
         <Text variant="label" color="textMuted">
           {t('paywall.recoveryCode.label')}
         </Text>
-        <Text selectable variant="heading" style={styles.code}>
+        <Text selectable variant="heading" style={[styles.text, styles.code]}>
           {recoveryCode}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" style={styles.text}>
           {t('paywall.recoveryCode.explanation')}
         </Text>
       </View>
@@ -43,6 +43,7 @@ export function RecoveryCodeCard(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  texts: { gap: spacing.xs },
+  texts: { alignItems: 'center', gap: spacing.sm },
+  text: { textAlign: 'center' },
   code: { letterSpacing: 1, fontVariant: ['tabular-nums'] },
 });

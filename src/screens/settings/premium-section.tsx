@@ -1,4 +1,5 @@
 import Award from 'lucide-react-native/icons/award';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 
 import { FREE_TIER_LIMITS } from '../../domain/premium/limits';
@@ -34,7 +35,12 @@ export function PremiumSection(): ReactElement {
         onPress={isPremium ? undefined : (): void => openPaywall()}
       />
       {recoveryCode ? (
-        <ListRow title={t('paywall.recoveryCode.label')} subtitle={recoveryCode} onPress={() => openPaywall()} />
+        <ListRow
+          title={t('paywall.recoveryCode.label')}
+          subtitle={recoveryCode}
+          leading={<IconTile icon={KeyRound} size={48} />}
+          onPress={() => openPaywall()}
+        />
       ) : null}
     </RowGroup>
   );
