@@ -35,7 +35,8 @@ test.beforeEach(({ app }) => app.openApp({ hasSample: true, hasPremium: true }))
 test('inbreeding', async ({ app, page, t, captureScreen }) => {
   await app.pushRoute('/animal/sample-clover');
   const coiRow = getText(page, t('genetics.bothSides', { name: 'GC Fernhill’s Oakley' }));
-  await coiRow.scrollIntoViewIfNeeded();
+  await coiRow.waitFor();
+  await scrollDown(page, 280);
   await captureScreen('animal');
 
   await coiRow.click();
@@ -43,6 +44,10 @@ test('inbreeding', async ({ app, page, t, captureScreen }) => {
   await captureScreen('inbreeding');
   await scrollDown(page, 5000);
   await captureScreen('inbreeding-end');
+
+  await app.pushRoute('/inbreeding/sample-acorn');
+  await getText(page, t('genetics.detail.meaning.unrelated')).waitFor();
+  await captureScreen('inbreeding-none');
 
   await app.pushRoute('/inbreeding/sample-hazel');
   await getButton(page, t('genetics.detail.addAncestors')).waitFor();
@@ -100,8 +105,8 @@ test('mates', async ({ app, page, t, captureScreen }) => {
   await getText(page, t('genetics.mates.unknownSex.title')).waitFor();
   await captureScreen('mates-unknown-sex');
 
-  await app.executeSql(`UPDATE animals SET is_deceased = 1 WHERE sex = 'male'`);
-  await app.pushRoute('/mates/sample-hazel');
+  await app.executeSql(`UPDATE animals SET is_deceased = 1 WHERE id <> 'sample-pixel'`);
+  await app.pushRoute('/mates/sample-pixel');
   await getText(page, t('genetics.mates.empty.title')).waitFor();
   await captureScreen('mates-empty');
 });

@@ -77,11 +77,14 @@ export function selectOffspringRowids(session: DatabaseSession, parentRowids: re
 export function selectCandidates(
   session: DatabaseSession,
   filter: AnimalFilter,
-): Promise<{ rowid: Rowid; isExternal: 0 | 1 }[]> {
+): Promise<{ rowid: Rowid; isKeptByOthers: 0 | 1 }[]> {
   return selectJsonArray(
     session,
     sql`
-      SELECT json_group_array(json_object('rowid', rowid, 'isExternal', is_external) ORDER BY sort_key, rowid)
+      SELECT json_group_array(json_object(
+        'rowid', rowid,
+        'isKeptByOthers', is_external OR id IN (SELECT animal_id FROM sales WHERE status = 'sold')
+      ) ORDER BY sort_key, rowid)
       FROM animals WHERE ${toFilterCondition(filter)}
     `,
   );

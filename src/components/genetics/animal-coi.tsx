@@ -22,9 +22,16 @@ export function AnimalCoiBadge({ animal }: { animal: AnimalSummary }): ReactElem
 }
 
 /** The `CoiRow` of `animal`. It opens the inbreeding detail. */
-export function AnimalCoiRow({ animal }: { animal: AnimalSummary }): ReactElement {
+export function AnimalCoiRow({ animal, isCompact }: { animal: AnimalSummary; isCompact?: boolean }): ReactElement {
   const router = useRouter();
-  return <CoiRow pairing={animal} subject="animal" onPress={() => router.navigate(`/inbreeding/${animal.id}`)} />;
+  return (
+    <CoiRow
+      pairing={animal}
+      subject="animal"
+      isCompact={isCompact}
+      onPress={() => router.navigate(`/inbreeding/${animal.id}`)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

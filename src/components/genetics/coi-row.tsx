@@ -17,11 +17,13 @@ import { CoiBadge } from './coi-badge';
 interface CoiRowProps {
   pairing: Pairing;
   subject: CoiSubject;
+  /** Omits the completeness, for a card that already shows it. */
+  isCompact?: boolean;
   onPress: () => void;
 }
 
 /** The COI of the offspring of `pairing`, its main cause and the completeness of the pedigree, for a `RowGroup`. */
-export function CoiRow({ pairing, subject, onPress }: CoiRowProps): ReactElement {
+export function CoiRow({ pairing, subject, isCompact = false, onPress }: CoiRowProps): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { data: inbreeding, isError } = useInbreeding(pairing);
@@ -40,16 +42,18 @@ export function CoiRow({ pairing, subject, onPress }: CoiRowProps): ReactElement
             <Text
               variant="captionMedium"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              maxFontSizeMultiplier={isCompact ? MAX_HEADER_FONT_SCALE : undefined}
               style={styles.cause}
             >
               {t('genetics.bothSides', { name: inbreeding.closestCommonAncestor.name })}
             </Text>
           ) : null}
         </View>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          {inbreeding ? describeCompleteness(localizer, inbreeding.completeness) : status}
-        </Text>
+        {isCompact ? null : (
+          <Text variant="caption" color="textMuted">
+            {inbreeding ? describeCompleteness(localizer, inbreeding.completeness) : status}
+          </Text>
+        )}
       </View>
       <Icon icon={ChevronRight} size={18} color="textMuted" />
     </Touchable>

@@ -13,12 +13,13 @@ export function PairingCoiBadge(pairing: Pairing): ReactElement | null {
 }
 
 /** The `CoiRow` of a litter of `sireId` and `damId`. It opens the inbreeding detail. */
-export function PairingCoiRow({ sireId, damId }: CompletePairing): ReactElement {
+export function PairingCoiRow({ sireId, damId, isCompact }: CompletePairing & { isCompact?: boolean }): ReactElement {
   const router = useRouter();
   return (
     <CoiRow
       pairing={{ sireId, damId }}
       subject="litter"
+      isCompact={isCompact}
       onPress={() => router.navigate({ pathname: '/litter-inbreeding', params: { sireId, damId } })}
     />
   );

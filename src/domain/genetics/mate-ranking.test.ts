@@ -9,7 +9,7 @@ import { buildPedigreeGraph, getId, getIndex } from './pedigree-graph';
 function rankRows(rows) {
   const [animal, ...others] = rows;
   const graph = buildPedigreeGraph(rows);
-  const candidates = others.map(({ id }) => ({ index: getIndex(graph, id), isExternal: false }));
+  const candidates = others.map(({ id }) => ({ index: getIndex(graph, id), isKeptByOthers: false }));
   return rankCandidates(graph, getIndex(graph, animal.id), candidates).map((candidate) => ({
     id: getId(graph, candidate.index),
     coefficient: candidate.coefficient,

@@ -13,7 +13,8 @@ export type MateGroup = (typeof MATE_GROUPS)[number];
 
 export interface Candidate {
   readonly index: number;
-  readonly isExternal: boolean;
+  /** True for an animal that is marked "Not mine" or has been sold. */
+  readonly isKeptByOthers: boolean;
 }
 
 export interface RankedCandidate {
@@ -61,9 +62,9 @@ export function rankCandidates(
   const closestCommonAncestors = findClosestCommonAncestors(graph, geneFractions);
   const equivalentGenerations = computeEquivalentGenerations(graph);
 
-  const rankedCandidates = candidates.map(({ index, isExternal }): RankedCandidate => {
+  const rankedCandidates = candidates.map(({ index, isKeptByOthers }): RankedCandidate => {
     const coefficient = (relationships[index] ?? 0) / 2;
-    const ownershipGroup = isExternal ? 'external' : 'own';
+    const ownershipGroup = isKeptByOthers ? 'external' : 'own';
     return {
       index,
       group: isInformative(graph, { sireIndex: animalIndex, damIndex: index }, coefficient)

@@ -1,6 +1,7 @@
 import { findSpeciesId } from '../../../test/builders';
 import { createLineBredFamily } from '../../../test/line-bred-family';
 import { getMateFilter } from '../../domain/genetics/mate-ranking';
+import { setSaleStatus } from '../sales/set-sale-status';
 import { rankMates } from './rank-mates';
 
 async function listNamesByGroup(services, animal, criteria = {}) {
@@ -40,6 +41,13 @@ test('lists the animals of other keepers after more closely related own animals'
     ['external', 'Jasper'],
     ['unknown', 'Pippin'],
   ]);
+});
+
+test('lists a sold animal with those of other keepers', async () => {
+  const { services, clover, rowan } = await createLineBredFamily();
+  await setSaleStatus(services, [rowan.id], 'sold');
+
+  expect(await listNamesByGroup(services, clover)).toContainEqual(['external', 'Rowan']);
 });
 
 test.each([

@@ -15,6 +15,7 @@ import { loadSummaries } from './load-graph';
 /** A candidate, with the inbreeding of the litter that it would produce. */
 export interface Mate extends Inbreeding {
   readonly animal: AnimalSummary;
+  readonly group: MateGroup;
   /** What the candidate is to the animal that needs a mate. */
   readonly relation: CloseRelation | null;
 }
@@ -31,6 +32,7 @@ async function loadMates(
   const summaries = await loadSummaries(session, graph, indexes);
   return candidates.map(({ index, group, coefficient, closestCommonAncestorIndex }) => ({
     animal: requireRecord(summaries.get(index)),
+    group,
     relation: findCloseRelation(graph, animalIndex, index),
     coefficient: group === 'unknown' ? null : coefficient,
     completeness: measureCompleteness(graph, { sireIndex: animalIndex, damIndex: index }, SUMMARY_GENERATION_COUNT),
@@ -52,9 +54,9 @@ export function rankMates(
       await selectAncestry(session, [animalRowid, ...candidateRows.map(({ rowid }) => rowid)]),
     );
     const animalIndex = getIndex(graph, animalRowid);
-    const candidates = candidateRows.map(({ rowid, isExternal }) => ({
+    const candidates = candidateRows.map(({ rowid, isKeptByOthers }) => ({
       index: getIndex(graph, rowid),
-      isExternal: isExternal === 1,
+      isKeptByOthers: isKeptByOthers === 1,
     }));
     const ranking = rankCandidates(graph, animalIndex, candidates);
 

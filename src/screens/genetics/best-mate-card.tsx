@@ -29,7 +29,7 @@ export function BestMateCard({ animal, mate }: { animal: AnimalSummary; mate: Ma
       <View style={isLargeText ? styles.stackedSummary : styles.summary}>
         <View style={styles.names}>
           <Text variant="caption" color="textMuted">
-            {t(mate.animal.isExternal ? 'genetics.mates.best.external' : 'genetics.mates.best.own')}
+            {t(mate.group === 'own' ? 'genetics.mates.best.own' : 'genetics.mates.best.external')}
           </Text>
           <Text variant={getNameVariant(pairName)}>{pairName}</Text>
         </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text';
 import { spacing, type TextVariant } from '../../ui/tokens';
 
-const MAX_TITLE_LENGTH = 24;
+const MAX_TITLE_LENGTH = 18;
 
 /** A long name is set in the smaller style. */
 export function getNameVariant(name: string): TextVariant {

@@ -36,7 +36,7 @@ export function PedigreeScreen(): ReactElement {
       title={query.data && t('pedigree.title', { name: query.data.animal.name })}
       exportSubject={{ animalId }}
       renderSummary={({ animal }) =>
-        hasKnownParent(animal) ? <AnimalCoiRow animal={animal} /> : <EmptyPedigreeHint />
+        hasKnownParent(animal) ? <AnimalCoiRow animal={animal} isCompact /> : <EmptyPedigreeHint />
       }
       onChangeGenerationCount={setGenerationCount}
       onFillSlot={(pedigree, slot) => openSheet(<AncestorSheet initialStep={{ pedigree, slot }} />, 'tall')}

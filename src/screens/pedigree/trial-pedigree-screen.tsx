@@ -24,7 +24,7 @@ export function TrialPedigreeScreen(): ReactElement {
       query={query}
       title={t('genetics.trialPedigree')}
       exportSubject={pairing}
-      renderSummary={() => <PairingCoiRow {...pairing} />}
+      renderSummary={() => <PairingCoiRow {...pairing} isCompact />}
       onChangeGenerationCount={setGenerationCount}
     />
   );
