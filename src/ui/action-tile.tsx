@@ -6,6 +6,7 @@ import { Text } from './text';
 import { radii, spacing } from './tokens';
 import { Touchable } from './touchable';
 import { useColors } from './use-colors';
+import { useIsLargeText } from './use-is-large-text';
 import { useSurfaceStyle } from './use-surface-style';
 
 interface ActionTileProps {
@@ -16,10 +17,11 @@ interface ActionTileProps {
   isSelected?: boolean;
 }
 
-/** Tiles in one row share its width equally. */
+/** Tiles in one row share its width equally. With large text, at most two fit a row. */
 export function ActionTile({ icon, label, onPress, isSelected }: ActionTileProps): ReactElement {
   const colors = useColors();
   const surfaceStyle = useSurfaceStyle();
+  const isLargeText = useIsLargeText();
   const color = isSelected === false ? 'text' : 'primary';
   return (
     <Touchable
@@ -28,6 +30,7 @@ export function ActionTile({ icon, label, onPress, isSelected }: ActionTileProps
       style={[
         surfaceStyle,
         styles.tile,
+        isLargeText && styles.wideTile,
         isSelected && { backgroundColor: colors.primaryMuted, borderColor: colors.primary },
       ]}
     >
@@ -50,5 +53,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     borderRadius: radii.button,
   },
+  wideTile: { minWidth: '48%' },
   label: { maxWidth: '100%', textAlign: 'center' },
 });

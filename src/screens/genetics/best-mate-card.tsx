@@ -16,6 +16,9 @@ import { useIsLargeText } from '../../ui/use-is-large-text';
 import { PairingActions } from './pairing-actions';
 import { getNameVariant } from './subject-heading';
 
+/** For a longer pair, the card names only the mate. The screen's title names the other animal. */
+const MAX_PAIR_NAME_LENGTH = 40;
+
 export function BestMateCard({ animal, mate }: { animal: AnimalSummary; mate: Mate }): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
@@ -23,6 +26,7 @@ export function BestMateCard({ animal, mate }: { animal: AnimalSummary; mate: Ma
   const { coefficient, completeness } = mate;
   const pair = assignParentRoles(animal, mate.animal);
   const pairName = describePair(localizer, pair);
+  const name = pairName.length > MAX_PAIR_NAME_LENGTH ? mate.animal.name : pairName;
 
   return (
     <Card>
@@ -31,7 +35,7 @@ export function BestMateCard({ animal, mate }: { animal: AnimalSummary; mate: Ma
           <Text variant="caption" color="textMuted">
             {t(mate.group === 'own' ? 'genetics.mates.best.own' : 'genetics.mates.best.external')}
           </Text>
-          <Text variant={getNameVariant(pairName)}>{pairName}</Text>
+          <Text variant={getNameVariant(name)}>{name}</Text>
         </View>
         <View
           accessible

@@ -2,14 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getCoiTone } from '../../components/genetics/coi-tone';
+import type { Completeness } from '../../domain/genetics/completeness';
 import { useLocalizer } from '../../hooks/use-localizer';
-import { type CoiSubject, explainCoi, formatPercent } from '../../i18n/coi-text';
+import { type CoiSubject, describeCompleteness, explainCoi, formatPercent } from '../../i18n/coi-text';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { toneColorNames } from '../../ui/tokens';
 import { CoiScale } from './coi-scale';
 
-export function CoiCard({ coefficient, subject }: { coefficient: number; subject: CoiSubject }): ReactElement {
+interface CoiCardProps {
+  coefficient: number;
+  completeness: Completeness;
+  subject: CoiSubject;
+}
+
+export function CoiCard({ coefficient, completeness, subject }: CoiCardProps): ReactElement {
   const localizer = useLocalizer();
   return (
     <Card>
@@ -21,7 +28,7 @@ export function CoiCard({ coefficient, subject }: { coefficient: number; subject
       </View>
       <CoiScale coefficient={coefficient} />
       <Text variant="caption" color="textMuted">
-        {localizer.t(`genetics.detail.caption.${subject}`)}
+        {`${localizer.t(`genetics.detail.caption.${subject}`)}. ${describeCompleteness(localizer, completeness)}.`}
       </Text>
     </Card>
   );

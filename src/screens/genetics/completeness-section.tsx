@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '../../hooks/use-localizer';
-import { describeCompleteness, formatPercent } from '../../i18n/coi-text';
+import { formatPercent } from '../../i18n/coi-text';
 import type { InbreedingDetail } from '../../operations/genetics/get-inbreeding-detail';
 import { ListRow } from '../../ui/list-row';
 import { RowGroup } from '../../ui/row-group';
@@ -43,12 +43,7 @@ export function CompletenessSection({ detail }: { detail: InbreedingDetail }): R
     <Section title={t('genetics.detail.completeness')} footnote={t('genetics.detail.completenessFootnote')}>
       <RowGroup>
         <View style={styles.chart}>
-          <View>
-            <Text>{t('genetics.detail.knownByGeneration')}</Text>
-            <Text variant="caption" color="textMuted">
-              {describeCompleteness(localizer, detail.completeness)}
-            </Text>
-          </View>
+          <Text>{t('genetics.detail.knownByGeneration')}</Text>
           <View style={styles.columns}>
             {detail.knownFractions.map((knownFraction, index) => (
               <GenerationColumn key={index} generation={index + 1} knownFraction={knownFraction} />

@@ -54,7 +54,11 @@ export function InbreedingReport({ pairing: { sireId, damId }, animal }: Inbreed
             <UnknownCoiCard animal={animal} parents={[detail.sire, detail.dam]} />
           ) : (
             <>
-              <CoiCard coefficient={detail.coefficient} subject={animal ? 'animal' : 'litter'} />
+              <CoiCard
+                coefficient={detail.coefficient}
+                completeness={detail.completeness}
+                subject={animal ? 'animal' : 'litter'}
+              />
               <ContributionsSection
                 contributions={detail.contributions}
                 totalCoefficient={detail.coefficient}

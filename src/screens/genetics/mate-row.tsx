@@ -9,19 +9,26 @@ import { useLocalizer } from '../../hooks/use-localizer';
 import { describeCoi } from '../../i18n/coi-text';
 import type { Mate } from '../../operations/genetics/rank-mates';
 import { Badge } from '../../ui/badge';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { describeMate } from './describe-mate';
 
 export function MateRow({ animal, mate }: { animal: AnimalSummary; mate: Mate }): ReactElement {
   const localizer = useLocalizer();
   const router = useRouter();
   const { sire, dam } = assignParentRoles(animal, mate.animal);
+  const isLargeText = useIsLargeText();
+  const relation = describeMate(localizer.t, animal.id, mate);
+  const coiText = describeCoi(localizer, mate.coefficient, 'litter');
+  const badge = mate.coefficient === null ? <Badge label="?" /> : <CoiBadge coefficient={mate.coefficient} />;
+  const detailProps = isLargeText
+    ? { subtitle: `${relation}, ${coiText}` }
+    : { subtitle: relation, trailing: badge, trailingLabel: coiText };
+
   return (
     <AnimalRow
       animal={mate.animal}
       avatarSize={44}
-      subtitle={describeMate(localizer.t, animal.id, mate)}
-      trailing={mate.coefficient === null ? <Badge label="?" /> : <CoiBadge coefficient={mate.coefficient} />}
-      trailingLabel={describeCoi(localizer, mate.coefficient, 'litter')}
+      {...detailProps}
       onPress={() => router.navigate({ pathname: '/trial-mating', params: { sireId: sire.id, damId: dam.id } })}
     />
   );
