@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { Platform } from 'react-native';
 
-import type { AnimalInput } from '../../operations/animals/save-animal';
 import type { CustomField } from '../../domain/custom-fields/custom-field';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { formatCustomValue } from '../../i18n/custom-value-text';
+import type { AnimalInput } from '../../operations/animals/save-animal';
 import { FormDateRow } from '../forms/form-date-row';
 import { FormTextRow } from '../forms/form-text-input';
 import { FormChoiceRow } from './form-choice-row';

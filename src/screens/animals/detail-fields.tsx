@@ -6,9 +6,9 @@ import { Keyboard } from 'react-native';
 import { CustomValueRow } from '../../components/custom-fields/custom-value-row';
 import { FormTextRow } from '../../components/forms/form-text-input';
 import { InlineAddRow } from '../../components/inline-add-row';
-import type { AnimalInput } from '../../operations/animals/save-animal';
 import { useCustomFields } from '../../hooks/use-custom-fields';
 import { useLocalizer } from '../../hooks/use-localizer';
+import type { AnimalInput } from '../../operations/animals/save-animal';
 import { RowGroup } from '../../ui/row-group';
 import { Section } from '../../ui/section';
 

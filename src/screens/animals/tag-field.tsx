@@ -3,8 +3,8 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { useFormField } from '../../components/forms/use-form-field';
 import { TagChips } from '../../components/tags/tag-chips';
-import type { AnimalInput } from '../../operations/animals/save-animal';
 import { useLocalizer } from '../../hooks/use-localizer';
+import type { AnimalInput } from '../../operations/animals/save-animal';
 import { Section } from '../../ui/section';
 
 export function TagField({ form }: { form: UseFormReturn<AnimalInput> }): ReactElement {

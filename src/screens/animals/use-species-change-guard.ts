@@ -1,10 +1,10 @@
 import type { UseFormReturn } from 'react-hook-form';
 
-import type { AnimalInput } from '../../operations/animals/save-animal';
 import { findDiscardedFields } from '../../domain/custom-fields/custom-texts';
 import { useAppState } from '../../hooks/use-app-state';
 import { useDialogs } from '../../hooks/use-dialogs';
 import { useLocalizer } from '../../hooks/use-localizer';
+import type { AnimalInput } from '../../operations/animals/save-animal';
 
 /** Returns a handler that calls `submitForm`, after a confirmation if a change of species discards custom values. */
 export function useSpeciesChangeGuard(form: UseFormReturn<AnimalInput>, submitForm: () => void): () => void {
