@@ -60,6 +60,8 @@ test('custom values on an animal', async ({ app, page, t, captureScreen }) => {
   await captureScreen('info');
 
   await app.pushRoute('/animal-edit?animalId=sample-domino');
+  await page.getByRole('button', { name: t('tags.newTitle') }).scrollIntoViewIfNeeded();
+  await captureScreen('animal-edit-tags');
   await page.getByRole('textbox', { name: 'Genotype' }).evaluate((input) => input.scrollIntoView({ block: 'center' }));
   await captureScreen('animal-edit');
   await page.getByRole('textbox', { name: 'Length' }).fill('about 98');

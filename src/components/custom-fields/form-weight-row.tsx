@@ -7,6 +7,7 @@ import { useLocalizer } from '../../hooks/use-localizer';
 import { BaseInput, type InputProps } from '../../ui/base-input';
 import { InputRow } from '../../ui/input-row';
 import { sizes } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { nextFieldProps } from '../forms/form-text-input';
 import { type FormFieldProps, useFormField } from '../forms/use-form-field';
 import { UnitLabel } from './unit-label';
@@ -23,6 +24,7 @@ export function FormWeightRow<Values extends FieldValues>({
   ...fieldProps
 }: FormWeightRowProps<Values>): ReactElement {
   const { t, weightUnit } = useLocalizer();
+  const isLargeText = useIsLargeText();
   const { fontScale } = useWindowDimensions();
   const { value, setValue, errorMessage, setFocusTarget } = useFormField(fieldProps);
   const weightText = value ?? '';
@@ -36,6 +38,23 @@ export function FormWeightRow<Values extends FieldValues>({
       value: getAmountText(weightText, unit),
       onChangeText: (amountText) => setValue(replaceAmountText(weightText, unit, amountText)),
     };
+  }
+
+  if (isLargeText && weightUnit === 'lb') {
+    return (
+      <View>
+        <InputRow
+          {...getInputProps(weightUnit)}
+          ref={setFocusTarget}
+          label={t('customFields.weightIn.lb', { label })}
+        />
+        <InputRow
+          {...getInputProps(OUNCE_UNIT)}
+          label={t('customFields.weightIn.oz', { label })}
+          errorMessage={errorMessage}
+        />
+      </View>
+    );
   }
 
   const units = (
