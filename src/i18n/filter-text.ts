@@ -42,7 +42,7 @@ export function listFilterChoices(
   function createSingleChoice(name: CriterionName, value: string | boolean, label: string): FilterChoice {
     const isSelected = criteria[name] === value;
     const toggledCriteria = { [name]: isSelected ? undefined : value };
-    return { key: `${name}.${value}`, label, isSelected, toggledCriteria, exclusiveCriteria: { [name]: value } };
+    return { key: `${name}.${String(value)}`, label, isSelected, toggledCriteria, exclusiveCriteria: { [name]: value } };
   }
 
   function createListChoice(name: 'sexes' | 'saleStatuses' | 'tagIds', value: string, label: string): FilterChoice {
