@@ -44,6 +44,16 @@ test('rejects with the printTimeout failure after 60 seconds without a result', 
   await expect(printing).rejects.toMatchObject({ failure: { code: 'printTimeout' } });
 });
 
+test('extends the timeout for a document of 2 MB', () => {
+  printToFileAsync.mockReturnValue(new Promise(jest.fn()));
+  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout').mockReturnValueOnce(0);
+
+  void printer.printToFile({ ...A4_LANDSCAPE, html: ' '.repeat(2_000_000) }, 'cache/a.pdf');
+
+  expect(setTimeoutSpy).toHaveBeenCalledWith(expect.any(Function), 90_000);
+  setTimeoutSpy.mockRestore();
+});
+
 test("reads each font from its asset's local file", async () => {
   const fontFile = createEmptyFile('cache/font.ttf');
   fontFile.write(Uint8Array.of(1, 2, 3));

@@ -10,7 +10,9 @@ import type { PdfPrinter, PrintableDocument } from '../services/pdf-printer';
 import { saveGeneratedFile } from './storage-files';
 import { runFileWrite } from './storage-full';
 
-const PRINT_TIMEOUT_MS = 60_000;
+const BASE_TIMEOUT_MS = 60_000;
+/** A report of 5,000 animals is about 11 MB of HTML. */
+const TIMEOUT_MS_PER_MEGABYTE = 15_000;
 
 async function loadFontBase64(fontModule: number): Promise<string> {
   const { localUri, name } = await Asset.fromModule(fontModule).downloadAsync();
@@ -29,8 +31,9 @@ function renderPdf({ html, pageWidthPoints, pageHeightPoints }: PrintableDocumen
     textZoom: 100,
     base64: true,
   };
+  const timeoutMs = BASE_TIMEOUT_MS + Math.floor(html.length / 1_000_000) * TIMEOUT_MS_PER_MEGABYTE;
   return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(() => reject(new FailureError({ code: 'printTimeout' })), PRINT_TIMEOUT_MS);
+    const timeoutId = setTimeout(() => reject(new FailureError({ code: 'printTimeout' })), timeoutMs);
     runFileWrite(() => printToFileAsync(options))
       .finally(() => clearTimeout(timeoutId))
       .then(resolve, reject);
