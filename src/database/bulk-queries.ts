@@ -21,11 +21,9 @@ export async function insertRows<Table extends SQLiteTable>(
     ignore: 'ON CONFLICT DO NOTHING',
     update: `ON CONFLICT DO UPDATE SET ${assignments.join()}`,
   };
-  // Materializing parses each row once, instead of once for each column.
   // Without a WHERE clause, SQLite would parse ON as the start of a join condition.
   await transaction.run(sql`
-    WITH new_rows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(rows)}))
-    INSERT INTO ${table} (${columnNames}) SELECT ${columnValues} FROM new_rows
+    INSERT INTO ${table} (${columnNames}) SELECT ${columnValues} FROM json_each(${JSON.stringify(rows)})
     WHERE true ${sql.raw(conflictClauses[onConflict])}`);
 }
 

@@ -57,3 +57,8 @@ export function memoizeParser<Value>(parseCell: (cell: string) => Value): (cell:
     return result.value;
   };
 }
+
+/** Returns null for text without a digit, such as "pending", which is no registration number. */
+export function toRegistrationKey(text: string | null): string | null {
+  return text !== null && /\d/.test(text) ? toMatchKey(text) : null;
+}

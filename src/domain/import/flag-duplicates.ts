@@ -1,11 +1,11 @@
+import { toRegistrationKey } from './cell-text';
 import type { DraftAnimal } from './draft-animal';
 import { groupByKey } from './group-by-key';
 import type { ImportWarning } from './import-warning';
 
 const DUPLICATE_KEY_GETTERS: readonly ((draft: DraftAnimal) => string | null)[] = [
   ({ identifiers }) => identifiers.id,
-  // Text without a digit, such as "pending", is no registration number.
-  ({ registrationNo }) => (registrationNo && /\d/.test(registrationNo) ? registrationNo : null),
+  ({ registrationNo }) => toRegistrationKey(registrationNo),
   ({ identifiers, importKey }) => identifiers.name && importKey,
 ];
 

@@ -1,7 +1,7 @@
 import { ID_FIELD_BY_PARENT_ROLE, PARENT_ROLES, type ParentRole } from '../animals/animal';
 import { isCertainlyAfter, isIsoDate } from '../dates/partial-date';
 import { createStepMonitor, type ProgressMonitor } from '../progress';
-import { toMatchKey } from './cell-text';
+import { toMatchKey, toRegistrationKey } from './cell-text';
 import type { DraftAnimal, MatchReason, StoredAnimal } from './draft-animal';
 import { appendToGroup, groupByKey } from './group-by-key';
 import type { ImportContext } from './import-context';
@@ -15,11 +15,6 @@ type CreateLookup = (storedAnimals: readonly StoredAnimal[]) => (draft: DraftAni
 
 function isSameText(firstText: string | null, secondText: string | null): boolean {
   return firstText !== null && secondText !== null && toMatchKey(firstText) === toMatchKey(secondText);
-}
-
-/** Text without a digit, such as "pending", is no registration number. */
-function toRegistrationKey(text: string | null): string | null {
-  return text !== null && /\d/.test(text) ? toMatchKey(text) : null;
 }
 
 function hasOtherParent(
@@ -64,10 +59,10 @@ function createLookups({ storedAnimals, separateKeys }: ImportContext): [MatchRe
   const createNameLookup: CreateLookup = (animals) => {
     const animalsByKey = groupByKey(animals, ({ name }) => toMatchKey(name));
     return (draft) => {
-      if (draft.identifiers.name === null || separateKeys.includes(draft.importKey)) return [];
-      return (
-        animalsByKey.get(toMatchKey(draft.name))?.filter((stored) => areCompatible(draft, stored, storedById)) ?? []
-      );
+      // Without a name column, an animal is stored under its id.
+      const name = draft.identifiers.name ? draft.name : (draft.identifiers.id ?? draft.registrationNo);
+      if (name === null || separateKeys.includes(draft.importKey)) return [];
+      return animalsByKey.get(toMatchKey(name))?.filter((stored) => areCompatible(draft, stored, storedById)) ?? [];
     };
   };
   return [

@@ -4,6 +4,7 @@ import type { CustomField } from '../custom-fields/custom-field';
 import { FailureError, ValidationError } from '../failures/failure';
 import type { ProgressMonitor } from '../progress';
 import type { Species } from '../species/species';
+import { MAX_TAG_NAME_LENGTH } from '../tags/tag-input';
 import { memoizeParser, toMatchKey, truncateText } from './cell-text';
 import { parseBooleanWord, parseDeceasedWord, parseSexWord } from './cell-words';
 import { parseDateCell } from './date-cell';
@@ -17,13 +18,15 @@ import { createCustomValueReader } from './read-custom-values';
 import { readSale, SALE_TARGETS } from './read-sale';
 import { getCell, readText, readValue, rejectCell, type RowReader } from './row-reader';
 import { createSpeciesResolver } from './species-resolver';
-import { MAX_TAG_NAME_LENGTH } from '../tags/tag-input';
 
 export interface RowDrafts {
   readonly drafts: readonly DraftAnimal[];
   readonly newSpecies: readonly Species[];
   readonly newFields: readonly CustomField[];
 }
+
+/** The cells that tell apart two rows with one name and no id. */
+const NAMESAKE_TARGETS = ['sex', 'birthDate', 'sire', 'dam'] as const;
 
 /** Shortens `text` to the limit of `field`. The whole text then goes into the notes. */
 function fitText(reader: RowReader, field: 'name' | 'breed' | 'color' | 'registrationNo', text: string): string {
@@ -54,13 +57,12 @@ function readParentReference(reader: RowReader, role: ParentRole): Identifiers {
 
 /** Uses only the text of cells, so that the key does not depend on the keeper's answers. */
 function createImportKey(reader: RowReader): string {
-  const { identifiers, parentReferences } = reader.draft;
-  const { id, registrationNo, name } = identifiers;
+  const { id, registrationNo, name } = reader.draft.identifiers;
   if (reader.context.table.isOwnFormat && id) return toOwnImportKey(id);
-  const { sire, dam } = parentReferences;
-  const details =
-    id ?? registrationNo ?? [getCell(reader, 'birthDate'), ...Object.values(sire), ...Object.values(dam)].join();
-  return `row:${name ?? ''}|${details}`;
+  const identifier = id ?? registrationNo;
+  if (identifier) return `row:${name ?? ''}|${identifier}`;
+  const details = name ? NAMESAKE_TARGETS.map((target) => getCell(reader, target)) : reader.cells;
+  return `row:${name ?? ''}|${details.join()}`;
 }
 
 function parseDeceased(text: string): boolean | null {
@@ -106,16 +108,17 @@ export async function readRows(
 ): Promise<RowDrafts> {
   const { resolveSpeciesId, newSpecies } = createSpeciesResolver(context);
   const { readCustomValues, newFields } = createCustomValueReader(context);
-  const { answers, today } = context;
+  const { answers, mapping, today } = context;
+  const columnIndexes = Object.fromEntries(mapping.map((target, columnIndex) => [target, columnIndex]));
   const parseDate = memoizeParser((cell) => parseDateCell(cell, answers.dateOrder, today));
   const parseSex = memoizeParser((cell) => answers[`sexCode:${toMatchKey(cell)}`] ?? parseSexWord(cell));
-  const hasSales = SALE_TARGETS.some((target) => context.mapping.includes(target));
+  const hasSales = SALE_TARGETS.some((target) => mapping.includes(target));
   const drafts: DraftAnimal[] = [];
   const tagNames = new Set<string>();
 
   await processEach(context.table.rows, monitor, ({ rowNumber, cells }) => {
     const draft = createBlankDraft(context.treeId, '');
-    const reader = { context, cells, draft, warnings, parseDate, parseSex };
+    const reader = { context, columnIndexes, cells, draft, warnings, parseDate, parseSex };
     const speciesId = readValue(reader, 'species', resolveSpeciesId) ?? answers.speciesId;
     if (!speciesId) throw new ValidationError({ field: 'speciesId', failure: { code: 'required' } });
     draft.speciesId = speciesId;

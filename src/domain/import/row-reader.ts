@@ -9,6 +9,7 @@ import type { ImportWarning, RejectedValue } from './import-warning';
 /** One row while its cells are read into `draft`. */
 export interface RowReader {
   readonly context: ImportContext;
+  readonly columnIndexes: Partial<Record<ColumnTarget, number>>;
   readonly cells: readonly string[];
   readonly draft: DraftAnimal;
   readonly warnings: ImportWarning[];
@@ -28,9 +29,9 @@ export function rejectCell(
 }
 
 /** Returns an empty string if the file has no column for `target`. */
-export function getCell({ context, cells }: RowReader, target: ColumnTarget): string {
-  const columnIndex = context.mapping.indexOf(target);
-  if (columnIndex === -1) return '';
+export function getCell({ context, cells, columnIndexes }: RowReader, target: ColumnTarget): string {
+  const columnIndex = columnIndexes[target];
+  if (columnIndex === undefined) return '';
   const cell = cells[columnIndex] ?? '';
   if (context.table.isOwnFormat || PRINTABLE_ASCII_PATTERN.test(cell)) return cell;
   // macOS can store an accent as a character of its own.

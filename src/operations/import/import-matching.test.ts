@@ -78,6 +78,16 @@ test('does not match two rows to one animal', async () => {
   expect(warningCodes).toEqual(['ambiguousMatch', 'ambiguousMatch']);
 });
 
+test('does not match a namesake of another sex from an earlier file', async () => {
+  await importIntoTree(collection, ['Name,Sex', 'Sandy,m']);
+  expect((await importIntoTree(collection, ['Name,Sex', 'Sandy,f'])).newCount).toBe(1);
+});
+
+test('links a parent by the id under which an earlier file stored it', async () => {
+  await importIntoTree(collection, ['ID,Sire ID', 'R1,']);
+  expect((await importIntoTree(collection, ['ID,Sire ID', 'R2,R1'])).newCount).toBe(1);
+});
+
 test('does not match the serial id of another file', async () => {
   await importIntoTree(collection, ['ID,Name', '1,Ash']);
   expect((await importIntoTree(collection, ['ID,Name', '1,Elm'])).newCount).toBe(1);
