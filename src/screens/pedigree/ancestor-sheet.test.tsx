@@ -201,6 +201,7 @@ describe('at the free limit', () => {
     const { pressButton, readAncestors } = await saveSeventhAnimal();
 
     await pressButton(/^Buy Premium/);
+    await pressButton('Continue');
     await findTitle('Dam of Clover');
 
     expect(await readAncestors()).toMatchObject([{ name: 'Barley' }]);
