@@ -17,10 +17,18 @@ function buildColorStyle(primary: string, accent: string, edges: string): string
   return `.primary { fill: ${primary} } .accent { fill: ${accent} } .edges { stroke: ${edges} }`;
 }
 
+/** The status bar draws an icon 24 dp wide, where only the rosette with its paw is legible. */
+const NOTIFICATION_STYLE = `
+  svg { width: 96px }
+  #background, .edges, .accent, .primary > rect, .primary > circle { display: none }
+  #mark { transform-origin: 310px 508px; translate: 202px 4px; scale: 2.15 }
+  .primary { fill: #FFFFFF }`;
+
 const STYLES_BY_FILE_NAME = {
   'icon.png': '#mark { transform-origin: center; scale: 0.96 }',
   'adaptive-icon.png': buildTransparentStyle(SAFE_ZONE_SCALE),
   'monochrome-icon.png': buildTransparentStyle(SAFE_ZONE_SCALE) + buildColorStyle('#FFFFFF', '#FFFFFF', '#FFFFFF'),
+  'notification-icon.png': NOTIFICATION_STYLE,
   'splash-icon.png': buildTransparentStyle(0.9) + buildColorStyle('#1F5740', '#C8993B', '#6FAE8D'),
   'splash-icon-dark.png': buildTransparentStyle(0.9),
 };
@@ -31,7 +39,7 @@ async function renderIcons(): Promise<void> {
   const page = await browser.newPage({ viewport: { width: ICON_SIZE, height: ICON_SIZE } });
   for (const [fileName, style] of Object.entries(STYLES_BY_FILE_NAME)) {
     await page.setContent(`<style>body { margin: 0 } svg { display: block } ${style}</style>${svg}`);
-    await page.screenshot({ path: `assets/${fileName}`, omitBackground: true });
+    await page.locator('svg').screenshot({ path: `assets/${fileName}`, omitBackground: true });
   }
   await browser.close();
 }
