@@ -48,10 +48,10 @@ export function findColumnIndexes(mapping: ColumnMapping, targets: readonly Colu
   return mapping.flatMap((target, columnIndex) => (targets.includes(target) ? [columnIndex] : []));
 }
 
-/** Skips the rows that have text only in columns that are left out, such as pre-numbered empty rows. */
+/** Skips the rows that have text only as notes or in columns that are left out, such as pre-numbered rows. */
 export function skipUnmappedRows(table: Table, mapping: ColumnMapping): Table {
   const hasMappedText = ({ cells }: SheetRow): boolean =>
-    cells.some((cell, index) => cell !== '' && mapping[index] !== 'omitted');
+    cells.some((cell, index) => cell !== '' && mapping[index] !== 'omitted' && mapping[index] !== 'notes');
   const skippedRows = [...table.skippedRows, ...table.rows.filter((row) => !hasMappedText(row))];
   return { ...table, rows: table.rows.filter(hasMappedText), skippedRows };
 }

@@ -68,8 +68,8 @@ test('takes the id as the name without a name column', async () => {
   expect(Object.keys(animals)).toEqual(['7']);
 });
 
-test('skips a row that has text only in a column that is left out', async () => {
-  const result = await importIntoEmptyTree(['Hutch,Name', '1,Ash', '2,']);
+test.each(['Hutch', 'Notes'])('skips a row that has text only under %s', async (header) => {
+  const result = await importIntoEmptyTree([`${header},Name`, '1,Ash', '2,']);
   expect(result).toMatchObject({ newCount: 1, skippedRows: [{ rowNumber: 3 }] });
 });
 
