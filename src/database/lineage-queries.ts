@@ -2,7 +2,7 @@
  * Queries over whole lineages. They identify animals by rowid and return one JSON value, because without a JIT,
  * transferring rows and hashing UUIDs costs more than the genetics. A rowid is valid only in the session that read it.
  */
-import { asc, desc, inArray, type SQL, sql } from 'drizzle-orm';
+import { inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { AnimalSummary } from '../domain/animals/animal';
 import type { AnimalFilter } from '../domain/animals/animal-filter';
@@ -91,16 +91,16 @@ export function selectCandidates(
 }
 
 /** Returns the `limit` youngest of `rowids`, youngest first. */
-export function selectYoungestSummaries(
+export async function selectYoungestRowids(
   session: DatabaseSession,
   rowids: readonly Rowid[],
   limit: number,
-): Promise<AnimalSummary[]> {
-  return selectAnimalSummaries(session, {
-    condition: inArray(animalRowid, toRowidSubquery(rowids)),
-    order: [desc(animals.birthDate), asc(animals.sortKey)],
-    limit,
-  });
+): Promise<Rowid[]> {
+  const rows = await session.values<[Rowid]>(sql`
+    SELECT rowid FROM animals WHERE rowid IN ${toRowidSubquery(rowids)}
+    ORDER BY birth_date DESC, sort_key, rowid LIMIT ${limit}
+  `);
+  return rows.flat();
 }
 
 /** Null entries of `rowids` are ignored, and looking one up in the result gives undefined. */

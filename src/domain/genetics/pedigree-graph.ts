@@ -25,7 +25,7 @@ export interface ParentPair {
   readonly damIndex: number;
 }
 
-function createCycleError<Id>(path: readonly Id[]): Error {
+function createCycleError(path: readonly (string | number)[]): Error {
   const repeatedId = path.at(-1);
   const cycleStart = path.slice(0, -1).findLastIndex((id) => id === repeatedId);
   return new Error(`The pedigree has a cycle: ${path.slice(cycleStart).join(' -> ')}.`);

@@ -3,7 +3,8 @@ import {
   type Rowid,
   selectOffspringRowids,
   selectRowid,
-  selectYoungestSummaries,
+  selectSummariesByRowid,
+  selectYoungestRowids,
 } from '../../database/lineage-queries';
 import type { AnimalSummary } from '../../domain/animals/animal';
 import { requireRecord } from '../../domain/failures/failure';
@@ -36,17 +37,19 @@ async function findGenerations(session: DatabaseSession, animalRowid: Rowid): Pr
 
 async function loadDescendants(
   session: DatabaseSession,
-  rowids: readonly Rowid[],
-  limit: number,
-): Promise<Descendant[]> {
-  const animals = await selectYoungestSummaries(session, rowids, limit);
-  const parentIds = animals.flatMap(({ sireId, damId }) => [sireId, damId]);
+  generations: readonly ListSection<number, Rowid>[],
+): Promise<DescendantGeneration[]> {
+  const rowids = generations.flatMap(({ rows }) => rows);
+  const animals = await selectSummariesByRowid(session, rowids);
+  const parentIds = [...animals.values()].flatMap(({ sireId, damId }) => [sireId, damId]);
   const parents = await selectAnimalSummariesById(session, parentIds);
-  return animals.map((animal) => ({
-    animal,
-    sire: parents.get(animal.sireId) ?? null,
-    dam: parents.get(animal.damId) ?? null,
-  }));
+
+  function getDescendant(rowid: Rowid): Descendant {
+    const animal = requireRecord(animals.get(rowid));
+    return { animal, sire: parents.get(animal.sireId) ?? null, dam: parents.get(animal.damId) ?? null };
+  }
+
+  return generations.map((generation) => ({ ...generation, rows: generation.rows.map(getDescendant) }));
 }
 
 /**
@@ -60,12 +63,12 @@ export function listDescendants(
 ): Promise<DescendantGeneration[]> {
   return services.database.runQuery(async (session) => {
     const animalRowid = requireRecord(await selectRowid(session, animalId));
-    const generations: DescendantGeneration[] = [];
+    const generations: ListSection<number, Rowid>[] = [];
     for (const rowids of await findGenerations(session, animalRowid)) {
       const key = generations.length + 1;
-      const rows = await loadDescendants(session, rowids, getSectionLimit(limits, key));
+      const rows = await selectYoungestRowids(session, rowids, getSectionLimit(limits, key));
       generations.push({ key, rows, totalCount: rowids.length });
     }
-    return generations;
+    return loadDescendants(session, generations);
   });
 }
