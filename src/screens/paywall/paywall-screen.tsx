@@ -1,16 +1,14 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { CloseHeader } from '../../components/close-header';
 import { FREE_TIER_LIMITS, type LimitKind } from '../../domain/premium/limits';
 import { useAppState } from '../../hooks/use-app-state';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { usePaywallResume } from '../../hooks/use-paywall';
 import { Button } from '../../ui/button';
-import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { ScreenHeader } from '../../ui/screen-header';
 import { spacing } from '../../ui/tokens';
 import { BenefitList } from './benefit-list';
 import { PaywallHeading } from './paywall-heading';
@@ -27,7 +25,6 @@ function isLimitKind(text: string | undefined): text is LimitKind {
 /** Once premium is granted it shows the recovery code, and closing it resumes the action that a limit blocked. */
 export function PaywallScreen(): ReactElement {
   const { t } = useLocalizer();
-  const router = useRouter();
   const parameters = useLocalSearchParams<{ limitKind?: string }>();
   const limitKind = isLimitKind(parameters.limitKind) ? parameters.limitKind : null;
   const { isPremium } = useAppState();
@@ -35,12 +32,10 @@ export function PaywallScreen(): ReactElement {
   const resumeAction = usePaywallResume();
   const scrollRef = useRef<ScrollView>(null);
   const unsuccessfulAttempt = isPremium ? null : purchase.unsuccessfulAttempt;
-  const closePaywall = isPremium ? resumeAction : router.back;
 
   // Each result appears at the top.
   useEffect(() => scrollRef.current?.scrollTo({ y: 0 }), [unsuccessfulAttempt, isPremium]);
 
-  const closeButton = <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={closePaywall} />;
   const footer = isPremium ? (
     <Button label={t('paywall.active.continue')} onPress={resumeAction} />
   ) : (
@@ -48,7 +43,7 @@ export function PaywallScreen(): ReactElement {
   );
 
   return (
-    <Screen header={<ScreenHeader leading={closeButton} />} footer={footer}>
+    <Screen header={<CloseHeader onClose={isPremium ? resumeAction : undefined} />} footer={footer}>
       <ScrollView ref={scrollRef} contentContainerStyle={[styles.content, isPremium && styles.centered]}>
         {unsuccessfulAttempt ? <PurchaseNotice {...unsuccessfulAttempt} /> : <UnlimitedIllustration />}
         <PaywallHeading limitKind={limitKind} />

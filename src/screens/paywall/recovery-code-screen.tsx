@@ -1,7 +1,7 @@
 import { useNavigation, useRouter } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
+import { CloseHeader } from '../../components/close-header';
 import { FormTextField } from '../../components/forms/form-text-input';
 import { HeroHeading } from '../../components/hero-heading';
 import { formatRecoveryCode, RECOVERY_CODE_LENGTH } from '../../domain/purchases/recovery-code';
@@ -9,9 +9,7 @@ import { useEditForm } from '../../hooks/use-edit-form';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { restoreWithCode } from '../../operations/purchases/restore-with-code';
 import { Button } from '../../ui/button';
-import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
-import { ScreenHeader } from '../../ui/screen-header';
 import { ScrollContent } from '../../ui/scroll-content';
 
 const PLACEHOLDER = formatRecoveryCode('X'.repeat(RECOVERY_CODE_LENGTH));
@@ -30,10 +28,9 @@ export function RecoveryCodeScreen(): ReactElement {
     },
   });
 
-  const closeButton = <IconButton icon={X} label={t('common.close')} color="textMuted" onPress={router.back} />;
   const restoreButton = <Button label={t('paywall.recoveryCode.restore')} isBusy={isSaving} onPress={submitForm} />;
   return (
-    <Screen header={<ScreenHeader leading={closeButton} />} footer={restoreButton}>
+    <Screen header={<CloseHeader />} footer={restoreButton}>
       <ScrollContent>
         <HeroHeading title={t('paywall.recoveryCode.title')} message={t('paywall.recoveryCode.instructions')} />
         <FormTextField

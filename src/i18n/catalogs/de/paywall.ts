@@ -54,7 +54,7 @@ export const paywall: typeof english.paywall = {
     notFound: {
       title: 'Kein Kauf gefunden',
       message:
-        'Premium auf einem anderen Handy oder vor einer Neuinstallation gekauft? Dein Wiederherstellungscode holt es zurück.',
+        'Premium auf einem anderen Handy oder vor einer Neuinstallation gekauft? Dein Premium-Code holt es zurück.',
     },
     unreachable: {
       title: 'Store nicht erreichbar, versuche es später',
@@ -63,7 +63,7 @@ export const paywall: typeof english.paywall = {
   },
   terms: 'Einmal im Browser zahlen. Kein Abo.',
   recoveryCode: {
-    label: 'Wiederherstellungscode',
+    label: 'Premium-Code',
     explanation:
       'Bewahre ihn sicher auf. Du brauchst ihn für Premium auf einem neuen Handy, und er steht nicht in deinen Backups.',
     copy: 'Code kopieren',
