@@ -13,7 +13,7 @@ const SEX_BY_WORD = indexWords<Sex>({
     weiblich weibl weibchen hündin kätzin häsin zibbe stute kuh sau henne geiß femelle chienne chatte lapine jument
     pouliche brebis vache poule hembra femenino yegua perra femmina femminile fattrice fêmea feminino égua cadela
     vrouw vrouwelijk vrouwtje teef poes merrie voedster ooi zeug duivin`,
-  unknown: 'u unsexed undetermined unbestimmt indéterminé indeterminado indeterminato onbepaald',
+  unknown: 'u unknown unsexed undetermined unbestimmt indéterminé indeterminado indeterminato onbepaald',
 });
 
 const BOOLEAN_BY_WORD = indexWords({

@@ -2,17 +2,21 @@ import { toRegistrationKey } from './cell-text';
 import type { DraftAnimal } from './draft-animal';
 import { groupByKey } from './group-by-key';
 import type { ImportWarning } from './import-warning';
+import type { Table } from './table';
 
-const DUPLICATE_KEY_GETTERS: readonly ((draft: DraftAnimal) => string | null)[] = [
-  ({ identifiers }) => identifiers.id,
-  ({ registrationNo }) => toRegistrationKey(registrationNo),
-  ({ identifiers, importKey }) => identifiers.name && importKey,
-];
+function listKeyGetters({ isOwnFormat }: Table): ((draft: DraftAnimal) => string | null)[] {
+  return [
+    ({ identifiers }) => identifiers.id,
+    // An export is reproduced unchanged, even if two of its animals share a registration number.
+    ({ registrationNo }) => (isOwnFormat ? null : toRegistrationKey(registrationNo)),
+    ({ identifiers, importKey }) => identifiers.name && importKey,
+  ];
+}
 
 /** Warns of each row that repeats the identity of an earlier row. Both stay animals, with distinct import keys. */
-export function flagDuplicates(drafts: readonly DraftAnimal[], warnings: ImportWarning[]): void {
+export function flagDuplicates(table: Table, drafts: readonly DraftAnimal[], warnings: ImportWarning[]): void {
   const originalsByRepeat = new Map<DraftAnimal, DraftAnimal[]>();
-  for (const getKey of DUPLICATE_KEY_GETTERS) {
+  for (const getKey of listKeyGetters(table)) {
     groupByKey(drafts, getKey).forEach((group) => {
       if (group.length > 1) group.slice(1).forEach((repeat) => originalsByRepeat.set(repeat, group.slice(0, 1)));
     });

@@ -44,7 +44,7 @@ export async function planImport(fullContext: ImportContext, monitor: ProgressMo
   const monitorStep = (start: number, end: number): ProgressMonitor => createStepMonitor(monitor, start, end);
 
   const { drafts, newSpecies, newFields } = await readRows(context, warnings, monitorStep(0, 0.5));
-  flagDuplicates(drafts, warnings);
+  flagDuplicates(context.table, drafts, warnings);
   const parentDrafts = await resolveParents(context, drafts, warnings, monitorStep(0.5, 0.65));
   const fileDrafts = await matchStoredAnimals(context, [...drafts, ...parentDrafts], warnings, monitorStep(0.65, 0.75));
   const { allDrafts, matches } = await applyStoredValues(context, fileDrafts, monitorStep(0.75, 0.85));
