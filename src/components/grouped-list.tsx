@@ -33,9 +33,10 @@ export function GroupedList<Item extends { readonly id: string }>({
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => (
+        // After an interrupted render FlashList can pass an index beyond `items`.
+        renderItem={({ item, index }: { item: Item | undefined; index: number }) => (
           <GroupedItem isFirst={index === 0} isLast={index === items.length - 1}>
-            {renderRow(item)}
+            {item ? renderRow(item) : null}
           </GroupedItem>
         )}
         // The default keeps the first visible row in position, which hides rows that a search or a save adds above it.

@@ -1,12 +1,4 @@
-import {
-  type ReactElement,
-  type Ref,
-  useCallback,
-  useDeferredValue,
-  useImperativeHandle,
-  useMemo,
-  useState,
-} from 'react';
+import { type ReactElement, type Ref, useCallback, useEffect, useImperativeHandle, useMemo, useState } from 'react';
 
 import { AnimalFilterSheet } from '../../components/animal-filter-sheet';
 import { FilterButton } from '../../components/filter-button';
@@ -21,6 +13,8 @@ import { QuickFilterChips } from './quick-filter-chips';
 import { ResultBar } from './result-bar';
 import { SelectionToolbar } from './selection-toolbar';
 import type { AnimalSelection } from './use-animal-selection';
+
+const SEARCH_DELAY_MS = 100;
 
 export interface AnimalListHandle {
   readonly openMenu: () => void;
@@ -39,12 +33,19 @@ export function SearchableAnimalList({ ref, tree, selection }: SearchableAnimalL
   const { selectedIds, setSelectedIds } = selection;
   const [baseFilter, setBaseFilter] = useState<AnimalFilter>({ treeId: tree.id, sortOrder: 'name' });
   const [typedText, setTypedText] = useState('');
-  const searchText = useDeferredValue(typedText);
+  const [searchText, setSearchText] = useState('');
   const filter = useMemo(() => ({ ...baseFilter, searchText }), [baseFilter, searchText]);
+
+  // Not `useDeferredValue`: FlashList mutates its layout while rendering, so its renders must not be interrupted.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setSearchText(typedText), SEARCH_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [typedText]);
 
   const resetFilter = useCallback(() => {
     setBaseFilter({ treeId: tree.id, sortOrder: 'name' });
     setTypedText('');
+    setSearchText('');
   }, [tree.id]);
 
   function openFilterSheet(): void {
@@ -53,7 +54,11 @@ export function SearchableAnimalList({ ref, tree, selection }: SearchableAnimalL
 
   function openMenu(): void {
     const menu = (
-      <AnimalListMenu title={tree.name} filter={filter} onStartSelection={() => setSelectedIds(new Set())} />
+      <AnimalListMenu
+        title={tree.name}
+        filter={{ ...filter, searchText: typedText }}
+        onStartSelection={() => setSelectedIds(new Set())}
+      />
     );
     openSheet(menu, 'fitted');
   }
