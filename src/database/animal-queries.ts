@@ -3,6 +3,7 @@ import { eq, getTableColumns, inArray } from 'drizzle-orm';
 import type { Animal } from '../domain/animals/animal';
 import { toSearchKey, toSortKey } from '../domain/text/search-key';
 import type { DatabaseSession } from '../services/database';
+import { selectRows } from './bulk-queries';
 import { animals } from './schema';
 import { toIdSubquery } from './sql-fragments';
 
@@ -24,10 +25,7 @@ export async function selectAnimalsById(
   animalIds: readonly (string | null)[],
 ): Promise<ReadonlyMap<string | null, Animal>> {
   const knownIds = animalIds.filter((id) => id !== null);
-  const rows = await session
-    .select(animalColumns)
-    .from(animals)
-    .where(inArray(animals.id, toIdSubquery(knownIds)));
+  const rows = await selectRows(session, animals, inArray(animals.id, toIdSubquery(knownIds)));
   return new Map(rows.map((animal) => [animal.id, animal]));
 }
 

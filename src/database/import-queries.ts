@@ -1,17 +1,17 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Animal } from '../domain/animals/animal';
 import type { Pairing } from '../domain/animals/parentage';
 import type { CustomFieldValue } from '../domain/custom-fields/custom-field';
+import { requireRecord } from '../domain/failures/failure';
 import type { StoredAnimal } from '../domain/import/draft-animal';
 import type { Sale } from '../domain/sales/sale';
 import type { DatabaseSession } from '../services/database';
-import { toAnimalRow } from './animal-queries';
-import { insertRows, selectRows } from './bulk-queries';
+import { selectAnimalsById, toAnimalRow } from './animal-queries';
+import { insertRows } from './bulk-queries';
 import { selectCustomValuesByAnimalId, toCustomValueRow } from './custom-field-queries';
 import { selectSalesByAnimalId } from './sale-queries';
 import { animals, animalTags, breedingPlans, customFieldValues, litters, sales } from './schema';
-import { toIdSubquery } from './sql-fragments';
 
 export interface ImportRecords {
   /** The parents of each are in the database or in this array. */
@@ -26,17 +26,18 @@ export async function selectTreeAnimalIds(session: DatabaseSession, treeId: stri
   return rows.map(({ id }) => id);
 }
 
+/** Returns the animals in the order of `animalIds`, with their sales and custom values. */
 export async function selectStoredAnimals(
   session: DatabaseSession,
   animalIds: readonly string[],
 ): Promise<StoredAnimal[]> {
-  const rows = await selectRows(session, animals, inArray(animals.id, toIdSubquery(animalIds)));
+  const animalsById = await selectAnimalsById(session, animalIds);
   const salesByAnimalId = await selectSalesByAnimalId(session, animalIds);
   const valuesByAnimalId = await selectCustomValuesByAnimalId(session, animalIds);
-  return rows.map((row) => ({
-    ...row,
-    sale: salesByAnimalId.get(row.id) ?? null,
-    customValues: valuesByAnimalId.get(row.id) ?? {},
+  return animalIds.map((animalId) => ({
+    ...requireRecord(animalsById.get(animalId)),
+    sale: salesByAnimalId.get(animalId) ?? null,
+    customValues: valuesByAnimalId.get(animalId) ?? {},
   }));
 }
 

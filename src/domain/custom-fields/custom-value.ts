@@ -2,16 +2,13 @@ import { type DateOrder, parseNumericDate } from '../dates/date-text';
 import type { IsoDate } from '../dates/iso-date';
 import type { Failure } from '../failures/failure';
 import type { WeightUnit } from '../settings/settings';
+import { parseBooleanText } from '../text/boolean-text';
 import { parseDecimalText } from '../text/decimal-text';
 import { toNameKey } from '../text/name-key';
-import { toSearchKey } from '../text/search-key';
 import type { CustomField } from './custom-field';
 import { parseWeight } from './weight';
 
 export const MAX_CUSTOM_TEXT_LENGTH = 500;
-
-const TRUE_WORDS = new Set(['true', '1', 'yes', 'y', 'ja', 'oui', 'si', 'sim']);
-const FALSE_WORDS = new Set(['false', '0', 'no', 'n', 'nein', 'non', 'nao', 'nee']);
 
 /** The conventions by which text is read. */
 export interface ValueFormat {
@@ -43,12 +40,6 @@ function findChoice(text: string, choices: readonly string[]): string | null {
   return otherMatches.length === 0 ? match : null;
 }
 
-function parseBoolean(text: string): boolean | null {
-  const word = toSearchKey(text);
-  if (TRUE_WORDS.has(word)) return true;
-  return FALSE_WORDS.has(word) ? false : null;
-}
-
 /** Validates typed or imported text against the type of `field`, and serializes it. */
 export function parseCustomValue(field: ValueDefinition, inputText: string, format: ValueFormat): CustomValueResult {
   const text = inputText.trim();
@@ -69,6 +60,6 @@ export function parseCustomValue(field: ValueDefinition, inputText: string, form
     case 'choice':
       return toResult(findChoice(text, field.choices ?? []), { code: 'invalidChoice' });
     case 'bool':
-      return toResult(parseBoolean(text), { code: 'invalidYesNo' });
+      return toResult(parseBooleanText(text), { code: 'invalidYesNo' });
   }
 }

@@ -28,16 +28,23 @@ const PLACEHOLDER_PATTERN = new RegExp(
   `^([-–—?.,*_/:0\\s]*|0[.,]?0*e\\+0+|[(<[]?(${PLACEHOLDER_WORDS.trim().replace(/\s+/g, '|')})[.)>\\]]?)$`,
   'i',
 );
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/;
 
 /** Returns whether `cell` stands for no value: blank, `0`, `NA`, `?`, `0000-00-00`, "unknown" and the like. */
 export function isPlaceholder(cell: string): boolean {
   // `NaN` is compared with its case, because Nan is a name.
-  return cell === '' || cell === 'NaN' || PLACEHOLDER_PATTERN.test(cell);
+  if (cell === '' || cell === 'NaN') return true;
+  return PLACEHOLDER_PATTERN.test(FULL_WIDTH_PATTERN.test(cell) ? cell.normalize('NFKC') : cell);
 }
 
 /** Returns whether `cell` is the result of a failed formula, such as `#REF!`. */
 export function isFormulaError(cell: string): boolean {
   return /^#[A-Z/0]+[!?]$/.test(cell);
+}
+
+/** Returns whether `cell` is a number of 12 or more digits that Excel rounded in a CSV file, such as `9.85112E+14`. */
+export function isRoundedNumber(cell: string): boolean {
+  return /^\d([.,]\d{1,6})?E\+(1[1-9]|[2-9]\d)$/.test(cell);
 }
 
 /** Returns at most `maxLength` UTF-16 code units of `text`, without splitting a surrogate pair. */

@@ -16,11 +16,6 @@ const SEX_BY_WORD = indexWords<Sex>({
   unknown: 'u unknown unsexed undetermined unbestimmt indéterminé indeterminado indeterminato onbepaald',
 });
 
-const BOOLEAN_BY_WORD = indexWords({
-  true: 'true yes y x 1 ✓ wahr ja j vrai oui verdadero sí vero verdadeiro sim waar',
-  false: 'false no n 0 falsch nein faux non falso não onwaar nee',
-});
-
 const LIFE_STATUS_BY_WORD = indexWords({
   deceased: `dead died deceased stillborn stillbirth culled euthanized tot verstorben gestorben mort morte décédé décédée
     muerto muerta fallecido fallecida morto morta deceduto deceduta falecido falecida dood overleden gestorven`,
@@ -38,11 +33,6 @@ const SALE_STATUS_BY_WORD = indexWords<SaleStatus>({
 
 export function parseSexWord(cell: string): Sex | null {
   return SEX_BY_WORD.get(toWordKey(cell)) ?? null;
-}
-
-export function parseBooleanWord(cell: string): boolean | null {
-  const meaning = BOOLEAN_BY_WORD.get(toWordKey(cell));
-  return meaning ? meaning === 'true' : null;
 }
 
 /** Returns true for a word such as "dead", and false for one such as "alive". */

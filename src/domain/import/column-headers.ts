@@ -26,7 +26,8 @@ const REGISTRATION_WORDS = `registration-no registration-number registration reg
 /** Marks on the animal. They are custom fields, unless the file identifies its animals by nothing else. */
 const MARKING_WORDS = `tattoo ear ear-no ear-number ear-tag tag tag-no tag-number ring ring-no ring-number band chip
   chip-id chip-no chip-number microchip microchip-number tätowierung täto ohrmarke ringnummer chipnummer tatouage puce
-  boucle bague tatuaje crotal anilla tatuaggio anello tatuagem brinco anilha tatoeage oormerk oornummer`;
+  boucle bague tatuaje crotal anilla tatuaggio anello tatuagem brinco anilha tatoeage oormerk oornummer
+  microchip-no chip-nr ring-nr täto-nr transponder`;
 
 const ROLE_BY_WORD = indexWords<ParentRole>({
   sire: `sire sire's of-sire father father's dad vater des-vaters vatertier père du-père padre del-padre pai do-pai
@@ -40,7 +41,8 @@ const MARKINGS = indexWords({ marking: MARKING_WORDS });
 /** Within a list, a more specific header comes first. */
 const TARGET_BY_HEADER = indexWords({
   name: `registered-name full-name ${NAME_WORDS} animal-name dog-name horse-name rabbit-name pedigree-name tiername
-    nom-de-l'animal call-name pet-name rufname roepnaam`,
+    cat-name hundename pferdename name-des-hundes name-des-tieres nom-de-l'animal nom-du-chien
+    call-name pet-name rufname roepnaam`,
   id: `pedigree-tracker-id stud-id studbook-id animal-id tier-id tiernummer ${ID_WORDS} animal individual indiv tier`,
   registrationNo: REGISTRATION_WORDS,
   sex: 'sex gender m/f geschlecht geschl sexe sexo género sesso geslacht',
@@ -54,6 +56,7 @@ const TARGET_BY_HEADER = indexWords({
     data-de-nascimento data-nascimento nascimento geboortedatum birth-year year-of-birth yob geburtsjahr
     année-de-naissance año-de-nacimiento anno-di-nascita ano-de-nascimento geboortejaar`,
   deathDate: `date-of-death death-date died-date date-died dod died death sterbedatum todesdatum todestag gestorben
+    gestorben-am verstorben-am
     date-de-décès décès décédé-le fecha-de-muerte fecha-de-fallecimiento fecha-de-defunción fallecimiento muerte
     data-di-morte data-del-decesso decesso morte data-de-óbito data-de-morte data-de-falecimento óbito falecimento
     overlijdensdatum sterfdatum death-year`,
@@ -72,7 +75,8 @@ const TARGET_BY_HEADER = indexWords({
   status: 'status statut estado stato situação',
   weight: 'weight wt birth-weight adult-weight current-weight gewicht geburtsgewicht poids peso geboortegewicht',
   custom: `${MARKING_WORDS} prefix suffix affix kennel pre-title post-title title titles legs gc genotype genetics breeder
-    owner zwinger titel genotyp züchter besitzer affixe titre éleveur propriétaire afijo título genotipo criador
+    owner zwinger zwingername
+    titel genotyp züchter besitzer affixe titre éleveur propriétaire afijo título genotipo criador
     propietario affisso titolo allevatore proprietario fokker eigenaar`,
 });
 

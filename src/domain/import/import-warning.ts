@@ -17,6 +17,7 @@ export const WARNING_CODES = [
   'pairingConflict',
   'futureDate',
   'deathBeforeBirth',
+  'roundedNumber',
   'unreadableValue',
   'valueTooLong',
   'duplicateRow',

@@ -4,6 +4,7 @@ import {
   decodeCustomHeader,
   decodeTagNames,
   encodeCustomHeader,
+  encodeDecimal,
   encodeTagNames,
   escapeFormula,
   getPortableId,
@@ -42,6 +43,15 @@ test('decodeCustomHeader reverses encodeCustomHeader', () => {
     showOnCertificate: true,
   };
   expect(decodeCustomHeader(encodeCustomHeader(field))).toEqual(field);
+});
+
+test.each([
+  ['12.5', ',', '12,5'],
+  ['1587.573', '.', '1587.573'],
+  ['1.234', '.', '1.2340'],
+  ['-1.234', ',', '-1,2340'],
+])('encodeDecimal writes %s with "%s" as %s', (decimal, decimalSeparator, expected) => {
+  expect(encodeDecimal(decimal, decimalSeparator)).toBe(expected);
 });
 
 test('getPortableId returns the id under which an animal was imported', () => {

@@ -6,6 +6,7 @@ import { CUSTOM_FIELD_TYPES, type CustomField } from '../custom-fields/custom-fi
 import type { IsoDate } from '../dates/iso-date';
 import type { SaleStatus } from '../sales/sale';
 import type { Species } from '../species/species';
+import { type Decimal, formatDecimalText, isAmbiguousDecimalText } from '../text/decimal-text';
 
 /** The headers in column order. They are the same in every language, and that of `id` identifies the format. */
 export const OWN_HEADERS = {
@@ -60,7 +61,7 @@ export interface OwnCustomField extends Pick<CustomField, 'label' | 'type' | 'un
 
 export interface OwnSale {
   readonly status: SaleStatus;
-  /** In major units, with a decimal point and no grouping: `1250.50`. */
+  /** The result of `encodeDecimal` for the price in major units. */
   readonly price: string | null;
   readonly currency: string;
   readonly saleDate: IsoDate | null;
@@ -78,7 +79,7 @@ export interface OwnRecord {
   readonly dam: OwnParent | null;
   readonly tagNames: readonly string[];
   readonly sale: OwnSale | null;
-  /** The stored value for each of the file's custom fields, in their order. */
+  /** The text for each of the file's custom fields, in their order. */
   readonly customValues: readonly (string | null)[];
 }
 
@@ -95,6 +96,11 @@ export function getPortableId({ id, importKey }: Pick<Animal, 'id' | 'importKey'
 
 export function encodeSpecies({ builtInKey, name }: Pick<Species, 'builtInKey' | 'name'>): string {
   return builtInKey ?? name ?? '';
+}
+
+/** Appends a zero to a number such as `1.620`, so that the importer cannot take its separator for a group separator. */
+export function encodeDecimal(decimal: Decimal, decimalSeparator: string): string {
+  return formatDecimalText(isAmbiguousDecimalText(decimal) ? `${decimal}0` : decimal, decimalSeparator);
 }
 
 /** Adds an apostrophe before text that a spreadsheet would evaluate, and before text that already looks escaped. */

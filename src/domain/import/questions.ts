@@ -1,9 +1,11 @@
 import type { Sex } from '../animals/animal';
+import type { CustomField } from '../custom-fields/custom-field';
 import type { IsoDate } from '../dates/iso-date';
 import { isPlaceholder } from './cell-text';
 import { type ColumnTarget, splitHeader } from './column-headers';
 import { type ColumnMapping, findColumnIndexes } from './column-mapping';
 import { type DateReadings, DAY_MONTH_ORDERS, type DayMonthOrder, getDateReadings, isAmbiguousDate } from './date-cell';
+import { decodeCustomHeader } from './own-format';
 import { findSexCodes } from './sex-codes';
 import { listColumnValues, type Table } from './table';
 
@@ -48,8 +50,17 @@ const EXAMPLE_COUNT = 3;
 const AMBIGUOUS_NUMBER_PATTERN = /^\D*([1-9]\d{0,2}[.,]\d{3})(?![\d.,])/;
 const DECIMAL_SEPARATOR_PATTERN = /\d([.,])\d{1,2}(?![\d.,])|^0([.,])\d/;
 
-function listValues({ table, mapping }: MappedTable, targets: readonly ColumnTarget[]): string[] {
-  return findColumnIndexes(mapping, targets).flatMap((columnIndex) => listColumnValues(table, columnIndex));
+/** Returns the values of the columns that have one of `targets`, or whose own-format header states one of `fieldTypes`. */
+function listValues(
+  { table, mapping }: MappedTable,
+  targets: readonly ColumnTarget[],
+  fieldTypes: readonly CustomField['type'][],
+): string[] {
+  return mapping.flatMap((target, columnIndex) => {
+    const field = target === 'custom' ? decodeCustomHeader(table.headers[columnIndex] ?? '') : null;
+    const isListed = field ? fieldTypes.includes(field.type) : targets.includes(target);
+    return isListed ? listColumnValues(table, columnIndex) : [];
+  });
 }
 
 function inspectSpecies({ table, mapping }: MappedTable, { questions }: TableFindings): void {
@@ -62,7 +73,7 @@ function inspectSpecies({ table, mapping }: MappedTable, { questions }: TableFin
 
 /** A date such as 14/03/2025 settles the order, unless another date contradicts it. */
 function inspectDates(source: MappedTable, today: IsoDate, { questions, settledAnswers }: TableFindings): void {
-  const dates = listValues(source, ['birthDate', 'deathDate', 'saleDate']).map((example) => ({
+  const dates = listValues(source, ['birthDate', 'deathDate', 'saleDate'], ['date']).map((example) => ({
     example,
     readings: getDateReadings(example, today),
   }));
@@ -104,7 +115,7 @@ function inspectWeights({ table, mapping }: MappedTable, { questions, settledAns
 }
 
 function inspectDecimals(source: MappedTable, { questions, settledAnswers }: TableFindings): void {
-  const values = listValues(source, ['weight', 'price']);
+  const values = listValues(source, ['weight', 'price'], ['weight', 'number']);
   const separators = new Set(values.flatMap((cell) => DECIMAL_SEPARATOR_PATTERN.exec(cell)?.slice(1).join('') ?? []));
   const [example] = values.flatMap((cell) => AMBIGUOUS_NUMBER_PATTERN.exec(cell)?.[1] ?? []);
   if (separators.size === 1) settledAnswers.decimalSeparator = [...separators][0];
@@ -119,7 +130,7 @@ export function inspectTable(table: Table, mapping: ColumnMapping, today: IsoDat
   inspectDates(source, today, findings);
   inspectSexCodes(source, findings);
   inspectWeights(source, findings);
-  if (!table.isOwnFormat) inspectDecimals(source, findings);
+  inspectDecimals(source, findings);
   return findings;
 }
 

@@ -6,11 +6,12 @@ import {
 } from '../custom-fields/custom-field-input';
 import { MAX_CUSTOM_TEXT_LENGTH, parseCustomValue } from '../custom-fields/custom-value';
 import { toNameKey } from '../text/name-key';
-import { isPlaceholder, memoizeParser, toMatchKey, truncateText } from './cell-text';
+import { isPlaceholder, isRoundedNumber, memoizeParser, toMatchKey, truncateText } from './cell-text';
 import { splitHeader } from './column-headers';
 import { findColumnIndexes } from './column-mapping';
 import { parseDateCell } from './date-cell';
 import type { ImportContext } from './import-context';
+import type { ImportWarning } from './import-warning';
 import { decodeCustomHeader } from './own-format';
 import { getHeaderWeightUnit, removeGroupSeparator } from './questions';
 import { rejectCell, type RowReader } from './row-reader';
@@ -34,15 +35,15 @@ export interface CustomValueReader {
   readonly newFields: readonly CustomField[];
 }
 
-const SERIAL_ID_PATTERN = /^\d{0,6}$/;
-
-/** An id such as `WB14` is the keeper's own record. A serial number only links the rows. */
+/** An id such as `WB14` or `4711` is the keeper's own record. One that counts the rows only links them. */
 function hasMeaningfulIds({ table, mapping }: ImportContext): boolean {
   const columnIndex = mapping.indexOf('id');
   if (table.isOwnFormat || columnIndex === -1 || !mapping.includes('name')) return false;
+  const rowCount = table.rows.length + table.skippedRows.length;
+  const isSerialNumber = (text: string): boolean => /^(0|[1-9]\d*)?$/.test(text) && Number(text) <= rowCount;
   return table.rows.some(({ cells }) => {
     const cell = cells[columnIndex] ?? '';
-    return !SERIAL_ID_PATTERN.test(cell) && !SERIAL_ID_PATTERN.test(toMatchKey(cell));
+    return !isSerialNumber(cell) && !isSerialNumber(toMatchKey(cell));
   });
 }
 
@@ -66,11 +67,13 @@ function parseCell(
   field: CustomField,
   cell: string,
 ): string | null {
+  if (isRoundedNumber(cell)) return null;
   if (field.type === 'date') return parseDateCell(cell, answers.dateOrder, today);
   const decimalSeparator = answers.decimalSeparator ?? '.';
   const unit = answers[`weightUnit:${columnIndex}`] ?? (table.isOwnFormat ? 'g' : '');
-  const text =
-    field.type === 'weight' ? removeGroupSeparator(cell, decimalSeparator).replace(/^[^a-z#]+$/i, `$&${unit}`) : cell;
+  const isNumeric = field.type === 'weight' || field.type === 'number';
+  const ungroupedText = isNumeric && answers.decimalSeparator ? removeGroupSeparator(cell, decimalSeparator) : cell;
+  const text = field.type === 'weight' ? ungroupedText.replace(/^[^a-z#]+$/i, `$&${unit}`) : ungroupedText;
   const result = parseCustomValue(field, text, {
     decimalSeparator,
     weightUnit: null,
@@ -86,6 +89,11 @@ const MISSING_TEXT_PATTERN = /^(NA|N\/A|n\/a|#N\/A|NaN|NULL)?$/;
 function isMissingValue({ table }: ImportContext, { definition }: CustomColumn, cell: string): boolean {
   if (table.isOwnFormat) return cell === '';
   return definition.type === 'text' ? MISSING_TEXT_PATTERN.test(cell) : isPlaceholder(cell);
+}
+
+function getWarningCode(rejectedCell: string): ImportWarning['code'] {
+  if (isRoundedNumber(rejectedCell)) return 'roundedNumber';
+  return rejectedCell.length > MAX_CUSTOM_TEXT_LENGTH ? 'valueTooLong' : 'unreadableValue';
 }
 
 export function createCustomValueReader(context: ImportContext): CustomValueReader {
@@ -133,8 +141,7 @@ export function createCustomValueReader(context: ImportContext): CustomValueRead
       if (isMissingValue(context, column, text)) continue;
       const { field, parseValue } = column.parsersBySpeciesId.get(speciesId) ?? addParser(column, speciesId);
       const value = parseValue(text);
-      const warningCode = text.length > MAX_CUSTOM_TEXT_LENGTH ? 'valueTooLong' : 'unreadableValue';
-      if (value === null) rejectCell(reader, { target: 'custom', label: field.label, text }, warningCode);
+      if (value === null) rejectCell(reader, { target: 'custom', label: field.label, text }, getWarningCode(text));
       else values[field.id] = value;
     }
     return values;

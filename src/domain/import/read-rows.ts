@@ -5,8 +5,9 @@ import { FailureError, ValidationError } from '../failures/failure';
 import type { ProgressMonitor } from '../progress';
 import type { Species } from '../species/species';
 import { MAX_TAG_NAME_LENGTH } from '../tags/tag-input';
-import { memoizeParser, toMatchKey, truncateText } from './cell-text';
-import { parseBooleanWord, parseDeceasedWord, parseSexWord } from './cell-words';
+import { parseBooleanText } from '../text/boolean-text';
+import { isPlaceholder, memoizeParser, toMatchKey, truncateText } from './cell-text';
+import { parseDeceasedWord, parseSexWord } from './cell-words';
 import { parseDateCell } from './date-cell';
 import { createBlankDraft, type DraftAnimal, type Identifiers } from './draft-animal';
 import type { ImportContext } from './import-context';
@@ -48,11 +49,11 @@ function readIdentity(reader: RowReader): void {
 }
 
 function readParentReference(reader: RowReader, role: ParentRole): Identifiers {
-  return {
-    id: readText(reader, `${role}Id`),
-    registrationNo: readText(reader, `${role}RegistrationNo`),
-    name: readText(reader, role),
-  };
+  const id = readText(reader, `${role}Id`);
+  const registrationNo = readText(reader, `${role}RegistrationNo`);
+  // An export gives each parent an id, so a name without one was typed into the file.
+  const isTypedPlaceholder = reader.context.table.isOwnFormat && id === null && isPlaceholder(getCell(reader, role));
+  return { id, registrationNo, name: isTypedPlaceholder ? null : readText(reader, role) };
 }
 
 /** Uses only the text of cells, so that the key does not depend on the keeper's answers. */
@@ -66,7 +67,7 @@ function createImportKey(reader: RowReader): string {
 }
 
 function parseDeceased(text: string): boolean | null {
-  return parseBooleanWord(text) ?? parseDeceasedWord(text);
+  return parseBooleanText(text) ?? parseDeceasedWord(text);
 }
 
 function readLife(reader: RowReader): void {
@@ -93,7 +94,7 @@ function readAnimalFields(reader: RowReader): void {
   draft.sex = parseSex(getCell(reader, 'sex')) ?? readValue(reader, 'sex', parseSex) ?? 'unknown';
   draft.breed = readValue(reader, 'breed', (text) => fitText(reader, 'breed', text));
   draft.color = readValue(reader, 'color', (text) => fitText(reader, 'color', text));
-  draft.isExternal = readValue(reader, 'isExternal', parseBooleanWord) ?? false;
+  draft.isExternal = readValue(reader, 'isExternal', parseBooleanText) ?? false;
   draft.notes = readText(reader, 'notes');
   draft.tagNames = readValue(reader, 'tags', parseTagNames) ?? [];
   draft.parentReferences = { sire: readParentReference(reader, 'sire'), dam: readParentReference(reader, 'dam') };

@@ -1,6 +1,6 @@
 import type { Sex } from '../animals/animal';
 import type { PartialDate } from '../dates/partial-date';
-import { isFormulaError, isPlaceholder } from './cell-text';
+import { isFormulaError, isPlaceholder, isRoundedNumber } from './cell-text';
 import type { ColumnTarget } from './column-headers';
 import type { DraftAnimal } from './draft-animal';
 import type { ImportContext } from './import-context';
@@ -39,10 +39,11 @@ export function getCell({ context, cells, columnIndexes }: RowReader, target: Co
   return target === 'notes' || target === 'buyerNote' ? text : text.replace(/\s+/g, ' ');
 }
 
-/** Returns null for a placeholder or a formula error. The app's own format has neither. */
+/** Returns null for a rounded number and, except in the app's own format, for a placeholder or a formula error. */
 export function readText(reader: RowReader, target: ColumnTarget): string | null {
   const text = getCell(reader, target);
   if (text === '') return null;
+  if (isRoundedNumber(text)) return rejectCell(reader, { target, text }, 'roundedNumber');
   if (reader.context.table.isOwnFormat) return text;
   if (isFormulaError(text)) return rejectCell(reader, { target, text });
   return isPlaceholder(text) ? null : text;

@@ -21,17 +21,18 @@ export interface Table {
   /** One unique header for each column. A column without a header has its letter. */
   readonly headers: readonly string[];
   readonly rows: readonly SheetRow[];
-  /** Rows below the header that describe no animal: units, rules and totals. */
+  /** Rows that are not imported: units, rules, totals, and any row above the header that is not a title. */
   readonly skippedRows: readonly SheetRow[];
   readonly isOwnFormat: boolean;
 }
 
+const MAX_TITLE_CELL_COUNT = 2;
 const TOTAL_PATTERN = /^(grand )?(totals?|sum|summe|gesamt|totale|totaal)\b[\s:\d]*$/i;
 const DECORATION_PATTERN = /^([-=_*`~]*|[([].*[)\]]|k?g|lbs?|oz)$/;
 
-/** Returns null for an empty row. */
-export function createSheetRow(rowNumber: number, rawCells: readonly string[]): SheetRow | null {
-  const cells = rawCells.map((cell) => cell.trim());
+/** Returns null for an empty row. `rawCells` can be sparse. */
+export function createSheetRow(rowNumber: number, rawCells: readonly (string | undefined)[]): SheetRow | null {
+  const cells = Array.from(rawCells, (cell = '') => cell.trim());
   while (cells.at(-1) === '') cells.pop();
   if (cells.length > MAX_COLUMN_COUNT) {
     throw new FailureError({ code: 'importTooManyColumns', maxColumnCount: MAX_COLUMN_COUNT });
@@ -79,24 +80,33 @@ function isDecorationRow({ cells }: SheetRow, isLastRow: boolean): boolean {
   return cells.every((cell) => DECORATION_PATTERN.test(cell));
 }
 
+function repeatsHeader({ cells }: SheetRow, headerCells: readonly string[]): boolean {
+  const isHeaderCell = (cell: string, index: number): boolean =>
+    cell.toLowerCase() === headerCells[index]?.toLowerCase();
+  return cells.length === headerCells.length && cells.every(isHeaderCell);
+}
+
+/** A row above the header that fills most of its columns can be an animal, so it is reported as skipped. */
+function isTitleRow({ cells }: SheetRow, headerCells: readonly string[]): boolean {
+  return cells.filter(Boolean).length <= Math.max(MAX_TITLE_CELL_COUNT, headerCells.length / 2);
+}
+
 /** Separates the header from the animals, and drops title rows and repeats of the header. */
 export function findTable(sheet: Sheet, hasHeaderRow: boolean = true): Table {
   const headerIndex = hasHeaderRow ? findHeaderRow(sheet).index : -1;
   const headerCells = sheet.rows[headerIndex]?.cells ?? [];
-  const bodyRows = sheet.rows
-    .slice(headerIndex + 1)
-    .filter(
-      ({ cells }) => cells.length !== headerCells.length || cells.some((cell, index) => cell !== headerCells[index]),
-    );
+  const bodyRows = sheet.rows.slice(headerIndex + 1).filter((row) => !repeatsHeader(row, headerCells));
 
   if (headerCells.includes(OWN_HEADERS.id)) {
     const rows = bodyRows.map(({ rowNumber, cells }) => ({ rowNumber, cells: cells.map(unescapeFormula) }));
     const headers = createUniqueHeaders(headerCells.map(unescapeFormula), rows);
     return { headers, rows, skippedRows: [], isOwnFormat: true };
   }
-  const skippedRows = new Set(bodyRows.filter((row, index) => isDecorationRow(row, index === bodyRows.length - 1)));
-  const rows = bodyRows.filter((row) => !skippedRows.has(row));
-  return { headers: createUniqueHeaders(headerCells, rows), rows, skippedRows: [...skippedRows], isOwnFormat: false };
+  const decorationRows = new Set(bodyRows.filter((row, index) => isDecorationRow(row, index === bodyRows.length - 1)));
+  const rows = bodyRows.filter((row) => !decorationRows.has(row));
+  const leadingRows = hasHeaderRow ? sheet.rows.slice(0, headerIndex) : [];
+  const skippedRows = [...leadingRows.filter((row) => !isTitleRow(row, headerCells)), ...decorationRows];
+  return { headers: createUniqueHeaders(headerCells, rows), rows, skippedRows, isOwnFormat: false };
 }
 
 /** Returns the first `maxCount` distinct values of a column, without placeholders. */

@@ -4,8 +4,11 @@ export type Decimal = string;
 const MAX_TEXT_LENGTH = 32;
 const UNGROUPED_PATTERN = /^(\d*)(?:([.,])(\d*))?$/;
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+
 /** `1,620` is 1620 in English and 1.62 in German. */
-const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+export function isAmbiguousDecimalText(text: string): boolean {
+  return /^-?[1-9]\d{0,2}[.,]\d{3}$/.test(text);
+}
 
 function joinDigits(integerDigits = '', fractionDigits = ''): Decimal {
   const integer = integerDigits.replace(/\D/g, '').replace(/^0+/, '') || '0';
@@ -14,7 +17,7 @@ function joinDigits(integerDigits = '', fractionDigits = ''): Decimal {
 }
 
 function parseUnsignedText(text: string, decimalSeparator: string): Decimal | null {
-  if (AMBIGUOUS_PATTERN.test(text) && !text.includes(decimalSeparator)) return null;
+  if (isAmbiguousDecimalText(text) && !text.includes(decimalSeparator)) return null;
   const match = UNGROUPED_PATTERN.exec(text) ?? GROUPED_PATTERN.exec(text);
   return match && /\d/.test(text) ? joinDigits(match[1], match[3]) : null;
 }

@@ -1,10 +1,11 @@
-import type { CellObject, WorkBook } from '@e965/xlsx';
+import type { CellObject, Range, WorkBook, WorkSheet } from '@e965/xlsx';
 
 import { addCalendarDays } from '../../domain/dates/iso-date';
 import { FailureError } from '../../domain/failures/failure';
 import { SERIAL_EPOCH } from '../../domain/import/date-cell';
-import { BYTES_PER_MEGABYTE, XLSX_LIMITS } from '../../domain/import/import-limits';
-import { countDataRows, createSheetRow, type Sheet } from '../../domain/import/table';
+import { XLSX_LIMITS } from '../../domain/import/import-limits';
+import { countDataRows, createSheetRow, type Sheet, type SheetRow } from '../../domain/import/table';
+import { assertWorkbookLimits } from './assert-workbook-limits';
 import { loadXlsx } from './spreadsheet-libraries';
 
 /** The part of SheetJS's untyped number formatter that this module uses. */
@@ -18,19 +19,9 @@ type CellGrid = readonly (readonly (CellObject | undefined)[] | undefined)[];
 const SERIAL_EPOCH_1904 = '1904-01-01';
 const SPREADSHEET_DIGIT_COUNT = 15;
 
-/** Reads the sizes from the zip directory, without unpacking an entry. */
-async function assertUnpackedSize(bytes: Uint8Array): Promise<void> {
-  const { Uint8ArrayReader, ZipReader } = await import('@zip.js/zip.js/index-native.js');
-  const entries = await new ZipReader(new Uint8ArrayReader(bytes)).getEntries();
-  const byteCount = entries.reduce((sum, { uncompressedSize }) => sum + uncompressedSize, 0);
-  if (byteCount > XLSX_LIMITS.maxUnpackedMegabytes * BYTES_PER_MEGABYTE) {
-    throw new FailureError({ code: 'importWorkbookTooLarge', maxMegabytes: XLSX_LIMITS.maxUnpackedMegabytes });
-  }
-}
-
 async function parseWorkbook(bytes: Uint8Array): Promise<WorkBook> {
   try {
-    await assertUnpackedSize(bytes);
+    await assertWorkbookLimits(bytes);
     const options = { dense: true, cellNF: true, cellText: false, cellHTML: false, cellFormula: false };
     return loadXlsx().read(bytes, { type: 'array', ...options });
   } catch (cause) {
@@ -56,15 +47,33 @@ function formatCell(cell: CellObject | undefined, epoch: string): string {
   return typeof cell.v === 'number' ? formatNumberCell(cell.v, String(cell.z ?? 'General'), epoch) : String(cell.v);
 }
 
+/** A cell that is merged across the rows of a litter has its value only in the first, so it is copied to the others. */
+function fillMergedCells(textRows: ReadonlyMap<number, string[]>, mergedRanges: readonly Range[]): void {
+  for (const { s: start, e: end } of mergedRanges) {
+    const text = textRows.get(start.r)?.[start.c] ?? '';
+    for (let rowIndex = start.r + 1; rowIndex <= end.r; rowIndex++) {
+      const texts = textRows.get(rowIndex);
+      if (!texts) break;
+      texts[start.c] = text;
+    }
+  }
+}
+
+function readWorksheetRows(worksheet: WorkSheet, epoch: string): SheetRow[] {
+  const textRows = new Map<number, string[]>();
+  ((worksheet['!data'] ?? []) as CellGrid).forEach((cells = [], rowIndex) => {
+    const texts = Array.from(cells, (cell) => formatCell(cell, epoch));
+    if (texts.some(Boolean)) textRows.set(rowIndex, texts);
+  });
+  fillMergedCells(textRows, worksheet['!merges'] ?? []);
+  return [...textRows].flatMap(([rowIndex, texts]) => createSheetRow(rowIndex + 1, texts) ?? []);
+}
+
 export async function readXlsx(bytes: Uint8Array): Promise<Sheet[]> {
   const workbook = await parseWorkbook(bytes);
   const epoch = workbook.Workbook?.WBProps?.date1904 ? SERIAL_EPOCH_1904 : SERIAL_EPOCH;
   return workbook.SheetNames.map((name) => {
-    const grid = (workbook.Sheets[name]?.['!data'] ?? []) as CellGrid;
-    const rows = grid.flatMap((cells = [], rowIndex) => {
-      const texts = Array.from(cells, (cell) => formatCell(cell, epoch));
-      return createSheetRow(rowIndex + 1, texts) ?? [];
-    });
+    const rows = readWorksheetRows(workbook.Sheets[name] ?? {}, epoch);
     if (countDataRows({ name, rows }) > XLSX_LIMITS.maxRowCount) {
       throw new FailureError({ code: 'importTooManyWorkbookRows', maxRowCount: XLSX_LIMITS.maxRowCount });
     }

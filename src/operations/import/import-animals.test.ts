@@ -34,6 +34,7 @@ test.each([
   ['a decimal comma', 'Gewicht (kg)', '1,62', { valuesByLabel: { Gewicht: '1620' } }],
   ['leading zeros', 'Ear #', '007', { valuesByLabel: { 'Ear #': '007' } }],
   ['an id that is no serial number', 'ID', 'WB14', { valuesByLabel: { ID: 'WB14' } }],
+  ['a numeric id that does not count the rows', 'Tiernummer', '4711', { valuesByLabel: { Tiernummer: '4711' } }],
   ['a death without a date', 'Died', 'yes', { isDeceased: true, deathDate: null }],
   ['a life status', 'Status', 'Dead', { isDeceased: true }],
   ['another status', 'Status', 'Shipped', { isDeceased: false, valuesByLabel: { Status: 'Shipped' }, tagNames: [] }],
@@ -77,6 +78,19 @@ test('appends an unreadable value to the notes', async () => {
   const { animals } = await importIntoEmptyTree(['Name,Born,Notes', 'Ash,last spring,Friendly']);
   expect(animals.Ash.notes).toBe('Friendly\nNot imported – Born: last spring');
 });
+
+test.each(['Chip-Nr.', 'Registration', 'Sire'])('warns of a number that Excel rounded under %s', async (header) => {
+  const { warningCodes } = await importIntoEmptyTree([`Name;${header}`, 'Ash;2,76098E+14']);
+  expect(warningCodes).toEqual(['roundedNumber']);
+});
+
+test.each(['ＮＡ', 'ｕｎｋｎｏｗｎ', '？', '０'])(
+  'creates no parent for the full-width placeholder %s',
+  async (cell) => {
+    const { animals } = await importIntoEmptyTree(['Name,Sire', `Ash,${cell}`]);
+    expect(Object.keys(animals)).toEqual(['Ash']);
+  },
+);
 
 test('tags an animal that has a warning', async () => {
   const { animals } = await importIntoEmptyTree(['Name,Born', 'Ash,last spring']);

@@ -17,12 +17,12 @@ async function readCells(contents) {
   return (await readTable(contents)).rows.map(({ cells }) => cells);
 }
 
-function createWorkbook(rowsBySheetName, properties = {}) {
+function createWorkbook(rowsBySheetName, properties = {}, sheetProperties = {}) {
   const { utils, write } = loadXlsx();
   const workbook = { ...utils.book_new(), Workbook: { WBProps: properties } };
   for (const [name, rows] of Object.entries(rowsBySheetName))
-    utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
-  return Buffer.from(write(workbook, { type: 'array', bookType: 'xlsx' }));
+    utils.book_append_sheet(workbook, { ...utils.aoa_to_sheet(rows), ...sheetProperties }, name);
+  return Buffer.from(write(workbook, { type: 'array', bookType: 'xlsx', compression: true }));
 }
 
 test.each([
@@ -35,6 +35,7 @@ test.each([
   ['empty rows', 'Name;Weight\n\nAsh;1,5\n;\n  \nElm;2\n\n'],
   ['padded cells', ' Name ; Weight \n  Ash ;1,5 ;\nElm\0;2'],
   ['a repeated header', 'Name;Weight\nAsh;1,5\nName;Weight\nElm;2'],
+  ['a header repeated in upper case', 'Name;Weight\nAsh;1,5\nNAME;WEIGHT\nElm;2'],
   ['a totals row', 'Name;Weight\nAsh;1,5\nElm;2\nTotal;3,5'],
 ])('reads a file with %s', async (_title, contents) => {
   expect(await readCells(contents)).toEqual([
@@ -45,6 +46,11 @@ test.each([
 
 test('does not take a value for the header of a file in another language', async () => {
   expect((await readTable('Imię;Żyje\nAsh;Yes\nElm;No')).headers).toEqual(['Imię', 'Żyje']);
+});
+
+test('reports a row of values above the header as skipped', async () => {
+  const { skippedRows } = await readTable('My herd\nAsh,m,Oak\nName,Sex,Sire\nElm,f,Oak');
+  expect(skippedRows).toEqual([{ rowNumber: 2, cells: ['Ash', 'm', 'Oak'] }]);
 });
 
 test('numbers rows as a spreadsheet program does', async () => {
@@ -71,6 +77,12 @@ test.each([
 test('reads a date in the 1904 date system', async () => {
   const workbook = createWorkbook({ Herd: [['Born'], [{ t: 'n', v: 44268, z: 'm/d/yy' }]] }, { date1904: true });
   expect(await readCells(workbook)).toEqual([['2025-03-14']]);
+});
+
+test('gives each row of a merged cell its value', async () => {
+  const rows = [['Name', 'Sex', 'Sire'], ['Ash', 'm', 'Oak'], ['Elm'], ['Fir']];
+  const workbook = createWorkbook({ Herd: rows }, {}, { '!merges': [loadXlsx().utils.decode_range('C2:C3')] });
+  expect(await readCells(workbook)).toEqual([['Ash', 'm', 'Oak'], ['Elm', '', 'Oak'], ['Fir']]);
 });
 
 const HERD_ROWS = [
@@ -116,6 +128,22 @@ test.each([
   ],
 ])('refuses %s', async (_title, createContents, failure) => {
   await expect(pickFile(services, { contents: createContents() })).rejects.toMatchObject({ failure });
+});
+
+test('refuses a worksheet far past the row limit without parsing it', async () => {
+  const contents = createWorkbook({ Herd: Array(21_000).fill([1]) });
+  const readSpy = jest.spyOn(loadXlsx(), 'read');
+
+  await expect(pickFile(services, { contents })).rejects.toMatchObject({
+    failure: { code: 'importTooManyWorkbookRows' },
+  });
+
+  expect(readSpy).not.toHaveBeenCalled();
+});
+
+test('does not count empty worksheet rows toward the limit', async () => {
+  const workbook = createWorkbook({ Herd: [...HERD_ROWS, ...Array(21_000).fill([''])] });
+  expect(await readCells(workbook)).toEqual([['Ash', 'm']]);
 });
 
 test('deletes its copy of a refused file', async () => {

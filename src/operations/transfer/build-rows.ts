@@ -1,10 +1,11 @@
 import { selectAnimalsById } from '../../database/animal-queries';
-import { selectAllCustomFields, selectCustomValuesByAnimalId } from '../../database/custom-field-queries';
-import { selectSalesByAnimalId } from '../../database/sale-queries';
+import { selectAllCustomFields } from '../../database/custom-field-queries';
+import { selectStoredAnimals } from '../../database/import-queries';
 import { selectTagsByAnimalId } from '../../database/tag-queries';
-import type { CustomField } from '../../domain/custom-fields/custom-field';
+import type { CustomField, CustomValues } from '../../domain/custom-fields/custom-field';
 import { requireRecord } from '../../domain/failures/failure';
 import {
+  encodeDecimal,
   encodeHeaderRow,
   encodeRecordRow,
   encodeSpecies,
@@ -12,14 +13,13 @@ import {
   type OwnRecord,
   type OwnSale,
 } from '../../domain/import/own-format';
+import { processInChunks } from '../../domain/import/process-in-chunks';
 import { type ProgressMonitor, reportProgress } from '../../domain/progress';
 import { toPriceText } from '../../domain/sales/price';
 import type { Sale } from '../../domain/sales/sale';
 import type { Species } from '../../domain/species/species';
 import type { DatabaseSession } from '../../services/database';
 import type { Services } from '../../services/services';
-
-const ANIMALS_PER_BATCH = 250;
 
 export interface RowsRequest {
   readonly animalIds: readonly string[];
@@ -30,8 +30,23 @@ export interface RowsRequest {
   readonly transformRecord?: (record: OwnRecord) => OwnRecord;
 }
 
-function toOwnSale(sale: Sale): OwnSale {
-  return { ...sale, price: sale.priceMinor === null ? null : toPriceText(sale.priceMinor, sale.currency) };
+interface RowFormat {
+  readonly species: readonly Species[];
+  readonly fields: readonly CustomField[];
+  /** The device's separator. With the other one, a spreadsheet program reads 12.5 as a date and 1.620 as 1620. */
+  readonly decimalSeparator: string;
+}
+
+function toOwnSale(sale: Sale, decimalSeparator: string): OwnSale {
+  const price = sale.priceMinor === null ? null : toPriceText(sale.priceMinor, sale.currency);
+  return { ...sale, price: price && encodeDecimal(price, decimalSeparator) };
+}
+
+function listCustomValues(values: CustomValues, { fields, decimalSeparator }: RowFormat): (string | null)[] {
+  return fields.map(({ id, type }) => {
+    const value = values[id] ?? null;
+    return value && (type === 'number' || type === 'weight') ? encodeDecimal(value, decimalSeparator) : value;
+  });
 }
 
 function getSpeciesText(species: readonly Species[], speciesId: string): string {
@@ -41,36 +56,27 @@ function getSpeciesText(species: readonly Species[], speciesId: string): string 
 async function readRecords(
   session: DatabaseSession,
   animalIds: readonly string[],
-  species: readonly Species[],
-  fields: readonly CustomField[],
+  format: RowFormat,
 ): Promise<OwnRecord[]> {
-  const animalsById = await selectAnimalsById(session, animalIds);
-  const parentsById = await selectAnimalsById(
-    session,
-    [...animalsById.values()].flatMap(({ sireId, damId }) => [sireId, damId]),
-  );
+  const animals = await selectStoredAnimals(session, animalIds);
+  const parentIds = animals.flatMap(({ sireId, damId }) => [sireId, damId]);
+  const parentsById = await selectAnimalsById(session, parentIds);
   const tagsByAnimalId = await selectTagsByAnimalId(session, animalIds);
-  const salesByAnimalId = await selectSalesByAnimalId(session, animalIds);
-  const valuesByAnimalId = await selectCustomValuesByAnimalId(session, animalIds);
 
-  return animalIds.map((animalId) => {
-    const animal = requireRecord(animalsById.get(animalId));
-    const sale = salesByAnimalId.get(animalId);
-    return {
-      animal,
-      species: getSpeciesText(species, animal.speciesId),
-      sire: parentsById.get(animal.sireId) ?? null,
-      dam: parentsById.get(animal.damId) ?? null,
-      tagNames: tagsByAnimalId.get(animalId)?.map(({ name }) => name) ?? [],
-      sale: sale ? toOwnSale(sale) : null,
-      customValues: fields.map(({ id }) => valuesByAnimalId.get(animalId)?.[id] ?? null),
-    };
-  });
+  return animals.map((animal) => ({
+    animal,
+    species: getSpeciesText(format.species, animal.speciesId),
+    sire: parentsById.get(animal.sireId) ?? null,
+    dam: parentsById.get(animal.damId) ?? null,
+    tagNames: tagsByAnimalId.get(animal.id)?.map(({ name }) => name) ?? [],
+    sale: animal.sale && toOwnSale(animal.sale, format.decimalSeparator),
+    customValues: listCustomValues(animal.customValues, format),
+  }));
 }
 
 /** Returns the header row and one row for each animal, in the app's own spreadsheet format. */
 export async function buildRows(
-  { database }: Services,
+  { appEnvironment, database }: Services,
   monitor: ProgressMonitor,
   { animalIds, species, columns, includesField, transformRecord }: RowsRequest,
 ): Promise<string[][]> {
@@ -85,11 +91,11 @@ export async function buildRows(
     ),
   ];
 
-  for (let offset = 0; offset < animalIds.length; offset += ANIMALS_PER_BATCH) {
-    const batchIds = animalIds.slice(offset, offset + ANIMALS_PER_BATCH);
-    const records = await database.runQuery((session) => readRecords(session, batchIds, species, fields));
+  const format = { species, fields, decimalSeparator: appEnvironment.getDeviceLocale().decimalSeparator };
+  await processInChunks(animalIds, monitor, async (chunkIds) => {
+    const records = await database.runQuery((session) => readRecords(session, chunkIds, format));
     rows.push(...records.map((record) => encodeRecordRow(columns, transformRecord?.(record) ?? record)));
-    await reportProgress(monitor, (offset + batchIds.length) / animalIds.length);
-  }
+  });
+  await reportProgress(monitor, 1);
   return rows;
 }

@@ -137,6 +137,8 @@ export const importing: typeof english.importing = {
     duplicateRow: 'Ist vielleicht ein Duplikat von {{others}}. Beide werden importiert.',
     ambiguousMatch: 'Ist vielleicht schon im Stammbaum, aber nicht eindeutig. Wird als neues Tier angelegt.',
     missingName: 'Hat weder Name noch ID oder Registriernummer.',
+    roundedNumber:
+      'Die Nummer unter „{{field}}“ hat beim Speichern als CSV Ziffern verloren ({{value}}). Importiere besser die ursprüngliche xlsx-Datei.',
   },
   result: {
     title: 'Import fertig',

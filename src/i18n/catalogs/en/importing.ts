@@ -132,6 +132,8 @@ export const importing = {
     duplicateRow: 'May be a duplicate of {{others}}. Both are imported.',
     ambiguousMatch: 'May already be in this tree, but the match is not certain. It is added as a new animal.',
     missingName: 'Has no name, ID or registration number.',
+    roundedNumber:
+      'The number under “{{field}}” lost digits when the file was saved as CSV ({{value}}). Import the original xlsx file instead.',
   },
   result: {
     title: 'Import complete',

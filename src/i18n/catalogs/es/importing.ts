@@ -136,6 +136,8 @@ export const importing: typeof english.importing = {
     duplicateRow: 'Puede ser un duplicado de {{others}}. Se importan ambos.',
     ambiguousMatch: 'Puede que ya esté en este árbol, pero no es seguro. Se añade como animal nuevo.',
     missingName: 'No tiene nombre, ID ni número de registro.',
+    roundedNumber:
+      'El número de «{{field}}» perdió cifras al guardarse como CSV ({{value}}). Importa mejor el archivo xlsx original.',
   },
   result: {
     title: 'Importación completada',

@@ -136,6 +136,8 @@ export const importing: typeof english.importing = {
     duplicateRow: 'Est peut-être un doublon de {{others}}. Les deux sont importés.',
     ambiguousMatch: 'Est peut-être déjà dans cet arbre, sans certitude. Il est ajouté comme nouvel animal.',
     missingName: 'N’a ni nom, ni identifiant, ni numéro d’inscription.',
+    roundedNumber:
+      'Le numéro sous « {{field}} » a perdu des chiffres à l’enregistrement en CSV ({{value}}). Importez plutôt le fichier xlsx d’origine.',
   },
   result: {
     title: 'Import terminé',

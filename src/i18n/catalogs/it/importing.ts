@@ -137,6 +137,8 @@ export const importing: typeof english.importing = {
     duplicateRow: 'Potrebbe essere un duplicato di {{others}}. Vengono importati entrambi.',
     ambiguousMatch: 'Potrebbe essere già in questo albero, ma non è certo. Viene aggiunto come nuovo animale.',
     missingName: 'Non ha nome, ID né numero di registrazione.',
+    roundedNumber:
+      'Il numero in «{{field}}» ha perso delle cifre nel salvataggio come CSV ({{value}}). Importa invece il file xlsx originale.',
   },
   result: {
     title: 'Importazione completata',

@@ -135,6 +135,8 @@ export const importing: typeof english.importing = {
     duplicateRow: 'Is mogelijk een duplicaat van {{others}}. Beide worden geïmporteerd.',
     ambiguousMatch: 'Staat misschien al in deze stamboom, maar dat is niet zeker. Wordt als nieuw dier toegevoegd.',
     missingName: 'Heeft geen naam, ID of registratienummer.',
+    roundedNumber:
+      'Het nummer onder ‘{{field}}’ is cijfers kwijtgeraakt bij het opslaan als CSV ({{value}}). Importeer liever het oorspronkelijke xlsx-bestand.',
   },
   result: {
     title: 'Import voltooid',

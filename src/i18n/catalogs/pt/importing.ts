@@ -136,6 +136,8 @@ export const importing: typeof english.importing = {
     duplicateRow: 'Pode ser uma duplicata de {{others}}. Ambos são importados.',
     ambiguousMatch: 'Talvez já esteja nesta árvore, mas não é certo. É adicionado como novo animal.',
     missingName: 'Não tem nome, ID nem número de registro.',
+    roundedNumber:
+      'O número em “{{field}}” perdeu dígitos ao ser salvo como CSV ({{value}}). Importe o arquivo xlsx original.',
   },
   result: {
     title: 'Importação concluída',
