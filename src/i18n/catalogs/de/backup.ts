@@ -1,7 +1,7 @@
 import type * as english from '../en/backup';
 
 export const backup: typeof english.backup = {
-  title: 'Backup und Wiederherstellung',
+  title: 'Backup & Wiederherstellung',
   settingsTitle: 'Deine Daten',
   lastBackup: 'Letztes Backup',
   lastBackupAt: 'Letztes Backup: {{time}}',
