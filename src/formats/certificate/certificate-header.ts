@@ -1,64 +1,12 @@
-import type { Frame, PageElement, TextStyle } from '../../domain/documents/page-layout';
+import type { Frame, PageElement } from '../../domain/documents/page-layout';
 import type { Localizer } from '../../i18n/localizer';
-import { type LayOutContent, layOutRow } from '../layout/lay-out-row';
-import { createParagraph, layOutParagraphs } from '../layout/paragraphs';
-import type { Certificate, CertificateBreeder } from './certificate';
+import type { Certificate } from './certificate';
 import { PRINT_COLORS } from './certificate-colors';
+import { layOutLetterhead } from './letterhead';
 
-const BLOCK_GAP = 16;
-const LOGO_GAP = 8;
-
-const HEADING_STYLE: TextStyle = {
-  typeface: 'sansSemiBold',
-  fontSize: 8.5,
-  letterSpacing: 0.12,
-  color: PRINT_COLORS.primary,
-};
-const NAME_STYLE: TextStyle = { typeface: 'serifSemiBold', fontSize: 24, color: PRINT_COLORS.text };
-const KENNEL_STYLE: TextStyle = { ...NAME_STYLE, fontSize: 13, textAlign: 'right' };
-const CONTACT_STYLE: TextStyle = {
-  typeface: 'sansRegular',
-  fontSize: 8,
-  color: PRINT_COLORS.textMuted,
-  textAlign: 'right',
-};
-
-function createTitle({ subject, isPlannedLitter }: Certificate, { t }: Localizer): LayOutContent {
+export function layOutHeader(certificate: Certificate, frame: Frame, { t }: Localizer): PageElement[] | null {
+  const { subject, breeder, isPlannedLitter } = certificate;
   const heading = t(isPlannedLitter ? 'certificate.plannedLitterHeading' : 'certificate.heading');
-  const headingStyle = isPlannedLitter ? { ...HEADING_STYLE, color: PRINT_COLORS.warning } : HEADING_STYLE;
-  const paragraphs = [
-    createParagraph([heading.toUpperCase()], headingStyle),
-    createParagraph([subject.name], NAME_STYLE),
-  ];
-  return (frame, density) => layOutParagraphs(paragraphs, frame, density);
-}
-
-function createBreederDetails(breeder: CertificateBreeder): LayOutContent {
-  const { kennelName, breederName, breederAddress, breederContact, logoDataUri } = breeder;
-  const paragraphs = [
-    createParagraph([kennelName], KENNEL_STYLE),
-    createParagraph([breederName, ...splitLines(breederAddress)], CONTACT_STYLE),
-    createParagraph(splitLines(breederContact), CONTACT_STYLE),
-  ];
-
-  return (frame, density) => {
-    if (!logoDataUri) return layOutParagraphs(paragraphs, frame, density);
-    const logoSize = frame.height;
-    const logoFrame = { ...frame, left: frame.left + frame.width - logoSize, width: logoSize };
-    const createText = layOutParagraphs(paragraphs, { ...frame, width: frame.width - logoSize - LOGO_GAP }, density);
-    if (!createText) return null;
-    return () => [...createText(), { kind: 'image', frame: logoFrame, dataUri: logoDataUri, contentFit: 'contain' }];
-  };
-}
-
-function splitLines(text: string | null): string[] {
-  return text?.split(/\s*\n\s*/) ?? [];
-}
-
-export function layOutHeader(certificate: Certificate, frame: Frame, localizer: Localizer): PageElement[] | null {
-  const blocks = [
-    { widthWeight: 3, layOutContent: createTitle(certificate, localizer) },
-    { widthWeight: 2, layOutContent: createBreederDetails(certificate.breeder) },
-  ];
-  return layOutRow(blocks, frame, BLOCK_GAP);
+  const headingColor = isPlannedLitter ? PRINT_COLORS.warning : PRINT_COLORS.primary;
+  return layOutLetterhead({ heading, headingColor, title: subject.name, breeder }, frame);
 }
