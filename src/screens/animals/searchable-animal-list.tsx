@@ -1,10 +1,11 @@
-import { type ReactElement, type Ref, useCallback, useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { type ReactElement, type Ref, useCallback, useImperativeHandle, useMemo, useState } from 'react';
 
 import { AnimalFilterSheet } from '../../components/animal-filter-sheet';
 import { FilterButton } from '../../components/filter-button';
 import { SearchBar } from '../../components/search-bar';
 import { type AnimalFilter, countCriteria, isRestricted } from '../../domain/animals/animal-filter';
 import type { TreeSummary } from '../../domain/trees/tree';
+import { useDebouncedSearch } from '../../hooks/use-debounced-search';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useSheet } from '../../hooks/use-sheet';
 import { AnimalListMenu } from './animal-list-menu';
@@ -13,8 +14,6 @@ import { QuickFilterChips } from './quick-filter-chips';
 import { ResultBar } from './result-bar';
 import { SelectionToolbar } from './selection-toolbar';
 import type { AnimalSelection } from './use-animal-selection';
-
-const SEARCH_DELAY_MS = 100;
 
 export interface AnimalListHandle {
   readonly openMenu: () => void;
@@ -32,21 +31,13 @@ export function SearchableAnimalList({ ref, tree, selection }: SearchableAnimalL
   const { openSheet } = useSheet();
   const { selectedIds, setSelectedIds } = selection;
   const [baseFilter, setBaseFilter] = useState<AnimalFilter>({ treeId: tree.id, sortOrder: 'name' });
-  const [typedText, setTypedText] = useState('');
-  const [searchText, setSearchText] = useState('');
+  const { typedText, searchText, setTypedText, clearSearch } = useDebouncedSearch();
   const filter = useMemo(() => ({ ...baseFilter, searchText }), [baseFilter, searchText]);
-
-  // Not `useDeferredValue`: FlashList mutates its layout while rendering, so its renders must not be interrupted.
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setSearchText(typedText), SEARCH_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [typedText]);
 
   const resetFilter = useCallback(() => {
     setBaseFilter({ treeId: tree.id, sortOrder: 'name' });
-    setTypedText('');
-    setSearchText('');
-  }, [tree.id]);
+    clearSearch();
+  }, [tree.id, clearSearch]);
 
   function openFilterSheet(): void {
     openSheet(<AnimalFilterSheet initialFilter={filter} hasSortOrder onChange={setBaseFilter} />, 'tall');

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { AnimalFilterSheet } from '../../components/animal-filter-sheet';
 import { FilterButton } from '../../components/filter-button';
@@ -7,6 +7,7 @@ import { SearchBar } from '../../components/search-bar';
 import type { AnimalSummary } from '../../domain/animals/animal';
 import { type AnimalFilter, countCriteria, type CriterionName } from '../../domain/animals/animal-filter';
 import { useMatchCount } from '../../hooks/use-animal-filter';
+import { useDebouncedSearch } from '../../hooks/use-debounced-search';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperationQuery } from '../../hooks/use-operation-query';
 import { useSheet } from '../../hooks/use-sheet';
@@ -30,39 +31,45 @@ export function MateSearch({ animal, mateFilter }: MateSearchProps): ReactElemen
   const { t } = useLocalizer();
   const { openSheet } = useSheet();
   const { limits, raiseLimit } = useSectionLimits();
-  const [filter, setFilter] = useState(mateFilter);
-  const deferredFilter = useDeferredValue(filter);
+  const [baseFilter, setBaseFilter] = useState(mateFilter);
+  const { typedText, searchText, setTypedText, clearSearch } = useDebouncedSearch();
+  const filter = { ...baseFilter, searchText };
   const candidateCount = useMatchCount(mateFilter);
   const query = useOperationQuery(
-    ['mates', animal.id, deferredFilter, limits],
-    (services) => rankMates(services, animal.id, deferredFilter, limits),
+    ['mates', animal.id, filter, limits],
+    (services) => rankMates(services, animal.id, filter, limits),
     { keepsPreviousData: true },
   );
 
   function openFilterSheet(): void {
     openSheet(
-      <AnimalFilterSheet initialFilter={filter} criterionNames={EDITABLE_CRITERIA} onChange={setFilter} />,
+      <AnimalFilterSheet initialFilter={filter} criterionNames={EDITABLE_CRITERIA} onChange={setBaseFilter} />,
       'tall',
     );
+  }
+
+  function resetFilter(): void {
+    setBaseFilter(mateFilter);
+    clearSearch();
   }
 
   if (candidateCount === 0) return <NoMateState />;
   return (
     <>
       <SearchBar
-        value={filter.searchText ?? ''}
-        onChangeText={(searchText) => setFilter({ ...filter, searchText })}
+        value={typedText}
+        onChangeText={setTypedText}
         placeholder={t('animals.list.searchPlaceholder')}
         trailing={<FilterButton criterionCount={countCriteria(filter, EDITABLE_CRITERIA)} onPress={openFilterSheet} />}
       />
       <QueryContent query={query}>
         {(sections) =>
           sections.length === 0 ? (
-            <NoMatchingMateState onReset={() => setFilter(mateFilter)} />
+            <NoMatchingMateState onReset={resetFilter} />
           ) : (
             <SectionedList
               sections={sections}
-              header={filter.searchText ? null : <MateListHeader animal={animal} bestMate={sections[0]?.rows[0]} />}
+              header={searchText ? null : <MateListHeader animal={animal} bestMate={sections[0]?.rows[0]} />}
               getTitle={({ key }) => t(`genetics.mates.group.${key}`)}
               renderRow={(mate) => <MateRow animal={animal} mate={mate} />}
               onShowMore={raiseLimit}
