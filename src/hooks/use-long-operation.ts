@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { FailureError } from '../domain/failures/failure';
+import { hasFailureCode } from '../domain/failures/failure';
 import type { ProgressMonitor } from '../domain/progress';
 import type { Services } from '../services/services';
 import { useDialogs } from './use-dialogs';
@@ -33,8 +33,7 @@ export function useLongOperation<Arguments extends unknown[], Result>(
   }
 
   function handleError(error: Error): void {
-    const isCancelled = error instanceof FailureError && error.failure.code === 'cancelled';
-    if (!isCancelled) (options.onError ?? showError)(error);
+    if (!hasFailureCode(error, 'cancelled')) (options.onError ?? showError)(error);
   }
 
   const handle = useOperation(startOperation, { ...options, onError: handleError });

@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useNavigation, useRoute } from 'expo-router';
 import { useRef } from 'react';
 
 import { FailureError } from '../domain/failures/failure';
@@ -9,8 +10,10 @@ import { usePaywall } from './use-paywall';
 import { useServices } from './use-services';
 
 export interface OperationOptions<Result> {
-  /** Called after the mounted queries have reloaded. */
+  /** Called after the mounted queries have reloaded, unless the calling screen has been closed by then. */
   readonly onSuccess?: (result: Result) => void;
+  /** Calls `onSuccess` for a closed screen too. That callback must not navigate: it would close another screen. */
+  readonly reportsAfterClose?: boolean;
   /** Replaces the default alert. It is not called for `limitReached`. */
   readonly onError?: (error: Error) => void;
   /** Set for an operation that changes no record, so that no query reloads. */
@@ -26,20 +29,26 @@ export interface OperationHandle<Arguments extends unknown[]> {
 /** Runs an operation for a user action. At a free limit it opens the paywall, and runs again after a purchase. */
 export function useOperation<Arguments extends unknown[], Result>(
   operation: (services: Services, ...operationArguments: Arguments) => Promise<Result>,
-  { onSuccess, onError, isReadOnly = false }: OperationOptions<Result> = {},
+  { onSuccess, onError, reportsAfterClose = false, isReadOnly = false }: OperationOptions<Result> = {},
 ): OperationHandle<Arguments> {
   const services = useServices();
   const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  const route = useRoute();
   const { showError } = useDialogs();
   const openPaywall = usePaywall();
   // `mutation.isPending` changes only with the next render, which a quick second tap can precede.
   const isPendingRef = useRef(false);
 
+  function isRouteOpen(): boolean {
+    return navigation.getState()?.routes.some(({ key }) => key === route.key) ?? false;
+  }
+
   const mutation = useMutation({
     mutationFn: (operationArguments: Arguments) => operation(services, ...operationArguments),
     onSuccess: async (result): Promise<void> => {
       if (!isReadOnly) await refreshQueries(queryClient);
-      onSuccess?.(result);
+      if (reportsAfterClose || isRouteOpen()) onSuccess?.(result);
     },
     onError: (error, operationArguments): void => {
       if (error instanceof FailureError && error.failure.code === 'limitReached') {

@@ -1,4 +1,4 @@
-import { FailureError } from '../domain/failures/failure';
+import { hasFailureCode } from '../domain/failures/failure';
 import { describeError } from '../i18n/describe-failure';
 import { useDialogs } from './use-dialogs';
 import { useLocalizer } from './use-localizer';
@@ -12,7 +12,7 @@ interface PhotoDialogs {
 }
 
 function isPermissionError(error: Error): boolean {
-  return error instanceof FailureError && ['cameraDenied', 'libraryDenied'].includes(error.failure.code);
+  return hasFailureCode(error, 'cameraDenied') || hasFailureCode(error, 'libraryDenied');
 }
 
 export function usePhotoDialogs(): PhotoDialogs {

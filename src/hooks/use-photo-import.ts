@@ -35,6 +35,8 @@ export function usePhotoImport<Result extends { readonly unreadableCount: number
 }: PhotoImportOptions<Result>): PhotoImport {
   const { showPickerError, reportUnreadableImages } = usePhotoDialogs();
   const processing = useLongOperation(processPhotos, {
+    // A closed form must still receive its staged photos, to delete their files.
+    reportsAfterClose: true,
     onSuccess: (result) => {
       onSuccess(result);
       reportUnreadableImages(result.unreadableCount);

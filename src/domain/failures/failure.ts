@@ -61,6 +61,10 @@ export class ValidationError extends FailureError {
   }
 }
 
+export function hasFailureCode(error: unknown, code: Failure['code']): boolean {
+  return error instanceof FailureError && error.failure.code === code;
+}
+
 export function assertNoIssues([firstIssue, ...otherIssues]: readonly FieldIssue[]): void {
   if (firstIssue) throw new ValidationError(firstIssue, ...otherIssues);
 }

@@ -12,6 +12,7 @@ export function useLogoPicker(form: UseFormReturn<BreederProfile>): OperationHan
   const registerStagedFiles = useStagedFiles();
   return useOperation(pickLogo, {
     isReadOnly: true,
+    reportsAfterClose: true,
     onSuccess: (stagedLogo) => {
       if (!stagedLogo) return;
       registerStagedFiles([stagedLogo]);
