@@ -11,8 +11,9 @@ export interface SpeciesFields {
   readonly gestationDays: number | null;
 }
 
-const speciesNameSchema = type({ '+': 'delete', name: createRequiredTextSchema(MAX_SPECIES_NAME_LENGTH) });
-const speciesFieldsSchema = speciesNameSchema.merge({ gestationDays: createIntegerSchema(1, MAX_GESTATION_DAYS) });
+const nameDefinition = { '+': 'delete', name: createRequiredTextSchema(MAX_SPECIES_NAME_LENGTH) } as const;
+const speciesNameSchema = type(nameDefinition);
+const speciesFieldsSchema = type({ ...nameDefinition, gestationDays: createIntegerSchema(1, MAX_GESTATION_DAYS) });
 
 export function parseSpeciesFields(input: SpeciesFields): SpeciesFields {
   if (input.gestationDays === null) return { ...parseInput(speciesNameSchema, input), gestationDays: null };

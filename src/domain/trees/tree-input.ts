@@ -6,8 +6,9 @@ import type { TreeFields } from './tree';
 
 export const MAX_TREE_NAME_LENGTH = 60;
 
-const treeNameSchema = type({ name: createRequiredTextSchema(MAX_TREE_NAME_LENGTH) });
-const treeFieldsSchema = treeNameSchema.merge({ defaultSpeciesId: requiredIdSchema });
+const nameDefinition = { '+': 'delete', name: createRequiredTextSchema(MAX_TREE_NAME_LENGTH) } as const;
+const treeNameSchema = type(nameDefinition);
+const treeFieldsSchema = type({ ...nameDefinition, defaultSpeciesId: requiredIdSchema });
 
 export function parseTreeFields(input: TreeFields): TreeFields {
   return parseInput(treeFieldsSchema, input);
