@@ -25,9 +25,9 @@ test('trees with premium', async ({ app, page, t, captureScreen }) => {
   await captureScreen('delete');
   await page.getByRole('button', { name: t('common.cancel') }).click();
 
-  await page.getByRole('button', { name: t('trees.rename.label', { name: 'Holland Lops' }) }).click();
+  await page.getByRole('button', { name: t('trees.edit.label', { name: 'Holland Lops' }) }).click();
   await page.getByLabel(t('trees.form.name')).waitFor();
-  await captureScreen('rename');
+  await captureScreen('edit');
 });
 
 test('trees in the free tier', async ({ app, page, t, captureScreen }) => {

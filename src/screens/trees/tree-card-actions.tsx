@@ -37,9 +37,9 @@ export function TreeCardActions({ tree }: { tree: Tree }): ReactElement {
     <View style={styles.actions}>
       <CardAction
         icon={Pencil}
-        title={t('trees.rename.action')}
-        label={t('trees.rename.label', { name: tree.name })}
-        onPress={() => router.navigate({ pathname: '/tree-rename', params: { treeId: tree.id } })}
+        title={t('common.edit')}
+        label={t('trees.edit.label', { name: tree.name })}
+        onPress={() => router.navigate({ pathname: '/tree-edit', params: { treeId: tree.id } })}
       />
       <CardAction
         icon={Trash}

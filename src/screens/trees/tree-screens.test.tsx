@@ -62,21 +62,34 @@ describe('adding a tree', () => {
   });
 });
 
-describe('renaming a tree', () => {
+describe('editing a tree', () => {
   test('shows the new name in the list', async () => {
     const { user } = await renderTwoTrees();
 
-    await user.press(screen.getByRole('button', { name: 'Rename Holland Lops' }));
+    await user.press(screen.getByRole('button', { name: 'Edit Holland Lops' }));
     await user.paste(await screen.findByLabelText('Tree name'), 'Show Lops');
     await user.press(screen.getByRole('button', { name: 'Save' }));
 
     expect(await screen.findByRole('button', { name: 'Show Lops, 2 animals' })).toBeOnTheScreen();
   });
 
+  test('gives a new animal the changed default species', async () => {
+    const { user } = await renderTwoTrees();
+
+    await user.press(screen.getByRole('button', { name: 'Edit Mini Rex' }));
+    await user.press(await screen.findByRole('button', { name: /^Species/ }));
+    await user.press(await screen.findByRole('radio', { name: 'Alpaca' }));
+    await user.press(await screen.findByRole('button', { name: 'Save' }));
+    await user.press(await screen.findByRole('button', { name: 'Mini Rex, 0 animals' }));
+    await user.press((await screen.findAllByRole('button', { name: 'Add animal' }))[0]);
+
+    expect(await screen.findByRole('button', { name: /^Species/ })).toHaveTextContent(/Alpaca/);
+  });
+
   test('rejects an empty name', async () => {
     const { user } = await renderTwoTrees();
 
-    await user.press(screen.getByRole('button', { name: 'Rename Holland Lops' }));
+    await user.press(screen.getByRole('button', { name: 'Edit Holland Lops' }));
     await user.clear(await screen.findByLabelText('Tree name'));
     await user.press(screen.getByRole('button', { name: 'Save' }));
 
@@ -121,7 +134,7 @@ describe('deleting a tree', () => {
   });
 });
 
-test.each(['/tree-rename', '/tree-delete'])('%s redirects to the list for an unknown treeId', async (pathname) => {
+test.each(['/tree-edit', '/tree-delete'])('%s redirects to the list for an unknown treeId', async (pathname) => {
   const { services } = await createTestCollection();
 
   await renderApp(services, `${pathname}?treeId=unknown`);

@@ -24,11 +24,6 @@ export const trees: typeof english.trees = {
     species: 'Welche Tiere hältst du?',
     moreSpecies: 'Weitere',
   },
-  rename: {
-    action: 'Umbenennen',
-    label: '{{name}} umbenennen',
-    title: 'Name ändern',
-  },
   delete: {
     label: '{{name}} löschen',
     title: 'Stammbaum löschen',
@@ -37,5 +32,11 @@ export const trees: typeof english.trees = {
     warning_other: 'Auch {{count, number}} Tiere werden gelöscht, mit allen Fotos, Zuchtplänen und Würfen.',
     warningWithoutAnimals: 'Dieser Stammbaum enthält keine Tiere. Vorhandene Zuchtpläne und Würfe werden mitgelöscht.',
     instruction: 'Gib zur Bestätigung „{{name}}“ ein.',
+  },
+  edit: {
+    label: '{{name}} bearbeiten',
+    title: 'Stammbaum bearbeiten',
+    defaults: 'Für neue Tiere',
+    defaultsHint: 'Tiere, die schon in diesem Stammbaum sind, behalten ihre Tierart.',
   },
 };

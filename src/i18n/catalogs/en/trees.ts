@@ -22,11 +22,6 @@ export const trees = {
     species: 'What do you keep?',
     moreSpecies: 'More',
   },
-  rename: {
-    action: 'Rename',
-    label: 'Rename {{name}}',
-    title: 'Rename tree',
-  },
   delete: {
     label: 'Delete {{name}}',
     title: 'Delete tree',
@@ -35,5 +30,11 @@ export const trees = {
     warning_other: 'Its {{count, number}} animals will be deleted too, with all photos, breeding plans and litters.',
     warningWithoutAnimals: 'This tree has no animals. Any breeding plans and litters in it will be deleted too.',
     instruction: 'To confirm, type “{{name}}”.',
+  },
+  edit: {
+    label: 'Edit {{name}}',
+    title: 'Edit tree',
+    defaults: 'For new animals',
+    defaultsHint: 'Animals already in this tree keep their species.',
   },
 };

@@ -24,11 +24,6 @@ export const trees: typeof english.trees = {
     species: '¿Qué animales tienes?',
     moreSpecies: 'Más',
   },
-  rename: {
-    action: 'Renombrar',
-    label: 'Renombrar {{name}}',
-    title: 'Renombrar árbol',
-  },
   delete: {
     label: 'Eliminar {{name}}',
     title: 'Eliminar árbol',
@@ -38,5 +33,11 @@ export const trees: typeof english.trees = {
       'También se eliminarán sus {{count, number}} animales, con todas las fotos, planes de cría y camadas.',
     warningWithoutAnimals: 'Este árbol no tiene animales. Si tiene planes de cría o camadas, también se eliminarán.',
     instruction: 'Para confirmar, escribe «{{name}}».',
+  },
+  edit: {
+    label: 'Editar {{name}}',
+    title: 'Editar árbol',
+    defaults: 'Para animales nuevos',
+    defaultsHint: 'Los animales que ya están en este árbol conservan su especie.',
   },
 };

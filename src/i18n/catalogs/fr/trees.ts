@@ -24,11 +24,6 @@ export const trees: typeof english.trees = {
     species: 'Quels animaux élevez-vous ?',
     moreSpecies: 'Autres',
   },
-  rename: {
-    action: 'Renommer',
-    label: 'Renommer {{name}}',
-    title: 'Renommer l’arbre',
-  },
   delete: {
     label: 'Supprimer {{name}}',
     title: 'Supprimer l’arbre',
@@ -40,5 +35,11 @@ export const trees: typeof english.trees = {
     warningWithoutAnimals:
       'Cet arbre ne contient aucun animal. Ses éventuels projets d’élevage et portées seront aussi supprimés.',
     instruction: 'Pour confirmer, saisissez « {{name}} ».',
+  },
+  edit: {
+    label: 'Modifier {{name}}',
+    title: 'Modifier l’arbre',
+    defaults: 'Pour les nouveaux animaux',
+    defaultsHint: 'Les animaux déjà dans cet arbre gardent leur espèce.',
   },
 };

@@ -24,11 +24,6 @@ export const trees: typeof english.trees = {
     species: 'Quali animali allevi?',
     moreSpecies: 'Altre',
   },
-  rename: {
-    action: 'Rinomina',
-    label: 'Rinomina {{name}}',
-    title: 'Rinomina albero',
-  },
   delete: {
     label: 'Elimina {{name}}',
     title: 'Elimina albero',
@@ -40,5 +35,11 @@ export const trees: typeof english.trees = {
     warningWithoutAnimals:
       'Questo albero non contiene animali. Verranno eliminati anche eventuali piani di accoppiamento e cucciolate.',
     instruction: 'Per confermare, scrivi «{{name}}».',
+  },
+  edit: {
+    label: 'Modifica {{name}}',
+    title: 'Modifica albero',
+    defaults: 'Per i nuovi animali',
+    defaultsHint: 'Gli animali già presenti in questo albero mantengono la loro specie.',
   },
 };

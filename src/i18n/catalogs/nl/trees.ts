@@ -24,11 +24,6 @@ export const trees: typeof english.trees = {
     species: 'Welke dieren houd je?',
     moreSpecies: 'Meer',
   },
-  rename: {
-    action: 'Hernoemen',
-    label: '{{name}} hernoemen',
-    title: 'Stamboom hernoemen',
-  },
   delete: {
     label: '{{name}} verwijderen',
     title: 'Stamboom verwijderen',
@@ -37,5 +32,11 @@ export const trees: typeof english.trees = {
     warning_other: 'Ook de {{count, number}} dieren worden verwijderd, met alle foto’s, fokplannen en nesten.',
     warningWithoutAnimals: 'Deze stamboom bevat geen dieren. Eventuele fokplannen en nesten worden ook verwijderd.',
     instruction: 'Typ ‘{{name}}’ om te bevestigen.',
+  },
+  edit: {
+    label: '{{name}} bewerken',
+    title: 'Stamboom bewerken',
+    defaults: 'Voor nieuwe dieren',
+    defaultsHint: 'Dieren die al in deze stamboom staan, houden hun diersoort.',
   },
 };

@@ -24,11 +24,6 @@ export const trees: typeof english.trees = {
     species: 'Que animais você cria?',
     moreSpecies: 'Mais',
   },
-  rename: {
-    action: 'Renomear',
-    label: 'Renomear {{name}}',
-    title: 'Renomear árvore',
-  },
   delete: {
     label: 'Excluir {{name}}',
     title: 'Excluir árvore',
@@ -40,5 +35,11 @@ export const trees: typeof english.trees = {
     warningWithoutAnimals:
       'Esta árvore não tem animais. Se houver planos de acasalamento ou ninhadas, também serão excluídos.',
     instruction: 'Para confirmar, digite “{{name}}”.',
+  },
+  edit: {
+    label: 'Editar {{name}}',
+    title: 'Editar árvore',
+    defaults: 'Para novos animais',
+    defaultsHint: 'Os animais que já estão nesta árvore mantêm a espécie.',
   },
 };

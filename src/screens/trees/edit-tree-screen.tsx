@@ -2,31 +2,39 @@ import { Redirect, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { FormScreen } from '../../components/forms/form-screen';
+import { FormSpeciesRow } from '../../components/forms/form-species-row';
 import { TreeNameField } from '../../components/forms/tree-fields';
 import type { Tree, TreeFields } from '../../domain/trees/tree';
 import { useEditForm } from '../../hooks/use-edit-form';
 import { useLocalizer } from '../../hooks/use-localizer';
-import { renameTree } from '../../operations/trees/rename-tree';
+import { editTree } from '../../operations/trees/edit-tree';
+import { RowGroup } from '../../ui/row-group';
+import { Section } from '../../ui/section';
 import { useRouteTree } from './use-route-tree';
 
-function RenameTreeForm({ tree }: { tree: Tree }): ReactElement {
+function EditTreeForm({ tree }: { tree: Tree }): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
   const defaultValues: TreeFields = tree;
   const { form, submitForm, isSaving } = useEditForm({
     defaultValues,
-    save: (services, { name }) => renameTree(services, tree.id, name),
+    save: (services, fields) => editTree(services, tree.id, fields),
     onSaved: () => router.back(),
   });
 
   return (
-    <FormScreen title={t('trees.rename.title')} onSave={submitForm} isSaving={isSaving}>
+    <FormScreen title={t('trees.edit.title')} onSave={submitForm} isSaving={isSaving}>
       <TreeNameField form={form} autoFocus onSubmitEditing={submitForm} />
+      <Section title={t('trees.edit.defaults')} footnote={t('trees.edit.defaultsHint')}>
+        <RowGroup>
+          <FormSpeciesRow form={form} name="defaultSpeciesId" />
+        </RowGroup>
+      </Section>
     </FormScreen>
   );
 }
 
-export function RenameTreeScreen(): ReactElement {
+export function EditTreeScreen(): ReactElement {
   const tree = useRouteTree();
-  return tree ? <RenameTreeForm tree={tree} /> : <Redirect href="/trees" />;
+  return tree ? <EditTreeForm tree={tree} /> : <Redirect href="/trees" />;
 }

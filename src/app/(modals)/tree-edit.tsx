@@ -1,0 +1,1 @@
+export { EditTreeScreen as default } from '../../screens/trees/edit-tree-screen';

@@ -1,1 +1,0 @@
-export { RenameTreeScreen as default } from '../../screens/trees/rename-tree-screen';
