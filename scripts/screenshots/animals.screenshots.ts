@@ -36,7 +36,7 @@ test('detail variants', async ({ app, captureScreen }) => {
   await app.pushRoute('/animal/sample-duke');
   await captureScreen('detail-long-name');
   await app.pushRoute('/animal/deleted');
-  await captureScreen('detail-error');
+  await captureScreen('detail-deleted');
 });
 
 test('edit', async ({ app, page, t, captureScreen }) => {
@@ -48,6 +48,8 @@ test('edit', async ({ app, page, t, captureScreen }) => {
   await captureScreen('edit-parent-picker');
   await page.getByPlaceholder(t('animals.picker.searchPlaceholder')).fill('Clo');
   await captureScreen('edit-parent-search');
+  await page.getByPlaceholder(t('animals.picker.searchPlaceholder')).fill('Clover');
+  await captureScreen('edit-parent-exact-match');
   await page
     .getByRole('button', { name: /^Clover/ })
     .last()

@@ -14,7 +14,7 @@ interface CreateFromSearchRowProps {
   onPress: () => void;
 }
 
-/** Below a picker's search bar: offers to create a record that has the typed `name`. */
+/** For the header of a picker's list: offers to create a record that has the typed `name`. */
 export function CreateFromSearchRow({ name, subtitle, onPress }: CreateFromSearchRowProps): ReactElement {
   const { t } = useLocalizer();
   return (
@@ -30,5 +30,5 @@ export function CreateFromSearchRow({ name, subtitle, onPress }: CreateFromSearc
 }
 
 const styles = StyleSheet.create({
-  group: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  group: { marginBottom: spacing.md },
 });

@@ -1,16 +1,21 @@
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import type { ParentRole } from '../domain/animals/animal';
+import type { AnimalSummary, ParentRole } from '../domain/animals/animal';
 import { getParentFilter } from '../domain/animals/animal-filter';
 import { createBlankParentFields } from '../domain/animals/animal-input';
 import { useAnimalList } from '../hooks/use-animal-list';
 import { useLocalizer } from '../hooks/use-localizer';
 import { useOperation } from '../hooks/use-operation';
+import { useOperationQuery } from '../hooks/use-operation-query';
 import { useSheet } from '../hooks/use-sheet';
 import { describeIdentity } from '../i18n/animal-text';
+import { listNamesakes } from '../operations/animals/list-namesakes';
 import { saveAnimal } from '../operations/animals/save-animal';
 import { EmptyState } from '../ui/empty-state';
+import { RowGroup } from '../ui/row-group';
+import { spacing } from '../ui/tokens';
 import { AnimalRow } from './animal-row';
 import { CreateFromSearchRow } from './create-from-search-row';
 import { GroupedList } from './grouped-list';
@@ -42,13 +47,52 @@ export function ParentPicker({
   const { closeSheet } = useSheet();
   const [searchText, setSearchText] = useState('');
   const speciesId = includesAllSpecies ? undefined : child.speciesId;
-  const { query, loadNextPage } = useAnimalList({ ...getParentFilter({ ...child, speciesId }, role), searchText });
-  const creation = useOperation(saveAnimal, { onSuccess: selectParent });
+  const filter = getParentFilter({ ...child, speciesId }, role);
   const name = searchText.trim();
+  const { data: namesakes = [] } = useOperationQuery(['namesakes', filter, name], (services) =>
+    listNamesakes(services, filter, name),
+  );
+  const { query, loadNextPage } = useAnimalList({ ...filter, searchText });
+  const creation = useOperation(saveAnimal, { onSuccess: selectParent });
 
   function selectParent(parent: { id: string }): void {
     closeSheet();
     onSelect(parent.id);
+  }
+
+  function createParent(): void {
+    creation.run(null, { ...createBlankParentFields(child, role), name, isExternal: !createsOwnAnimal });
+  }
+
+  function renderCandidate(animal: AnimalSummary): ReactElement {
+    return (
+      <AnimalRow
+        animal={animal}
+        subtitle={describeIdentity(localizer, animal)}
+        avatarSize={44}
+        onPress={() => selectParent(animal)}
+      />
+    );
+  }
+
+  /** Animals with exactly the typed name precede the row that would record them a second time. */
+  function renderNameChoices(): ReactElement {
+    return (
+      <>
+        {namesakes.length > 0 ? (
+          <RowGroup style={styles.namesakes}>
+            {namesakes.map((animal) => (
+              <Fragment key={animal.id}>{renderCandidate(animal)}</Fragment>
+            ))}
+          </RowGroup>
+        ) : null}
+        <CreateFromSearchRow
+          name={name}
+          subtitle={t(createsOwnAnimal ? 'animals.edit.newTitle' : 'animals.picker.createHint')}
+          onPress={createParent}
+        />
+      </>
+    );
   }
 
   return (
@@ -59,15 +103,6 @@ export function ParentPicker({
         placeholder={t('animals.picker.searchPlaceholder')}
         autoCapitalize="words"
       />
-      {name === '' ? null : (
-        <CreateFromSearchRow
-          name={name}
-          subtitle={createsOwnAnimal ? t('animals.edit.newTitle') : t('animals.picker.createHint')}
-          onPress={() =>
-            creation.run(null, { ...createBlankParentFields(child, role), name, isExternal: !createsOwnAnimal })
-          }
-        />
-      )}
       <QueryContent query={query}>
         {(animals) =>
           animals.length === 0 && name === '' ? (
@@ -79,17 +114,11 @@ export function ParentPicker({
             />
           ) : (
             <GroupedList
-              items={animals}
+              items={animals.filter((animal) => !namesakes.some(({ id }) => id === animal.id))}
               scrollResetKey={searchText}
               onEndReached={loadNextPage}
-              renderRow={(animal) => (
-                <AnimalRow
-                  animal={animal}
-                  subtitle={describeIdentity(localizer, animal)}
-                  avatarSize={44}
-                  onPress={() => selectParent(animal)}
-                />
-              )}
+              ListHeaderComponent={name === '' ? null : renderNameChoices()}
+              renderRow={renderCandidate}
             />
           )
         }
@@ -97,3 +126,7 @@ export function ParentPicker({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  namesakes: { marginBottom: spacing.md },
+});

@@ -50,15 +50,17 @@ export function SpeciesPicker({ selectedId, onSelect }: SpeciesPickerProps): Rea
         placeholder={t('animals.picker.searchPlaceholder')}
         autoCapitalize="sentences"
       />
-      {isNewName ? (
-        <CreateFromSearchRow
-          name={searchText.trim()}
-          subtitle={t('species.createHint')}
-          onPress={() => creation.run(localizer, null, { name: searchText, gestationDays: null })}
-        />
-      ) : null}
       <GroupedList
         items={sortByName(matches, (species) => getSpeciesName(localizer, species))}
+        ListHeaderComponent={
+          isNewName ? (
+            <CreateFromSearchRow
+              name={searchText.trim()}
+              subtitle={t('species.createHint')}
+              onPress={() => creation.run(localizer, null, { name: searchText, gestationDays: null })}
+            />
+          ) : null
+        }
         renderRow={(species) => (
           <OptionRow
             title={getSpeciesName(localizer, species)}

@@ -13,6 +13,17 @@ function hasWordStartingWith(prefix: string): SQL {
   return sql`instr(${animals.sortKey}, ${prefix}) > 0 AND instr(' ' || ${animals.sortKey}, ${` ${prefix}`}) > 0`;
 }
 
+/** Returns the animals of `filter` that are called `name`, ignoring case and accents. */
+export function selectNamesakes(
+  session: DatabaseSession,
+  filter: AnimalFilter,
+  name: string,
+  limit: number,
+): Promise<AnimalSummary[]> {
+  const condition = and(eq(animals.sortKey, toSortKey(name)), toFilterCondition(filter));
+  return selectAnimalSummaries(session, { condition, limit });
+}
+
 /**
  * Returns the animals of `filter` that are called `name`, then those in whose name each word of `name` starts a word.
  * It reads the sort key, because the search key also holds the breed and the colour.
@@ -25,10 +36,7 @@ export async function selectAnimalsByName(
 ): Promise<AnimalSummary[]> {
   const sortKey = toSortKey(name);
   const wordConditions = sortKey.split(' ').map(hasWordStartingWith);
-  const exactMatches = await selectAnimalSummaries(session, {
-    condition: and(eq(animals.sortKey, sortKey), toFilterCondition(filter)),
-    limit,
-  });
+  const exactMatches = await selectNamesakes(session, filter, name, limit);
   const partialMatches = await selectAnimalSummaries(session, {
     condition: and(...wordConditions, ne(animals.sortKey, sortKey), toFilterCondition(filter)),
     order: [asc(animals.sortKey)],

@@ -84,6 +84,21 @@ test('creates a parent from the name typed in the picker', async () => {
   expect(dam).toMatchObject({ id: child.damId, name: 'Hazel', sex: 'female', isExternal: true });
 });
 
+test('offers a parent with exactly the typed name before the row that adds one', async () => {
+  const collection = await createTestCollection();
+  await collection.addAnimal('Ash', { breed: 'Mini Rex' });
+  await collection.addAnimal('Rex');
+  const { user } = await openNewAnimalForm(collection);
+
+  await user.press(screen.getByRole('button', { name: 'Choose or add sire' }));
+  await user.paste(await screen.findByLabelText('Search'), 'rex');
+
+  await waitFor(() => {
+    const rowTitles = screen.getAllByText(/^(Ash|Rex|Add “rex”)$/).map(({ props }) => props.children);
+    expect(rowTitles).toEqual(['Rex', 'Add “rex”', 'Ash']);
+  });
+});
+
 test('offers no female as a sire', async () => {
   const collection = await createTestCollection();
   await collection.addAnimal('Ash', { sex: 'male', registrationNo: 'HL-1' });
