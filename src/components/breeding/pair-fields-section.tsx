@@ -14,7 +14,10 @@ import { PairingCoiRow } from '../genetics/pairing-coi';
 /** The dam and sire fields. The first parent can be of any species in the tree, and restricts the second. */
 export function PairFieldsSection<Values extends PairFields>({ form }: { form: UseFormReturn<Values> }): ReactElement {
   const { t } = useLocalizer();
-  const { treeId, damId, sireId } = useWatch({ control: form.control }) as PairFields;
+  const { treeId, damId, sireId } = useWatch({
+    control: form.control,
+    compute: (values: Values): PairFields => ({ treeId: values.treeId, damId: values.damId, sireId: values.sireId }),
+  });
   const { data: dam } = useAnimalSummary(damId);
   const { data: sire } = useAnimalSummary(sireId);
   const defaultSpeciesId = useAppState().trees.find(({ id }) => id === treeId)?.defaultSpeciesId ?? '';

@@ -1,12 +1,13 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 
 import { PairSummary } from '../../components/breeding/pair-summary';
 import { FormLoader } from '../../components/forms/form-loader';
 import { FormRecentDateRow } from '../../components/forms/form-recent-date-row';
 import { FormScreen } from '../../components/forms/form-screen';
 import type { PlanSummary } from '../../domain/breeding/plan';
+import type { IsoDate } from '../../domain/dates/iso-date';
 import { usePlanDetail } from '../../hooks/use-breeding-records';
 import { useEditForm } from '../../hooks/use-edit-form';
 import { useLocalizer } from '../../hooks/use-localizer';
@@ -15,6 +16,16 @@ import { recordMating } from '../../operations/breeding/change-plan-status';
 import { Card } from '../../ui/card';
 import { RowGroup } from '../../ui/row-group';
 import { DueDateRow } from './due-date-row';
+
+interface WatchedDueDateRowProps {
+  control: Control<{ matingDate: IsoDate }>;
+  gestationDays: number;
+}
+
+function WatchedDueDateRow({ control, gestationDays }: WatchedDueDateRowProps): ReactElement {
+  const matingDate = useWatch({ control, name: 'matingDate' });
+  return <DueDateRow matingDate={matingDate} gestationDays={gestationDays} />;
+}
 
 function MatingForm({ plan }: { plan: PlanSummary }): ReactElement {
   const { t } = useLocalizer();
@@ -25,7 +36,6 @@ function MatingForm({ plan }: { plan: PlanSummary }): ReactElement {
     save: (services, { matingDate }) => recordMating(services, plan.id, matingDate),
     onSaved: () => router.back(),
   });
-  const matingDate = useWatch({ control: form.control, name: 'matingDate' });
 
   return (
     <FormScreen title={t('breeding.action.recordMating')} onSave={submitForm} isSaving={isSaving}>
@@ -34,7 +44,7 @@ function MatingForm({ plan }: { plan: PlanSummary }): ReactElement {
       </Card>
       <RowGroup>
         <FormRecentDateRow form={form} name="matingDate" label={t('breeding.field.matingDate')} />
-        <DueDateRow matingDate={matingDate} gestationDays={plan.gestationDays} />
+        <WatchedDueDateRow control={form.control} gestationDays={plan.gestationDays} />
       </RowGroup>
     </FormScreen>
   );
