@@ -117,3 +117,14 @@ describe('the free tier', () => {
     expect(await screen.findByText(/follows 1 breeding plan at a time/)).toBeOnTheScreen();
   });
 });
+
+test('a plan without milestones leads to the usual ones of its species', async () => {
+  const { services, addPlan } = await createBreedingCollection();
+  const { user } = await renderApp(services, `/plan/${(await addPlan()).id}`);
+
+  await user.press(await screen.findByRole('button', { name: 'Add milestone' }));
+  await user.press(await screen.findByRole('button', { name: 'Use these milestones' }));
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('checkbox', { name: /^Nest box in/ })).toBeOnTheScreen();
+});

@@ -1,12 +1,14 @@
+import { useRouter } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 
 import { EventRow, TaskRow } from '../../components/breeding/timeline-row';
+import { InlineAddRow } from '../../components/inline-add-row';
 import { getDueDate, getGestation } from '../../domain/breeding/gestation';
 import type { MilestoneTask } from '../../domain/breeding/milestone';
 import type { Plan } from '../../domain/breeding/plan';
-import { EXPECTING_PLAN_STATUSES, MATED_PLAN_STATUSES } from '../../domain/breeding/plan-status';
+import { ACTIVE_PLAN_STATUSES, EXPECTING_PLAN_STATUSES, MATED_PLAN_STATUSES } from '../../domain/breeding/plan-status';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useToday } from '../../hooks/use-today';
 import type { PlanDetail } from '../../operations/breeding/get-plan-detail';
@@ -47,6 +49,10 @@ function BirthRow({ plan }: { plan: PlanDetail }): ReactElement {
 
 /** The mating, its milestones and the birth, in order. A failed or cancelled plan shows only what took place. */
 export function PlanTimeline({ plan }: { plan: PlanDetail }): ReactElement {
+  const { t } = useLocalizer();
+  const router = useRouter();
+  const { dam } = plan;
+  const lacksMilestones = ACTIVE_PLAN_STATUSES.includes(plan.status) && plan.matingTasks.length === 0;
   const isAborted = plan.status === 'failed' || plan.status === 'cancelled';
   const tasks = plan.matingTasks.filter(({ completedDate }) => !isAborted || completedDate !== null);
 
@@ -60,6 +66,12 @@ export function PlanTimeline({ plan }: { plan: PlanDetail }): ReactElement {
       {tasks.filter(({ dayOffset }) => dayOffset <= plan.gestationDays).map(renderTask)}
       {isAborted ? null : <BirthRow plan={plan} />}
       {tasks.filter(({ dayOffset }) => dayOffset > plan.gestationDays).map(renderTask)}
+      {dam && lacksMilestones ? (
+        <InlineAddRow
+          label={t('breeding.milestones.add')}
+          onPress={() => router.navigate(`/milestones/${dam.speciesId}`)}
+        />
+      ) : null}
     </RowGroup>
   );
 }
