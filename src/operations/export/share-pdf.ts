@@ -2,9 +2,9 @@ import { toBaseFileName } from '../../domain/documents/file-name';
 import type { ProgressMonitor } from '../../domain/progress';
 import { buildPagedDocument, type PagedDocument } from '../../formats/html/paged-document';
 import type { Localizer } from '../../i18n/localizer';
-import type { StoragePath } from '../../services/file-store';
 import type { PrintableDocument } from '../../services/pdf-printer';
 import type { Services } from '../../services/services';
+import { createExportPath } from './export-path';
 
 /** Prints `document`, then opens the share sheet unless `signal` was aborted meanwhile. */
 export async function sharePdf(
@@ -13,8 +13,7 @@ export async function sharePdf(
   baseFileName: string,
   signal?: ProgressMonitor['signal'],
 ): Promise<void> {
-  // Each export has its own directory, because a receiving app may read an earlier file after the share sheet closes.
-  const outputPath: StoragePath = `cache/exports/${services.cryptography.generateUuid()}/${baseFileName}.pdf`;
+  const outputPath = createExportPath(services, `${baseFileName}.pdf`);
   await services.pdfPrinter.printToFile(document, outputPath);
   if (!signal?.aborted) await services.shareSheet.shareFile(outputPath, 'pdf');
 }

@@ -1,7 +1,7 @@
 import { createTestCollection } from '../../../test/builders';
 import { createBlankParentFields } from '../../domain/animals/animal-input';
 import { listAnimals } from '../animals/list-animals';
-import { createParent, linkParent } from './add-parent';
+import { createParent, linkSuggestedParent } from './add-parent';
 import { getPedigree } from './get-pedigree';
 
 async function createCollectionWithClover(options) {
@@ -50,12 +50,12 @@ describe('createParent', () => {
   });
 });
 
-describe('linkParent', () => {
+describe('linkSuggestedParent', () => {
   test('is allowed at the free limit', async () => {
     const { services, clover, addAnimal } = await createCollectionWithClover({ isPremium: false, animalCount: 4 });
     const hazel = await addAnimal('Hazel');
 
-    await linkParent(services, clover.id, 'dam', hazel.id);
+    await linkSuggestedParent(services, clover.id, 'dam', hazel.id);
 
     expect((await getPedigree(services, clover.id, 3)).animalsByPosition.get(3).name).toBe('Hazel');
   });
@@ -64,7 +64,7 @@ describe('linkParent', () => {
     const { services, clover, addAnimal } = await createCollectionWithClover();
     const sorrel = await addAnimal('Sorrel', { damId: clover.id });
 
-    await expect(linkParent(services, clover.id, 'dam', sorrel.id)).rejects.toMatchObject({
+    await expect(linkSuggestedParent(services, clover.id, 'dam', sorrel.id)).rejects.toMatchObject({
       issues: [{ field: 'name', failure: { code: 'parentageCycle' } }],
     });
   });

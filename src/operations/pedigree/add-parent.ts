@@ -3,6 +3,7 @@ import { ID_FIELD_BY_PARENT_ROLE, type ParentRole } from '../../domain/animals/a
 import { findLinkIssues } from '../../domain/animals/parentage';
 import { assertNoIssues, requireRecord, ValidationError } from '../../domain/failures/failure';
 import type { Services } from '../../services/services';
+import { linkParent } from '../animals/link-parent';
 import type { AnimalInput } from '../animals/save-animal';
 import { writeAnimalChanges, writeNewAnimal } from '../animals/write-animal';
 import { writeCustomValues } from '../custom-fields/write-custom-values';
@@ -24,16 +25,14 @@ export function createParent(
 }
 
 /** Makes `parentId` the `role` parent of `childId`. An issue names the field `name`, by which the parent was chosen. */
-export async function linkParent(
+export async function linkSuggestedParent(
   services: Services,
   childId: string,
   role: ParentRole,
   parentId: string,
 ): Promise<void> {
   try {
-    await services.database.runTransaction((transaction) =>
-      writeAnimalChanges(services, transaction, childId, { [ID_FIELD_BY_PARENT_ROLE[role]]: parentId }),
-    );
+    await linkParent(services, childId, role, parentId);
   } catch (error) {
     throw error instanceof ValidationError ? new ValidationError({ field: 'name', failure: error.failure }) : error;
   }

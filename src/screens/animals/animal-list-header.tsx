@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useTreeSwitcher } from '../../components/tree-switcher';
 import { FREE_TIER_LIMITS } from '../../domain/premium/limits';
+import { countAllAnimals } from '../../domain/trees/animal-total';
 import type { TreeSummary } from '../../domain/trees/tree';
 import { useAppState } from '../../hooks/use-app-state';
 import { useLocalizer } from '../../hooks/use-localizer';
@@ -28,7 +29,7 @@ export function AnimalListHeader({ tree, onAddAnimal, onOpenMenu }: AnimalListHe
   const openTreeSwitcher = useTreeSwitcher();
   const { trees, isPremium } = useAppState();
   const { width, fontScale } = useWindowDimensions();
-  const usedCount = trees.reduce((sum, { animalCount }) => sum + animalCount, 0);
+  const usedCount = countAllAnimals(trees);
   const subtitle =
     isPremium || usedCount > FREE_TIER_LIMITS.animals
       ? joinDetails([

@@ -26,6 +26,14 @@ test('starts at the generation count in the route', async () => {
   expect(screen.getByRole('radio', { name: '5' })).toBeChecked();
 });
 
+test('offers the collection report as the other document', async () => {
+  const { user } = await renderExport();
+
+  await user.press(screen.getByRole('button', { name: /^Collection report/ }));
+
+  expect(await screen.findByRole('heading', { name: 'Collection report' })).toBeOnTheScreen();
+});
+
 test('counts the known ancestors of the chosen generations', async () => {
   const { user } = await renderExport();
 

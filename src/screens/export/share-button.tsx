@@ -1,8 +1,9 @@
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 
+import type { PageLayout } from '../../domain/documents/page-layout';
 import { useLocalizer } from '../../hooks/use-localizer';
-import { useOperation } from '../../hooks/use-operation';
+import { useLongOperation } from '../../hooks/use-long-operation';
 import type { PreparedCertificate } from '../../operations/export/prepare-certificate';
 import { sharePages } from '../../operations/export/share-pdf';
 import { Button } from '../../ui/button';
@@ -10,14 +11,14 @@ import { Button } from '../../ui/button';
 /** Shares the page that the preview shows. Closing the screen cancels the export. */
 export function ShareButton({ pedigree, page }: PreparedCertificate): ReactElement {
   const localizer = useLocalizer();
-  const sharing = useOperation(sharePages, { isReadOnly: true });
-  const abortControllerRef = useRef<AbortController>(null);
-  useEffect(() => (): void => abortControllerRef.current?.abort(), []);
+  const sharing = useLongOperation(
+    (services, { signal }, certificatePage: PageLayout) =>
+      sharePages(services, localizer, { title: pedigree.animal.name, pages: [certificatePage] }, signal),
+    { isReadOnly: true },
+  );
 
   function shareCertificate(): void {
-    if (!page) return;
-    abortControllerRef.current ??= new AbortController();
-    sharing.run(localizer, { title: pedigree.animal.name, pages: [page] }, abortControllerRef.current.signal);
+    if (page) sharing.run(page);
   }
 
   return (

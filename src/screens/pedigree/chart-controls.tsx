@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { countAncestorPositions, type Pedigree } from '../../domain/pedigree/pedigree';
-import { GENERATION_COUNTS } from '../../domain/settings/settings';
+import { GENERATION_COUNTS, type GenerationCount } from '../../domain/settings/settings';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { IconButton } from '../../ui/icon-button';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -12,11 +12,17 @@ import { spacing } from '../../ui/tokens';
 
 interface ChartControlsProps {
   pedigree: Pedigree;
-  onChangeGenerationCount: (generationCount: number) => void;
+  generationCount: GenerationCount;
+  onChangeGenerationCount: (generationCount: GenerationCount) => void;
   onFit: () => void;
 }
 
-export function ChartControls({ pedigree, onChangeGenerationCount, onFit }: ChartControlsProps): ReactElement {
+export function ChartControls({
+  pedigree,
+  generationCount,
+  onChangeGenerationCount,
+  onFit,
+}: ChartControlsProps): ReactElement {
   const { t, formatNumber } = useLocalizer();
   return (
     <View style={styles.row}>
@@ -33,7 +39,7 @@ export function ChartControls({ pedigree, onChangeGenerationCount, onFit }: Char
           <SegmentedControl
             label={t('pedigree.generations')}
             options={GENERATION_COUNTS.map((count) => ({ value: count, label: formatNumber(count) }))}
-            value={pedigree.generationCount}
+            value={generationCount}
             onChange={onChangeGenerationCount}
           />
         </View>

@@ -7,6 +7,7 @@ import { BackHeader } from '../../components/back-header';
 import { QueryContent } from '../../components/query-content';
 import type { CompletePairing } from '../../domain/genetics/pairing';
 import type { EmptySlot } from '../../domain/pedigree/pedigree';
+import type { GenerationCount } from '../../domain/settings/settings';
 import { useLocalizer } from '../../hooks/use-localizer';
 import type { AnimalPedigree } from '../../operations/pedigree/get-pedigree';
 import { IconButton } from '../../ui/icon-button';
@@ -24,7 +25,8 @@ interface ChartScreenProps {
   exportSubject: { animalId: string } | CompletePairing;
   /** Renders the row above the chart's controls. */
   renderSummary: (pedigree: AnimalPedigree) => ReactNode;
-  onChangeGenerationCount: (generationCount: number) => void;
+  generationCount: GenerationCount;
+  onChangeGenerationCount: (generationCount: GenerationCount) => void;
   /** If absent, unknown ancestors cannot be added. */
   onFillSlot?: (pedigree: AnimalPedigree, slot: EmptySlot) => void;
 }
@@ -35,6 +37,7 @@ export function ChartScreen({
   title,
   exportSubject,
   renderSummary,
+  generationCount,
   onChangeGenerationCount,
   onFillSlot,
 }: ChartScreenProps): ReactElement {
@@ -44,7 +47,7 @@ export function ChartScreen({
   function openExport(): void {
     router.navigate({
       pathname: '/export',
-      params: { ...exportSubject, generationCount: query.data?.generationCount },
+      params: { ...exportSubject, generationCount },
     });
   }
 
@@ -60,14 +63,17 @@ export function ChartScreen({
           <PedigreeChart
             pedigree={pedigree}
             onOpenAnimal={(animalId) => router.navigate(`/animal/${animalId}`)}
-            onContinueFrom={(animalId) =>
-              router.push(`/pedigree/${animalId}?generationCount=${pedigree.generationCount}`)
-            }
+            onContinueFrom={(animalId) => router.push(`/pedigree/${animalId}?generationCount=${generationCount}`)}
             onFillSlot={onFillSlot && ((slot) => onFillSlot(pedigree, slot))}
             renderFooter={(fitChart) => (
               <RowGroup>
                 {renderSummary(pedigree)}
-                <ChartControls pedigree={pedigree} onChangeGenerationCount={onChangeGenerationCount} onFit={fitChart} />
+                <ChartControls
+                  pedigree={pedigree}
+                  generationCount={generationCount}
+                  onChangeGenerationCount={onChangeGenerationCount}
+                  onFit={fitChart}
+                />
               </RowGroup>
             )}
           />

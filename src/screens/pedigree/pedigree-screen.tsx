@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { AnimalCoiRow } from '../../components/genetics/animal-coi';
 import { hasKnownParent } from '../../domain/genetics/pairing';
-import { GENERATION_COUNTS } from '../../domain/settings/settings';
-import { useSettings } from '../../hooks/use-app-state';
+import { useGenerationCount } from '../../hooks/use-generation-count';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperationQuery } from '../../hooks/use-operation-query';
 import { useSheet } from '../../hooks/use-sheet';
@@ -14,16 +13,10 @@ import { ChartScreen } from './chart-screen';
 import { EmptyPedigreeHint } from './empty-pedigree-hint';
 
 export function PedigreeScreen(): ReactElement {
-  const { animalId, generationCount: countParameter } = useLocalSearchParams<{
-    animalId: string;
-    generationCount?: string;
-  }>();
+  const { animalId } = useLocalSearchParams<{ animalId: string }>();
   const { t } = useLocalizer();
   const { openSheet } = useSheet();
-  const { defaultGenerationCount } = useSettings();
-  const [generationCount, setGenerationCount] = useState<number>(
-    GENERATION_COUNTS.find((count) => String(count) === countParameter) ?? defaultGenerationCount,
-  );
+  const [generationCount, setGenerationCount] = useGenerationCount();
   const query = useOperationQuery(
     ['pedigree', animalId, generationCount],
     (services) => getPedigree(services, animalId, generationCount),
@@ -38,6 +31,7 @@ export function PedigreeScreen(): ReactElement {
       renderSummary={({ animal }) =>
         hasKnownParent(animal) ? <AnimalCoiRow animal={animal} isCompact /> : <EmptyPedigreeHint />
       }
+      generationCount={generationCount}
       onChangeGenerationCount={setGenerationCount}
       onFillSlot={(pedigree, slot) => openSheet(<AncestorSheet initialStep={{ pedigree, slot }} />, 'tall')}
     />

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { PairingCoiRow } from '../../components/genetics/pairing-coi';
-import { useSettings } from '../../hooks/use-app-state';
+import { useGenerationCount } from '../../hooks/use-generation-count';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperationQuery } from '../../hooks/use-operation-query';
 import { useRoutePairing } from '../../hooks/use-route-pairing';
@@ -11,8 +11,7 @@ import { ChartScreen } from './chart-screen';
 export function TrialPedigreeScreen(): ReactElement {
   const pairing = useRoutePairing();
   const { t } = useLocalizer();
-  const { defaultGenerationCount } = useSettings();
-  const [generationCount, setGenerationCount] = useState<number>(defaultGenerationCount);
+  const [generationCount, setGenerationCount] = useGenerationCount();
   const query = useOperationQuery(
     ['trialPedigree', pairing, generationCount],
     (services) => getTrialPedigree(services, pairing, generationCount),
@@ -25,6 +24,7 @@ export function TrialPedigreeScreen(): ReactElement {
       title={t('genetics.trialPedigree')}
       exportSubject={pairing}
       renderSummary={() => <PairingCoiRow {...pairing} isCompact />}
+      generationCount={generationCount}
       onChangeGenerationCount={setGenerationCount}
     />
   );

@@ -11,7 +11,7 @@ import { useEditForm } from '../../hooks/use-edit-form';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useSheet } from '../../hooks/use-sheet';
 import type { AnimalInput } from '../../operations/animals/save-animal';
-import { createParent, linkParent } from '../../operations/pedigree/add-parent';
+import { createParent, linkSuggestedParent } from '../../operations/pedigree/add-parent';
 import { getPedigree, type AnimalPedigree } from '../../operations/pedigree/get-pedigree';
 import type { Services } from '../../services/services';
 import { describeSlot } from './describe-relation';
@@ -59,7 +59,7 @@ export function useAncestorForm(initialStep: AncestorStep): AncestorForm {
     const { pedigree, slot } = step;
     const { existingId } = requestRef.current;
     const role = getParentRole(slot.position);
-    if (existingId) await linkParent(services, slot.child.id, role, existingId);
+    if (existingId) await linkSuggestedParent(services, slot.child.id, role, existingId);
     else await createParent(services, slot.child.id, role, fields);
     return getPedigree(services, pedigree.animal.id, pedigree.generationCount);
   }
