@@ -1,6 +1,8 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
+import { hasFailureCode } from '../domain/failures/failure';
 import { useLocalizer } from '../hooks/use-localizer';
 import { describeError } from '../i18n/describe-failure';
 import { Button } from '../ui/button';
@@ -17,6 +19,16 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
   const localizer = useLocalizer();
   const { t } = localizer;
 
+  if (hasFailureCode(query.error, 'recordNotFound')) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title={t('common.error.loadTitle')}
+        message={t('failures.recordNotFound')}
+      />
+    );
+  }
   if (query.error) {
     return (
       <EmptyState

@@ -1,5 +1,6 @@
+import { createBreedingCollection } from '../../../test/breeding-builders';
 import { createTestCollection } from '../../../test/builders';
-import { deleteAnimal } from './delete-animal';
+import { deleteAnimal, getDeletionImpact } from './delete-animal';
 import { getAnimalDetail } from './get-animal-detail';
 
 test('clears only the link to the deleted parent', async () => {
@@ -11,4 +12,11 @@ test('clears only the link to the deleted parent', async () => {
   await deleteAnimal(services, sire.id);
 
   expect(await getAnimalDetail(services, child.id)).toMatchObject({ sireId: null, damId: dam.id });
+});
+
+test('getDeletionImpact does not count the active plan of a sire as cancelled', async () => {
+  const { services, sire, addPlan } = await createBreedingCollection();
+  await addPlan();
+
+  expect(await getDeletionImpact(services, sire.id)).toMatchObject({ cancelledPlanCount: 0, planCount: 1 });
 });

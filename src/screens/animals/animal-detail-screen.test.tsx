@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createBreedingCollection } from '../../../test/breeding-builders';
 import { createTestCollection } from '../../../test/builders';
 import { renderApp } from '../../../test/render-app';
 
@@ -39,6 +40,16 @@ test('shows an edit after Save', async () => {
   expect(await screen.findByText('Blue')).toBeOnTheScreen();
 });
 
+test('offers the buyer’s documents once the animal is reserved', async () => {
+  const { services, child } = await createFamily();
+  const { user } = await renderApp(services, `/animal/${child.id}`);
+
+  await user.press(await screen.findByRole('radio', { name: 'Sales' }));
+  await user.press(await screen.findByRole('radio', { name: 'Reserved' }));
+
+  expect(await screen.findByText('For the buyer')).toBeOnTheScreen();
+});
+
 test('counts the affected offspring before deleting', async () => {
   const { services, dam } = await createFamily();
   const { user, pressDialogButton } = await renderApp(services, `/animal/${dam.id}`);
@@ -48,6 +59,19 @@ test('counts the affected offspring before deleting', async () => {
 
   expect((await pressDialogButton('Cancel')).message).toBe(
     '1 offspring will show this parent as Unknown.\nThis cannot be undone.',
+  );
+});
+
+test('says that deleting a dam cancels her active plan', async () => {
+  const { services, dam, addPlan } = await createBreedingCollection();
+  await addPlan();
+  const { user, pressDialogButton } = await renderApp(services, `/animal/${dam.id}`);
+
+  await user.press(await screen.findByRole('button', { name: 'More actions' }));
+  await user.press(await screen.findByRole('button', { name: 'Delete animal' }));
+
+  expect((await pressDialogButton('Cancel')).message).toBe(
+    '1 active breeding plan will be cancelled.\nThis cannot be undone.',
   );
 });
 
@@ -67,4 +91,12 @@ test('says so when the animal no longer exists', async () => {
   await renderApp(services, '/animal/deleted-id');
 
   expect(await screen.findByText('This record has been deleted.')).toBeOnTheScreen();
+});
+
+test('offers no retry for an animal that no longer exists', async () => {
+  const { services } = await createFamily();
+  await renderApp(services, '/animal/deleted-id');
+  await screen.findByText('This record has been deleted.');
+
+  expect(screen.queryByRole('button', { name: 'Try again' })).not.toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { AnimalHistoryTab } from './animal-history-tab';
 import { AnimalInfoTab } from './animal-info-tab';
 import { AnimalPhotosTab } from './animal-photos-tab';
 import { AnimalSalesTab } from './animal-sales-tab';
+import { BuyerDocumentsSection } from './buyer-documents-section';
 
 const TAB_NAMES = ['info', 'photos', 'sales', 'history'] as const;
 
@@ -25,6 +26,7 @@ export function AnimalTabs({ animal }: { animal: AnimalDetail }): ReactElement {
       {activeTab === 'info' ? <AnimalInfoTab animal={animal} /> : null}
       <AnimalPhotosTab animalId={animal.id} isActive={activeTab === 'photos'} />
       <AnimalSalesTab animalId={animal.id} isActive={activeTab === 'sales'} />
+      {activeTab === 'sales' ? <BuyerDocumentsSection animal={animal} /> : null}
       {activeTab === 'history' ? <AnimalHistoryTab animal={animal} /> : null}
     </>
   );

@@ -7,10 +7,12 @@ import { useOperation } from '../../hooks/use-operation';
 import type { Translate } from '../../i18n/translator';
 import { deleteAnimal, type DeletionImpact, getDeletionImpact } from '../../operations/animals/delete-animal';
 
-function describeImpact(t: Translate, { photoCount, offspringCount, planCount, litterCount }: DeletionImpact): string {
+function describeImpact(t: Translate, impact: DeletionImpact): string {
+  const { photoCount, offspringCount, cancelledPlanCount, planCount, litterCount } = impact;
   const sentences = [
     photoCount > 0 && t('animals.deletion.photos', { count: photoCount }),
     offspringCount > 0 && t('animals.deletion.offspring', { count: offspringCount }),
+    cancelledPlanCount > 0 && t('animals.deletion.cancelledPlans', { count: cancelledPlanCount }),
     planCount > 0 && t('animals.deletion.plans', { count: planCount }),
     litterCount > 0 && t('animals.deletion.litters', { count: litterCount }),
     t('animals.deletion.irreversible'),

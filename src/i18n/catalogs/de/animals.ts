@@ -67,6 +67,8 @@ export const animals: typeof english.animals = {
     litters_one: '{{count, number}} Wurf bleibt ohne dieses Tier erhalten.',
     litters_other: '{{count, number}} Würfe bleiben ohne dieses Tier erhalten.',
     irreversible: 'Das lässt sich nicht rückgängig machen.',
+    cancelledPlans_one: '{{count, number}} aktiver Zuchtplan wird abgebrochen.',
+    cancelledPlans_other: '{{count, number}} aktive Zuchtpläne werden abgebrochen.',
   },
   edit: {
     newTitle: 'Neues Tier',

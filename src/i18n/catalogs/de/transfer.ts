@@ -36,6 +36,11 @@ export const transfer: typeof english.transfer = {
       hint: 'Der Käufer speichert die Datei und importiert sie in dieser App wie jede Tabelle.',
     },
   },
+  buyer: {
+    title: 'Für den Käufer',
+    certificateHint: 'Ein PDF zum Drucken und Unterschreiben',
+    fileHint: 'Alle Vorfahren, bereit zum Importieren',
+  },
 };
 
 export const transferFailures: typeof english.transferFailures = {

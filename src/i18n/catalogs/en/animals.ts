@@ -65,6 +65,8 @@ export const animals = {
     litters_one: '{{count, number}} litter stays, without this animal.',
     litters_other: '{{count, number}} litters stay, without this animal.',
     irreversible: 'This cannot be undone.',
+    cancelledPlans_one: '{{count, number}} active breeding plan will be cancelled.',
+    cancelledPlans_other: '{{count, number}} active breeding plans will be cancelled.',
   },
   edit: {
     newTitle: 'New animal',

@@ -34,6 +34,11 @@ export const transfer = {
       hint: 'The buyer saves the file and imports it in this app, like any spreadsheet.',
     },
   },
+  buyer: {
+    title: 'For the buyer',
+    certificateHint: 'A PDF to print and sign',
+    fileHint: 'Every ancestor, ready to import',
+  },
 };
 
 export const transferFailures = {

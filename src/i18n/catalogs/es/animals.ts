@@ -67,6 +67,8 @@ export const animals: typeof english.animals = {
     litters_one: '{{count, number}} camada se conserva, sin este animal.',
     litters_other: '{{count, number}} camadas se conservan, sin este animal.',
     irreversible: 'Esto no se puede deshacer.',
+    cancelledPlans_one: 'Se cancelará {{count, number}} plan de cría activo.',
+    cancelledPlans_other: 'Se cancelarán {{count, number}} planes de cría activos.',
   },
   edit: {
     newTitle: 'Nuevo animal',

@@ -36,6 +36,11 @@ export const transfer: typeof english.transfer = {
       hint: 'El comprador guarda el archivo y lo importa en esta app, como cualquier hoja de cálculo.',
     },
   },
+  buyer: {
+    title: 'Para el comprador',
+    certificateHint: 'Un PDF para imprimir y firmar',
+    fileHint: 'Todos los antepasados, listos para importar',
+  },
 };
 
 export const transferFailures: typeof english.transferFailures = {

@@ -67,6 +67,8 @@ export const animals: typeof english.animals = {
     litters_one: '{{count, number}} portée est conservée, sans cet animal.',
     litters_other: '{{count, number}} portées sont conservées, sans cet animal.',
     irreversible: 'Cette action est irréversible.',
+    cancelledPlans_one: '{{count, number}} projet d’élevage en cours sera annulé.',
+    cancelledPlans_other: '{{count, number}} projets d’élevage en cours seront annulés.',
   },
   edit: {
     newTitle: 'Nouvel animal',

@@ -36,6 +36,11 @@ export const transfer: typeof english.transfer = {
       hint: 'L’acheteur enregistre le fichier et l’importe dans cette application, comme tout tableau.',
     },
   },
+  buyer: {
+    title: 'Pour l’acheteur',
+    certificateHint: 'Un PDF à imprimer et à signer',
+    fileHint: 'Tous les ancêtres, prêts à importer',
+  },
 };
 
 export const transferFailures: typeof english.transferFailures = {

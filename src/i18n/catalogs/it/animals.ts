@@ -67,6 +67,8 @@ export const animals: typeof english.animals = {
     litters_one: '{{count, number}} cucciolata resta, senza questo animale.',
     litters_other: '{{count, number}} cucciolate restano, senza questo animale.',
     irreversible: 'L’operazione non può essere annullata.',
+    cancelledPlans_one: '{{count, number}} piano di accoppiamento attivo verrà annullato.',
+    cancelledPlans_other: '{{count, number}} piani di accoppiamento attivi verranno annullati.',
   },
   edit: {
     newTitle: 'Nuovo animale',

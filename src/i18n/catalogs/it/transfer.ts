@@ -36,6 +36,11 @@ export const transfer: typeof english.transfer = {
       hint: 'L’acquirente salva il file e lo importa in questa app, come un foglio di calcolo.',
     },
   },
+  buyer: {
+    title: 'Per l’acquirente',
+    certificateHint: 'Un PDF da stampare e firmare',
+    fileHint: 'Tutti gli antenati, pronti da importare',
+  },
 };
 
 export const transferFailures: typeof english.transferFailures = {

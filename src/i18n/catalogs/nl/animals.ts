@@ -67,6 +67,8 @@ export const animals: typeof english.animals = {
     litters_one: '{{count, number}} nest blijft bestaan, zonder dit dier.',
     litters_other: '{{count, number}} nesten blijven bestaan, zonder dit dier.',
     irreversible: 'Dit kan niet ongedaan worden gemaakt.',
+    cancelledPlans_one: '{{count, number}} actief fokplan wordt geannuleerd.',
+    cancelledPlans_other: '{{count, number}} actieve fokplannen worden geannuleerd.',
   },
   edit: {
     newTitle: 'Nieuw dier',

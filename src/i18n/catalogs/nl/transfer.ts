@@ -36,6 +36,11 @@ export const transfer: typeof english.transfer = {
       hint: 'De koper bewaart het bestand en importeert het in deze app, zoals elke spreadsheet.',
     },
   },
+  buyer: {
+    title: 'Voor de koper',
+    certificateHint: 'Een pdf om af te drukken en te ondertekenen',
+    fileHint: 'Alle voorouders, klaar om te importeren',
+  },
 };
 
 export const transferFailures: typeof english.transferFailures = {

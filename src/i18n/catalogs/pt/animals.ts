@@ -67,6 +67,8 @@ export const animals: typeof english.animals = {
     litters_one: '{{count, number}} ninhada fica, sem este animal.',
     litters_other: '{{count, number}} ninhadas ficam, sem este animal.',
     irreversible: 'Isso não pode ser desfeito.',
+    cancelledPlans_one: '{{count, number}} plano de acasalamento ativo será cancelado.',
+    cancelledPlans_other: '{{count, number}} planos de acasalamento ativos serão cancelados.',
   },
   edit: {
     newTitle: 'Novo animal',

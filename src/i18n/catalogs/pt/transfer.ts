@@ -36,6 +36,11 @@ export const transfer: typeof english.transfer = {
       hint: 'O comprador salva o arquivo e o importa neste app, como qualquer planilha.',
     },
   },
+  buyer: {
+    title: 'Para o comprador',
+    certificateHint: 'Um PDF para imprimir e assinar',
+    fileHint: 'Todos os ancestrais, prontos para importar',
+  },
 };
 
 export const transferFailures: typeof english.transferFailures = {
