@@ -12,12 +12,17 @@ export async function finishAnimations() {
   await act(() => jest.advanceTimersByTimeAsync(3000));
 }
 
-/** Opens the pedigree of `animalId` in a viewport in which four generations start at scale 1. */
-export async function renderPedigree(services, animalId) {
+/** Call it before rendering an app that will show a chart. */
+export function setUpChartMocks() {
   // React Native's Jest mock has a font scale of 2, which would double the initial scale.
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   // Gesture handler mocks its buttons with TouchableNativeFeedback, which warns on Android without a native view.
   jest.spyOn(jest.requireActual('react-native'), 'TouchableNativeFeedback', 'get').mockReturnValue(Pressable);
+}
+
+/** Opens the pedigree of `animalId` in a viewport in which four generations start at scale 1. */
+export async function renderPedigree(services, animalId) {
+  setUpChartMocks();
   const app = await renderApp(services, `/pedigree/${animalId}`);
   fireEvent(await screen.findByTestId('pedigree-viewport'), 'layout', { nativeEvent: { layout: VIEWPORT_LAYOUT } });
   await finishAnimations();
