@@ -53,3 +53,14 @@ test('full storage saves no animal', async () => {
 
   expect(await services.database.runQuery((session) => session.$count(animals))).toBe(0);
 });
+
+test('repeating a successful save keeps the stored files', async () => {
+  const { services, addAnimal, stagedPhotos } = await createCollectionWithStagedPhoto();
+  const animal = await addAnimal('Clover', { stagedPhotos });
+
+  await expect(saveAnimal(services, animal.id, { ...animal, stagedPhotos })).rejects.toThrow('already stored');
+
+  expect(listImageFileDirectories(services)).toEqual(
+    expect.arrayContaining(['documents/data/1/photos', 'documents/data/1/thumbnails']),
+  );
+});

@@ -5,6 +5,13 @@ import type { Services } from '../../services/services';
 import { deletePhotoFiles } from './delete-photo-files';
 import { getPhotoPath, getThumbnailPath, PHOTO_STAGING_DIRECTORY } from './photo-paths';
 
+async function assertNotStored({ database, fileStore }: Services, fileNames: readonly string[]): Promise<void> {
+  for (const fileName of fileNames) {
+    const path = getPhotoPath(database.getDataDirectory(), fileName);
+    if (await fileStore.hasEntry(path)) throw new Error(`The staged photo is already stored at ${path}`);
+  }
+}
+
 /**
  * Copies the files of `stagedPhotos` to the data directory, then runs `writeRows` as a transaction.
  * A failure deletes the copies and keeps the staged files, so that the save can be repeated.
@@ -16,6 +23,8 @@ export async function runTransactionWithPhotos<Result>(
 ): Promise<Result> {
   const { database, fileStore } = services;
   const fileNames = stagedPhotos.map((photo) => photo.fileName);
+  // Outside `try`, whose clean-up would delete the files of an earlier save.
+  await assertNotStored(services, fileNames);
   try {
     for (const fileName of fileNames) {
       for (const getPath of [getPhotoPath, getThumbnailPath]) {
