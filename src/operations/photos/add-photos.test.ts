@@ -76,12 +76,12 @@ test('keeps an existing primary photo', async () => {
   expect(await addTestPhotos(services, animal.id)).toMatchObject([{ isPrimary: true }, { isPrimary: false }]);
 });
 
-test('reports progress before each photo', async () => {
+test('reports progress after each photo', async () => {
   const onProgress = jest.fn();
 
   await addFixtures([fixture, fixture], { ...UNMONITORED, onProgress });
 
-  expect(onProgress.mock.calls).toEqual([[0], [0.5]]);
+  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });
 
 test('adds the readable photos of a selection', async () => {
@@ -100,6 +100,7 @@ describe.each([
   ['storage fills while the files are copied', 'storageFull', () => fillStorageAtCall('copyFile', 3)],
   ['storage fills while the rows are written', 'storageFull', rejectNextTransaction],
   ['the keeper cancels after one photo', 'cancelled', cancelAfterFirstPhoto],
+  ['the keeper cancels during the last photo', 'cancelled', cancelDuringLastPhoto],
 ])('when %s', (_, code, arrangeFailure) => {
   let failure;
 
@@ -137,4 +138,13 @@ function rejectNextTransaction() {
 
 function cancelAfterFirstPhoto(monitor) {
   monitor.onProgress.mockImplementation((fraction) => (monitor.signal.aborted = fraction > 0));
+}
+
+function cancelDuringLastPhoto(monitor) {
+  const { encodeImage } = services.imageProcessor;
+  const encodeImageSpy = jest.spyOn(services.imageProcessor, 'encodeImage').mockImplementation((request) => {
+    // The first two calls encode the first photo and its thumbnail.
+    monitor.signal.aborted = encodeImageSpy.mock.calls.length > 2;
+    return encodeImage(request);
+  });
 }

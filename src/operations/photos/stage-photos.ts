@@ -83,9 +83,9 @@ async function stageImages(
   const stagedPhotos: StagedPhoto[] = [];
   try {
     for (const [index, pickedPhoto] of pickedPhotos.entries()) {
-      await reportProgress(monitor, index / pickedPhotos.length);
       const stagedPhoto = await stageImage(services, encoder, pickedPhoto);
       if (stagedPhoto) stagedPhotos.push(stagedPhoto);
+      await reportProgress(monitor, (index + 1) / pickedPhotos.length);
     }
   } catch (error) {
     await deleteStagedFiles(services, stagedPhotos);
