@@ -19,10 +19,10 @@ export function SettingsScreen(): ReactElement {
       <ScrollContent>
         <PremiumSection />
         <BackupSection />
-        <RecordsSection />
-        <FormatsSection />
-        <PedigreeSection />
         <TreeSection />
+        <RecordsSection />
+        <PedigreeSection />
+        <FormatsSection />
         <AboutSection />
       </ScrollContent>
     </Screen>
