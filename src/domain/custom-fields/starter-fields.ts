@@ -1,4 +1,5 @@
 import type { BuiltInSpeciesKey } from '../species/species';
+import { canHaveEarNumber } from '../species/species-traits';
 
 /** The fields that one tap adds. `key` selects the translated label. */
 export const STARTER_FIELDS = [
@@ -9,6 +10,10 @@ export const STARTER_FIELDS = [
   { key: 'titles', type: 'text' },
 ] as const;
 export type StarterField = (typeof STARTER_FIELDS)[number];
+
+export function listStarterFields(speciesKey: BuiltInSpeciesKey | null): StarterField[] {
+  return STARTER_FIELDS.filter(({ key }) => key !== 'earNumber' || canHaveEarNumber(speciesKey));
+}
 
 /** Certificates print what identifies an animal. Rabbit registries also require the weight. */
 export function isPrintedByDefault({ key }: StarterField, speciesKey: BuiltInSpeciesKey | null): boolean {

@@ -2,8 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { STARTER_FIELDS } from '../../domain/custom-fields/starter-fields';
+import { listStarterFields } from '../../domain/custom-fields/starter-fields';
 import { toNameKey } from '../../domain/text/name-key';
+import { useAppState } from '../../hooks/use-app-state';
 import { useCustomFields } from '../../hooks/use-custom-fields';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperation } from '../../hooks/use-operation';
@@ -23,8 +24,9 @@ export function StarterSection({ speciesId, onCreated }: StarterSectionProps): R
   const localizer = useLocalizer();
   const { t } = localizer;
   const { haptics } = useServices();
+  const speciesKey = useAppState().allSpecies.find(({ id }) => id === speciesId)?.builtInKey ?? null;
   const labelKeys = useCustomFields(speciesId).map(({ label }) => toNameKey(label));
-  const starters = STARTER_FIELDS.filter(
+  const starters = listStarterFields(speciesKey).filter(
     ({ key }) => !labelKeys.includes(toNameKey(t(`customFields.starters.${key}`))),
   );
   const creation = useOperation(createStarterField, {
