@@ -5,6 +5,7 @@ import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { type ColorName, radii, sizes, spacing, toneColorNames } from './tokens';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 import { useColors } from './use-colors';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
@@ -45,6 +46,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = isDisabled ? getDisabledColors(variant) : VARIANT_COLORS[variant];
+  // Beside a wrapped label the icon would be detached from it.
+  const isIconVisible = !useIsLargeText() && !isBusy;
   const isInactive = isDisabled || isBusy;
   return (
     <Touchable
@@ -58,7 +61,7 @@ export function Button({
       ]}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={colors[foreground]} /> : null}
-      {icon && !isBusy ? <Icon icon={icon} size={20} color={foreground} /> : null}
+      {icon && isIconVisible ? <Icon icon={icon} size={20} color={foreground} /> : null}
       <Text variant={background ? 'bodyStrong' : 'bodyMedium'} color={foreground} style={styles.label}>
         {label}
       </Text>

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget + spacing.md,
     padding: spacing.xs,
   },
-  side: { flexDirection: 'row', alignItems: 'center' },
+  side: { flexDirection: 'row', alignItems: 'center', minWidth: spacing.md },
   spacer: { flexGrow: 100 },
   center: { flexGrow: 1, flexShrink: 1 },
   title: { textAlign: 'center' },

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from './tokens';
+import { Footer } from './footer';
+import { sizes } from './tokens';
 import { useColors } from './use-colors';
 import { IsAtBottomEdgeContext } from './use-scroll-inset';
 
@@ -36,7 +37,7 @@ export function Screen({ header, footer, isFullWidth = false, children }: Screen
           <IsAtBottomEdgeContext value={!footer && !hasTabBar}>
             <View style={styles.fill}>{children}</View>
           </IsAtBottomEdgeContext>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <Footer>{footer}</Footer> : null}
         </KeyboardAvoidingView>
       </SafeAreaView>
     </SafeAreaProvider>
@@ -46,5 +47,4 @@ export function Screen({ header, footer, isFullWidth = false, children }: Screen
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

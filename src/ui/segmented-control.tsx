@@ -6,6 +6,9 @@ import { radii, sizes, spacing } from './tokens';
 import { Touchable } from './touchable';
 import { useColors } from './use-colors';
 
+/** Keeps four short labels on one row. */
+const MAX_LABEL_FONT_SCALE = 1.5;
+
 export interface SegmentOption<Value> {
   readonly value: Value;
   readonly label: string;
@@ -40,7 +43,7 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.touchTarget}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
-              <Text variant="control" color={isSelected ? 'text' : 'textMuted'} style={styles.label}>
+              <Text variant="control" color={isSelected ? 'text' : 'textMuted'} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={styles.label}>
                 {option.label}
               </Text>
             </View>

@@ -30,6 +30,29 @@
         }
       }
 
+      /* react-native-web draws an outdated switch and ignores thumbColor while it is on. This is the shape on a phone. */
+      div:has(> input[role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+
+        > :nth-child(1) {
+          height: 100%;
+          border-radius: 16px !important;
+        }
+
+        > :nth-child(2) {
+          left: 2px !important;
+          width: 27px !important;
+          height: 27px !important;
+          margin: 2px 0 !important;
+          background: white !important;
+        }
+
+        &:has(:checked) > :nth-child(2) {
+          left: 22px !important;
+        }
+      }
+
       /* The status bar and the home indicator. Both have no height unless safe-area insets are emulated. */
       body::before,
       body::after {

@@ -16,14 +16,9 @@ export function StatisticTiles({ statistics }: { statistics: readonly Statistic[
   return (
     <View style={[styles.tiles, !isStacked && styles.row]}>
       {statistics.map(({ label, value }) => (
-        <Card
-          key={label}
-          accessible
-          aria-label={`${label}: ${value}`}
-          style={[styles.tile, !isStacked && styles.column]}
-        >
+        <Card key={label} accessible aria-label={`${label}: ${value}`} style={isStacked ? styles.wideTile : styles.tile}>
           <Text variant="title">{value}</Text>
-          <Text variant="caption" color="textMuted" style={styles.label}>
+          <Text variant="caption" color="textMuted" style={isStacked ? styles.wideLabel : styles.label}>
             {label}
           </Text>
         </Card>
@@ -35,7 +30,8 @@ export function StatisticTiles({ statistics }: { statistics: readonly Statistic[
 const styles = StyleSheet.create({
   tiles: { gap: spacing.sm },
   row: { flexDirection: 'row' },
-  tile: { alignItems: 'center', gap: 0, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
-  column: { flex: 1 },
+  tile: { flex: 1, alignItems: 'center', gap: 0, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
   label: { textAlign: 'center' },
+  wideTile: { flexDirection: 'row-reverse', alignItems: 'center', paddingVertical: spacing.sm },
+  wideLabel: { flex: 1 },
 });
