@@ -43,7 +43,12 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.touchTarget}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
-              <Text variant="control" color={isSelected ? 'text' : 'textMuted'} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={styles.label}>
+              <Text
+                variant="control"
+                color={isSelected ? 'text' : 'textMuted'}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                style={styles.label}
+              >
                 {option.label}
               </Text>
             </View>

@@ -16,7 +16,12 @@ export function StatisticTiles({ statistics }: { statistics: readonly Statistic[
   return (
     <View style={[styles.tiles, !isStacked && styles.row]}>
       {statistics.map(({ label, value }) => (
-        <Card key={label} accessible aria-label={`${label}: ${value}`} style={isStacked ? styles.wideTile : styles.tile}>
+        <Card
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          style={isStacked ? styles.wideTile : styles.tile}
+        >
           <Text variant="title">{value}</Text>
           <Text variant="caption" color="textMuted" style={isStacked ? styles.wideLabel : styles.label}>
             {label}

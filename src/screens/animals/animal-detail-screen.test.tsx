@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBreedingCollection } from '../../../test/breeding-builders';
 import { createTestCollection } from '../../../test/builders';
@@ -16,6 +16,16 @@ test('shows the breed with the age', async () => {
   await renderApp(services, `/animal/${child.id}`);
 
   expect(await screen.findByText('Holland Lop · 21 months')).toBeOnTheScreen();
+});
+
+test('repeats the name in the header once the heading has scrolled out of view', async () => {
+  const { services, child } = await createFamily();
+  await renderApp(services, `/animal/${child.id}`);
+  const heading = await screen.findByRole('heading', { name: 'Clover' });
+
+  fireEvent.scroll(heading, { nativeEvent: { contentOffset: { y: 200 } } });
+
+  expect(screen.getAllByRole('heading', { name: 'Clover' })).toHaveLength(2);
 });
 
 test('returns from a parent to its offspring', async () => {
