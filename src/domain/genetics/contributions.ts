@@ -4,7 +4,7 @@
  *
  * Wright, S. (1922). Coefficients of inbreeding and relationship. The American Naturalist 56, 330–338.
  */
-import { listAncestry, writeGeneFractions } from './gene-flow';
+import { traceAncestry } from './gene-flow';
 import type { PairingAnalysis } from './pairing';
 import type { ParentIndexes } from './pedigree-graph';
 
@@ -22,7 +22,7 @@ const RELATIVE_TOLERANCE = 1e-12;
  * one younger common ancestor contributes nothing and is omitted.
  */
 export function computeContributions(graph: ParentIndexes, analysis: PairingAnalysis): Contribution[] {
-  const { commonAncestors, ancestorCoefficients, sireGeneFractions, damGeneFractions } = analysis;
+  const { commonAncestors, variances, sireGeneFractions, damGeneFractions } = analysis;
   const contributions: Contribution[] = [];
   /** For each ancestor, the weight of the pairs of paths that meet at a younger ancestor before they reach it. */
   const overlapWeights = new Float64Array(graph.sireIndexes.length);
@@ -32,15 +32,18 @@ export function computeContributions(graph: ParentIndexes, analysis: PairingAnal
     const totalWeight = (sireGeneFractions[ancestorIndex] ?? 0) * (damGeneFractions[ancestorIndex] ?? 0);
     const pathWeight = totalWeight - (overlapWeights[ancestorIndex] ?? 0);
     if (pathWeight <= totalWeight * RELATIVE_TOLERANCE) continue;
-    const coefficient = (pathWeight * (1 + (ancestorCoefficients[ancestorIndex] ?? 0))) / 2;
-    contributions.push({ ancestorIndex, coefficient });
 
-    const ancestry = listAncestry(graph, [ancestorIndex]);
-    writeGeneFractions(graph, ancestorIndex, ancestry, geneFractions);
-    for (const index of ancestry) {
+    const ancestry = traceAncestry(graph, ancestorIndex, [], geneFractions);
+    /** The relationship of the ancestor to itself, which is 1 + F_A. */
+    let selfRelationship = 0;
+    for (let position = 0; position < ancestry.length; position++) {
+      const index = ancestry[position] ?? 0;
       const fraction = geneFractions[index] ?? 0;
-      overlapWeights[index] = (overlapWeights[index] ?? 0) + pathWeight * fraction * fraction;
+      const squaredFraction = fraction * fraction;
+      selfRelationship += squaredFraction * (variances[index] ?? 0);
+      overlapWeights[index] = (overlapWeights[index] ?? 0) + pathWeight * squaredFraction;
     }
+    contributions.push({ ancestorIndex, coefficient: (pathWeight * selfRelationship) / 2 });
   }
   return contributions.sort((first, second) => second.coefficient - first.coefficient);
 }

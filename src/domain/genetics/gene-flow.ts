@@ -10,36 +10,39 @@
  */
 import { type ParentIndexes, UNKNOWN_INDEX } from './pedigree-graph';
 
-/** Returns `animalIndexes` and all their ancestors in ascending order, so parents precede their offspring. */
-export function listAncestry({ sireIndexes, damIndexes }: ParentIndexes, animalIndexes: readonly number[]): number[] {
-  const isMember = new Uint8Array(sireIndexes.length);
-  for (const index of animalIndexes) isMember[index] = 1;
-  const ancestry: number[] = [];
-  for (let index = isMember.lastIndexOf(1); index > 0; index = isMember.lastIndexOf(1, index - 1)) {
-    ancestry.push(index);
-    isMember[sireIndexes[index] as number] = 1;
-    isMember[damIndexes[index] as number] = 1;
-  }
-  return ancestry.reverse();
-}
-
-/** The backward pass. Overwrites `fractions` with the gene fractions of `animalIndex`, which `ancestry` must contain. */
-export function writeGeneFractions(
+/**
+ * The backward pass. Overwrites `fractions` with the gene fractions of `animalIndex`, and returns that animal,
+ * `mateIndexes` and all their ancestors, with parents before their offspring.
+ */
+export function traceAncestry(
   { sireIndexes, damIndexes }: ParentIndexes,
   animalIndex: number,
-  ancestry: readonly number[],
+  mateIndexes: readonly number[],
   fractions: Float64Array,
-): void {
+): number[] {
+  const youngestIndex = mateIndexes.reduce((first, second) => Math.max(first, second), animalIndex);
+  const isMember = new Uint8Array(youngestIndex + 1);
+  for (const index of [animalIndex, ...mateIndexes]) isMember[index] = 1;
   fractions.fill(0);
   fractions[animalIndex] = 1;
-  for (let position = ancestry.indexOf(animalIndex); position >= 0; position--) {
-    const index = ancestry[position] as number;
-    const parentFraction = (fractions[index] as number) / 2;
-    if (!parentFraction) continue;
-    (fractions[sireIndexes[index] as number] as number) += parentFraction;
-    (fractions[damIndexes[index] as number] as number) += parentFraction;
+
+  const ancestry: number[] = [];
+  for (let index = youngestIndex; index > 0; index = isMember.lastIndexOf(1, index - 1)) {
+    ancestry.push(index);
+    const sireIndex = sireIndexes[index] as number;
+    const damIndex = damIndexes[index] as number;
+    if (!sireIndex && !damIndex) continue;
+    isMember[sireIndex] = 1;
+    isMember[damIndex] = 1;
+
+    const fraction = fractions[index];
+    if (!fraction) continue;
+    const parentFraction = fraction / 2;
+    (fractions[sireIndex] as number) += parentFraction;
+    (fractions[damIndex] as number) += parentFraction;
   }
   fractions[UNKNOWN_INDEX] = 0;
+  return ancestry.reverse();
 }
 
 /**
@@ -56,9 +59,13 @@ export function convertToRelationships(
   const memberCount = ancestry.length;
   for (let position = 0; position < memberCount; position++) {
     const index = ancestry[position] as number;
-    const throughSire = column[sireIndexes[index] as number] as number;
-    const throughDam = column[damIndexes[index] as number] as number;
-    column[index] = (throughSire + throughDam) / 2 + (column[index] as number) * (variances[index] as number);
+    const sireIndex = sireIndexes[index] as number;
+    const damIndex = damIndexes[index] as number;
+    // A founder's variance is 1, so its relationship equals its gene fraction.
+    if (!sireIndex && !damIndex) continue;
+    const parentMean = ((column[sireIndex] as number) + (column[damIndex] as number)) / 2;
+    const fraction = column[index];
+    column[index] = fraction ? parentMean + fraction * (variances[index] as number) : parentMean;
   }
 }
 
@@ -68,6 +75,6 @@ export function convertToRelationships(
  */
 export function computeGeneFractions(graph: ParentIndexes, animalIndex: number): Float64Array {
   const fractions = new Float64Array(graph.sireIndexes.length);
-  writeGeneFractions(graph, animalIndex, listAncestry(graph, [animalIndex]), fractions);
+  traceAncestry(graph, animalIndex, [], fractions);
   return fractions;
 }

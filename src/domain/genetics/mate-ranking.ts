@@ -2,8 +2,8 @@ import type { AnimalFields, AnimalSummary, ParentRole } from '../animals/animal'
 import type { AnimalFilter } from '../animals/animal-filter';
 import { findClosestCommonAncestors } from './closest-common-ancestor';
 import { computeEquivalentGenerations } from './completeness';
-import { computeGeneFractions, convertToRelationships, listAncestry } from './gene-flow';
-import { computeAncestryInbreeding } from './inbreeding';
+import { convertToRelationships, traceAncestry } from './gene-flow';
+import { computeVariances } from './inbreeding';
 import { isInformative } from './pairing';
 import { type ParentIndexes, UNKNOWN_INDEX } from './pedigree-graph';
 
@@ -54,11 +54,12 @@ export function rankCandidates(
   animalIndex: number,
   candidates: readonly Candidate[],
 ): RankedCandidate[] {
-  const { variances } = computeAncestryInbreeding(graph, listAncestry(graph, [animalIndex]));
-  const geneFractions = computeGeneFractions(graph, animalIndex);
   const mateIndexes = candidates.map(({ index }) => index);
+  const geneFractions = new Float64Array(graph.sireIndexes.length);
+  const ancestry = traceAncestry(graph, animalIndex, mateIndexes, geneFractions);
+  const ownAncestry = ancestry.filter((index) => geneFractions[index] !== 0);
   const relationships = geneFractions.slice();
-  convertToRelationships(graph, variances, listAncestry(graph, mateIndexes), relationships);
+  convertToRelationships(graph, computeVariances(graph, ownAncestry), ancestry, relationships);
   const closestCommonAncestors = findClosestCommonAncestors(graph, geneFractions);
   const equivalentGenerations = computeEquivalentGenerations(graph);
 

@@ -1,5 +1,5 @@
 import { computeGeneFractions } from './gene-flow';
-import { computeAncestryInbreeding } from './inbreeding';
+import { computeVariances } from './inbreeding';
 import { isFounder, type ParentIndexes, type ParentPair } from './pedigree-graph';
 
 /** The parents of an animal, a litter or a planned litter. Null is an unknown parent. */
@@ -18,8 +18,8 @@ export interface PairingAnalysis {
   readonly coefficient: number;
   /** The animals on both sides of the offspring's pedigree, with parents before their offspring. */
   readonly commonAncestors: readonly number[];
-  /** The COI of each common ancestor, by index. */
-  readonly ancestorCoefficients: Float64Array;
+  /** The Mendelian sampling variance of each common ancestor, by index. */
+  readonly variances: Float64Array;
   readonly sireGeneFractions: Float64Array;
   readonly damGeneFractions: Float64Array;
 }
@@ -31,13 +31,13 @@ export function analyzePairing(graph: ParentIndexes, { sireIndex, damIndex }: Pa
   const commonAncestors = [...sireGeneFractions.keys()].filter(
     (index) => sireGeneFractions[index] !== 0 && damGeneFractions[index] !== 0,
   );
-  const { coefficients: ancestorCoefficients, variances } = computeAncestryInbreeding(graph, commonAncestors);
+  const variances = computeVariances(graph, commonAncestors);
 
   let relationship = 0;
   for (const index of commonAncestors) {
     relationship += (sireGeneFractions[index] ?? 0) * (damGeneFractions[index] ?? 0) * (variances[index] ?? 0);
   }
-  return { coefficient: relationship / 2, commonAncestors, ancestorCoefficients, sireGeneFractions, damGeneFractions };
+  return { coefficient: relationship / 2, commonAncestors, variances, sireGeneFractions, damGeneFractions };
 }
 
 /**
