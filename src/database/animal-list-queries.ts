@@ -71,6 +71,7 @@ export function toFilterCondition(filter: AnimalFilter): SQL | undefined {
     isDeceased,
     isExternal,
     excludedId,
+    minBirthDate,
   } = filter;
   return and(
     eq(animals.treeId, treeId),
@@ -80,6 +81,7 @@ export function toFilterCondition(filter: AnimalFilter): SQL | undefined {
     isDeceased === undefined ? undefined : eq(animals.isDeceased, isDeceased),
     isExternal === undefined ? undefined : eq(animals.isExternal, isExternal),
     excludedId ? ne(animals.id, excludedId) : undefined,
+    minBirthDate ? sql`${animals.birthDate} >= substr(${minBirthDate}, 1, length(${animals.birthDate}))` : undefined,
     tagIds?.length ? hasAnyTag(tagIds) : undefined,
     saleStatuses?.length ? hasAnySaleStatus(saleStatuses) : undefined,
   );

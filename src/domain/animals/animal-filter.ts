@@ -1,3 +1,4 @@
+import type { IsoDate } from '../dates/iso-date';
 import type { SaleStatus } from '../sales/sale';
 import { toSearchTerms } from '../text/search-key';
 import { type ParentRole, type Sex, SEX_BY_PARENT_ROLE } from './animal';
@@ -35,6 +36,8 @@ export interface AnimalFilter extends AnimalCriteria {
   /** Each word must occur in the name, registration number, breed, colour or a text custom field. */
   readonly searchText?: string;
   readonly excludedId?: string;
+  /** Excludes the animals that were certainly born earlier, and those without a birth date. */
+  readonly minBirthDate?: IsoDate;
   /** The default is `name`. */
   readonly sortOrder?: AnimalSortOrder;
 }

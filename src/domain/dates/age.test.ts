@@ -1,4 +1,4 @@
-import { getAge } from './age';
+import { getAge, getEarliestBirthDate } from './age';
 
 test.each([
   ['2027-01-08', { unit: 'days', count: 0, isApproximate: false }],
@@ -11,4 +11,8 @@ test.each([
   ['2027', null],
 ])('getAge of %s on 2027-01-08 is %j', (birthDate, expectedAge) => {
   expect(getAge(birthDate, '2027-01-08')).toEqual(expectedAge);
+});
+
+test('getEarliestBirthDate excludes an animal that reaches the age today', () => {
+  expect(getEarliestBirthDate(10, '2027-01-08')).toBe('2017-01-09');
 });

@@ -1,6 +1,7 @@
 import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { subYears } from 'date-fns/subYears';
 
-import { countDaysBetween, type IsoDate,toLocalNoon } from './iso-date';
+import { addCalendarDays, countDaysBetween, type IsoDate, toIsoDate, toLocalNoon } from './iso-date';
 import { getDatePrecision, getEarliestDay, type PartialDate } from './partial-date';
 
 export interface Age {
@@ -30,4 +31,9 @@ export function getAge(birthDate: PartialDate, today: IsoDate): Age | null {
   if (precision !== 'year' && monthCount <= MAX_AGE_IN_MONTHS)
     return { unit: 'months', count: monthCount, isApproximate };
   return { unit: 'years', count: Math.floor(monthCount / 12), isApproximate };
+}
+
+/** Returns the earliest birth date of an animal that is under `yearCount` years old on `today`. */
+export function getEarliestBirthDate(yearCount: number, today: IsoDate): IsoDate {
+  return addCalendarDays(toIsoDate(subYears(toLocalNoon(today), yearCount)), 1);
 }

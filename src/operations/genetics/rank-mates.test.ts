@@ -81,3 +81,17 @@ test('ranks every candidate before it applies the row limit', async () => {
 
   expect(ownAnimals).toMatchObject({ rows: [{ animal: { name: 'Rowan' } }], totalCount: 2 });
 });
+
+test.each([
+  ['2017-01-09', [['unknown', 'Jasper']]],
+  ['2017', [['unknown', 'Jasper']]],
+  ['2017-01-08', []],
+  [null, []],
+])('minBirthDate 2017-01-09 lists a candidate born %s as %j', async (birthDate, expectedNames) => {
+  const { services, addAnimal, clover } = await createLineBredFamily();
+  await addAnimal('Jasper', { sex: 'male', birthDate });
+
+  const names = await listNamesByGroup(services, clover, { searchText: 'Jasper', minBirthDate: '2017-01-09' });
+
+  expect(names).toEqual(expectedNames);
+});

@@ -1,12 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { type AnimalFilter, clearCriteria, countCriteria } from '../../domain/animals/animal-filter';
 import { useFilterOptions } from '../../hooks/use-animal-filter';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { listFilterChoices } from '../../i18n/filter-text';
 import { Chip } from '../../ui/chip';
-import { spacing } from '../../ui/tokens';
+import { ChipRow } from '../../ui/chip-row';
 
 const QUICK_CHOICE_KEYS = [
   'isExternal.false',
@@ -34,14 +33,7 @@ export const QuickFilterChips = memo(function QuickFilterChips({
   const quickChoices = QUICK_CHOICE_KEYS.flatMap((key) => allChoices.filter((choice) => choice.key === key));
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      scrollsToTop={false}
-      showsHorizontalScrollIndicator={false}
-      style={styles.frame}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow>
       <Chip
         label={localizer.t('list.all')}
         isSelected={countCriteria(filter) === 0}
@@ -55,11 +47,6 @@ export const QuickFilterChips = memo(function QuickFilterChips({
           onPress={() => onChange({ ...filter, ...(isSelected ? toggledCriteria : exclusiveCriteria) })}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
-});
-
-const styles = StyleSheet.create({
-  frame: { flexGrow: 0, flexShrink: 0, marginTop: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

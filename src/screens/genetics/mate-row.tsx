@@ -6,6 +6,8 @@ import { CoiBadge } from '../../components/genetics/coi-badge';
 import type { AnimalSummary } from '../../domain/animals/animal';
 import { assignParentRoles } from '../../domain/genetics/mate-ranking';
 import { useLocalizer } from '../../hooks/use-localizer';
+import { useToday } from '../../hooks/use-today';
+import { describeAge, joinDetails, preventLineBreaks } from '../../i18n/animal-text';
 import { describeCoi } from '../../i18n/coi-text';
 import type { Mate } from '../../operations/genetics/rank-mates';
 import { Badge } from '../../ui/badge';
@@ -17,12 +19,13 @@ export function MateRow({ animal, mate }: { animal: AnimalSummary; mate: Mate })
   const router = useRouter();
   const { sire, dam } = assignParentRoles(animal, mate.animal);
   const isLargeText = useIsLargeText();
-  const relation = describeMate(localizer.t, animal.id, mate);
+  const age = preventLineBreaks(describeAge(localizer, mate.animal, useToday()));
+  const details = joinDetails([age, describeMate(localizer.t, animal.id, mate)]);
   const coiText = describeCoi(localizer, mate.coefficient, 'litter');
   const badge = mate.coefficient === null ? <Badge label="?" /> : <CoiBadge coefficient={mate.coefficient} />;
   const detailProps = isLargeText
-    ? { subtitle: `${relation}, ${coiText}` }
-    : { subtitle: relation, trailing: badge, trailingLabel: coiText };
+    ? { subtitle: `${details}, ${coiText}` }
+    : { subtitle: details, trailing: badge, trailingLabel: coiText };
 
   return (
     <AnimalRow

@@ -12,6 +12,7 @@ import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperationQuery } from '../../hooks/use-operation-query';
 import { useSheet } from '../../hooks/use-sheet';
 import { rankMates } from '../../operations/genetics/rank-mates';
+import { AgeLimitChips } from './age-limit-chips';
 import { NoMatchingMateState, NoMateState } from './mate-empty-states';
 import { MateListHeader } from './mate-list-header';
 import { MateRow } from './mate-row';
@@ -20,6 +21,8 @@ import { useSectionLimits } from './use-section-limits';
 
 /** The other criteria define who can be a mate, so the keeper cannot change them. */
 const EDITABLE_CRITERIA: readonly CriterionName[] = ['isExternal', 'saleStatuses', 'tagIds'];
+/** A list this short needs no age limit. */
+const MAX_SHORT_LIST_LENGTH = 5;
 
 interface MateSearchProps {
   animal: AnimalSummary;
@@ -62,6 +65,12 @@ export function MateSearch({ animal, mateFilter }: MateSearchProps): ReactElemen
         placeholder={t('animals.list.searchPlaceholder')}
         trailing={<FilterButton criterionCount={countCriteria(filter, EDITABLE_CRITERIA)} onPress={openFilterSheet} />}
       />
+      {(candidateCount ?? 0) > MAX_SHORT_LIST_LENGTH ? (
+        <AgeLimitChips
+          minBirthDate={filter.minBirthDate}
+          onChange={(minBirthDate) => setBaseFilter({ ...baseFilter, minBirthDate })}
+        />
+      ) : null}
       <QueryContent query={query}>
         {(sections) =>
           sections.length === 0 ? (

@@ -95,6 +95,8 @@ export const genetics: typeof english.genetics = {
       title: 'Männlich oder weiblich?',
       message: 'Erfasse das Geschlecht von {{name}}, um mögliche Partner zu sehen.',
     },
+    anyAge: 'Jedes Alter',
+    ageLimit: 'Unter {{yearCount, number}} Jahren',
   },
   relation: {
     parent: {

@@ -92,6 +92,8 @@ export const genetics = {
       title: 'Male or female?',
       message: 'Record the sex of {{name}} to see possible mates.',
     },
+    anyAge: 'Any age',
+    ageLimit: 'Under {{yearCount, number}} years',
   },
   relation: {
     parent: {

@@ -96,6 +96,8 @@ export const genetics: typeof english.genetics = {
       title: '¿Macho o hembra?',
       message: 'Indica el sexo de {{name}} para ver las parejas posibles.',
     },
+    anyAge: 'Cualquier edad',
+    ageLimit: 'Menos de {{yearCount, number}} años',
   },
   relation: {
     parent: {

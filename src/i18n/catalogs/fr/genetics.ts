@@ -96,6 +96,8 @@ export const genetics: typeof english.genetics = {
       title: 'Mâle ou femelle ?',
       message: 'Indiquez le sexe de {{name}} pour voir les partenaires possibles.',
     },
+    anyAge: 'Tout âge',
+    ageLimit: 'Moins de {{yearCount, number}} ans',
   },
   relation: {
     parent: {

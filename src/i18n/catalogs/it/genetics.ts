@@ -95,6 +95,8 @@ export const genetics: typeof english.genetics = {
       title: 'Maschio o femmina?',
       message: 'Indica il sesso di {{name}} per vedere i partner possibili.',
     },
+    anyAge: 'Ogni età',
+    ageLimit: 'Meno di {{yearCount, number}} anni',
   },
   relation: {
     parent: {

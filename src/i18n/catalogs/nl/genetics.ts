@@ -95,6 +95,8 @@ export const genetics: typeof english.genetics = {
       title: 'Mannetje of vrouwtje?',
       message: 'Leg het geslacht van {{name}} vast om mogelijke partners te zien.',
     },
+    anyAge: 'Elke leeftijd',
+    ageLimit: 'Onder {{yearCount, number}} jaar',
   },
   relation: {
     parent: {

@@ -94,6 +94,8 @@ export const genetics: typeof english.genetics = {
       title: 'Macho ou fêmea?',
       message: 'Informe o sexo de {{name}} para ver os pares possíveis.',
     },
+    anyAge: 'Qualquer idade',
+    ageLimit: 'Menos de {{yearCount, number}} anos',
   },
   relation: {
     parent: {
