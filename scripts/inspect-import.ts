@@ -30,7 +30,7 @@ interface ImportReport {
   readonly questions: readonly string[];
 }
 
-/** As in the app, the COI is unknown unless both parents are known. */
+/** `coi` is null unless both parents are known, because the 0 that the formula gives otherwise says nothing. */
 function reportAnimals(animals: readonly Animal[]): AnimalReport[] {
   const namesById = new Map<string | null, string>(animals.map(({ id, name }) => [id, name]));
   const coefficients = computeInbreedingCoefficients(animals);

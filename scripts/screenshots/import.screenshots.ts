@@ -12,7 +12,7 @@ const HERD_ROWS = [
   ['Biscuit', '2', '06/03/2025', '', '', '1.74', 'A2'],
   ['Comet', '1', '02/09/2024', 'Ch. Larkspur’s Midnight Serenade of Fernhill', 'Biscuit', '1.58', 'B1'],
   ['Dahlia', '2', '02/09/2024', 'Ch. Larkspur’s Midnight Serenade of Fernhill', 'Biscuit', '1.71', 'B2'],
-  ['Ember', '2', 'spring', 'Fernhill Baron', 'Ember', '', 'B3'],
+  ['Ember', '2', 'spring', 'GC Fernhill Baron', 'Ember', '', 'B3'],
   ['Fig', '3', '05/11/2026', 'Comet', 'Dahlia', 'light', 'C1'],
 ];
 
@@ -70,7 +70,7 @@ test('import of a workbook with questions', async ({ app, page, t, captureScreen
   await page.getByText('Hutch').scrollIntoViewIfNeeded();
   await captureScreen('preview-end');
 
-  await findButton(page, t('importing.preview.import', { count: 7 })).click();
+  await findButton(page, t('importing.preview.import', { count: 8 })).click();
   await page.getByText(t('importing.result.title')).waitFor();
   await captureScreen('result-warnings');
 });

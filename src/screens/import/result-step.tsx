@@ -12,12 +12,13 @@ import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
 import { spacing } from '../../ui/tokens';
 import { CountsCard } from './counts-card';
+import { DuplicatesLink } from './duplicates-link';
 import { WarningsSection } from './warnings-section';
 
 export function ResultStep({ result }: { result: ImportResult }): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
-  const { treeName, newCount, matchedCount, warnings } = result;
+  const { treeId, treeName, newCount, matchedCount, warnings } = result;
   const message = t(newCount > 0 ? 'importing.result.added' : 'importing.result.noneAdded', {
     count: newCount,
     treeName,
@@ -30,6 +31,7 @@ export function ResultStep({ result }: { result: ImportResult }): ReactElement {
         </View>
         <HeroHeading title={t('importing.result.title')} message={message} />
         <CountsCard newCount={newCount} matchedCount={matchedCount} warnings={warnings} />
+        <DuplicatesLink treeId={treeId} />
         <WarningsSection
           warnings={warnings}
           footnote={t('importing.result.checkHint', { tagName: t('importing.checkTag') })}

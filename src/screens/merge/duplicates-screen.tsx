@@ -8,10 +8,10 @@ import { StyleSheet, View } from 'react-native';
 import { AnimalRow } from '../../components/animal-row';
 import { BackHeader } from '../../components/back-header';
 import { QueryContent } from '../../components/query-content';
+import { useDuplicates } from '../../hooks/use-duplicates';
 import { useLocalizer } from '../../hooks/use-localizer';
-import { useOperationQuery } from '../../hooks/use-operation-query';
 import { describeIdentity } from '../../i18n/animal-text';
-import { type DuplicatePair, findDuplicates } from '../../operations/merge/find-duplicates';
+import type { DuplicatePair } from '../../operations/merge/find-duplicates';
 import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { RowGroup } from '../../ui/row-group';
@@ -53,7 +53,7 @@ function DuplicateCard({ pair: { reason, first, second } }: { pair: DuplicatePai
 export function DuplicatesScreen(): ReactElement {
   const { treeId } = useLocalSearchParams<{ treeId: string }>();
   const { t } = useLocalizer();
-  const query = useOperationQuery(['duplicates', treeId], (services) => findDuplicates(services, treeId));
+  const query = useDuplicates(treeId);
 
   return (
     <Screen header={<BackHeader title={t('merge.duplicates.title')} />}>

@@ -1,7 +1,7 @@
 import { Redirect, useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TreeNameField, TreeSpeciesField } from '../../components/forms/tree-fields';
 import { HeroHeading } from '../../components/hero-heading';
@@ -21,7 +21,6 @@ export function OnboardingScreen(): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
   const { allSpecies, settings } = useAppState();
-  const [wasCompletedAtMount] = useState(settings.hasCompletedOnboarding);
   const { form, submitForm, isSaving } = useEditForm({
     defaultValues: { name: '', defaultSpeciesId: getFirstGridSpeciesId(allSpecies) },
     save: createTree,
@@ -31,12 +30,21 @@ export function OnboardingScreen(): ReactElement {
     },
   });
   const speciesId = useWatch({ control: form.control, name: 'defaultSpeciesId' });
-  if (wasCompletedAtMount) return <Redirect href="/" />;
+  if (settings.hasCompletedOnboarding && !isSaving) return <Redirect href="/" />;
+
+  function openImport(): void {
+    // The import creates the first tree, so leaving this form afterwards discards nothing.
+    form.reset(form.getValues());
+    router.navigate('/import');
+  }
 
   const footer = (
     <>
       <Button label={t('onboarding.createTree')} isBusy={isSaving} onPress={submitForm} />
-      <Button variant="plain" label={t('backup.restore.fromBackup')} onPress={() => router.navigate('/restore')} />
+      <View style={styles.alternatives}>
+        <Button variant="plain" label={t('importing.title')} onPress={openImport} />
+        <Button variant="plain" label={t('backup.restore.fromBackup')} onPress={() => router.navigate('/restore')} />
+      </View>
     </>
   );
   return (
@@ -53,4 +61,5 @@ export function OnboardingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', paddingBottom: spacing.sm },
+  alternatives: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });
