@@ -52,6 +52,13 @@ describe('Android', () => {
     expect(permissions).toMatchObject([{ maxSdkVersion: '28' }]);
   });
 
+  test.each([
+    ['colors', '#1F5740'],
+    ['colorsNight', '#86CDA8'],
+  ])('%s gives system dialogs the accent colour %s', (resourceName, color) => {
+    expect(android[resourceName].resources.color).toContainEqual({ $: { name: 'colorAccent' }, _: color });
+  });
+
   test('reminders use the notification icon', () => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.manifest);
 
