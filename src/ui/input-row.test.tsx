@@ -1,5 +1,6 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Dimensions, Platform } from 'react-native';
 
 import { InputRow } from './input-row';
 
@@ -25,4 +26,27 @@ test('shows errorMessage as an alert', () => {
   render(<InputRow label="Born" errorMessage="Enter a date." />);
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a date.');
+});
+
+describe('on Android', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('covers the unfocused input, so that a drag scrolls the form', () => {
+    render(<InputRow label="Colour" />);
+
+    expect(screen.getByTestId('input-overlay')).toBeOnTheScreen();
+  });
+
+  test('uncovers the focused input, so that a tap moves the caret', () => {
+    render(<InputRow label="Colour" />);
+
+    fireEvent(screen.getByLabelText('Colour'), 'focus');
+
+    expect(screen.queryByTestId('input-overlay')).toBeNull();
+  });
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { BaseInput, type InputProps } from './base-input';
 import { FieldError } from './field-error';
@@ -18,6 +18,9 @@ export interface InputRowProps extends InputProps {
 export function InputRow({ label, errorMessage, trailing, ...inputProps }: InputRowProps): ReactElement {
   const isStacked = useIsLargeText();
   const { isFocused, focusInput, focusProps } = useInputFocus(inputProps);
+  // On Android a right-aligned input keeps every drag that starts on it, so the form would not scroll
+  // (react-native#25594). Until the input has the focus, an overlay receives its touches.
+  const hasOverlay = Platform.OS === 'android' && !isStacked && !isFocused;
   return (
     <Pressable
       accessible={false}
@@ -42,6 +45,7 @@ export function InputRow({ label, errorMessage, trailing, ...inputProps }: Input
             {...inputProps}
             {...focusProps}
           />
+          {hasOverlay ? <View testID="input-overlay" collapsable={false} style={StyleSheet.absoluteFill} /> : null}
         </View>
         {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
