@@ -6,6 +6,10 @@ import type { DateFormat } from '../domain/settings/settings';
 /** Reads the order and the separator from a formatted date whose day, month and year differ. */
 function getDevicePattern(deviceLanguageTag: string): DatePattern {
   const sampleText = new Intl.DateTimeFormat(deviceLanguageTag, {
+    // Without explicit fields, Hermes on iOS shortens the year to two digits.
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
     calendar: 'gregory',
     numberingSystem: 'latn',
   }).format(toLocalNoon('2033-11-22'));
