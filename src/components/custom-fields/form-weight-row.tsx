@@ -34,6 +34,7 @@ export function FormWeightRow<Values extends FieldValues>({
       ...nextFieldProps,
       'aria-label': t(`customFields.weightIn.${unit}`, { label }),
       keyboardType: 'decimal-pad',
+      inputAccessoryViewButtonLabel: t('common.next'),
       placeholder: '–',
       value: getAmountText(weightText, unit),
       onChangeText: (amountText) => setValue(replaceAmountText(weightText, unit, amountText)),

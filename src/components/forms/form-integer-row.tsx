@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { useLocalizer } from '../../hooks/use-localizer';
 import { InputRow, type InputRowProps } from '../../ui/input-row';
 import { type FormFieldProps, useFormField } from './use-form-field';
 
@@ -15,6 +16,7 @@ export function FormIntegerRow<Values extends FieldValues>({
   name,
   ...rowProps
 }: FormFieldProps<Values> & InputRowProps): ReactElement {
+  const { t } = useLocalizer();
   const { value, setValue, errorMessage, setFocusTarget } = useFormField<Values, number | null>({ form, name });
   const [typedText, setTypedText] = useState('');
   const isTypedValue = Object.is(parseIntegerText(typedText), value);
@@ -29,6 +31,7 @@ export function FormIntegerRow<Values extends FieldValues>({
       ref={setFocusTarget}
       keyboardType="number-pad"
       returnKeyType="done"
+      inputAccessoryViewButtonLabel={t('common.done')}
       value={isTypedValue ? typedText : String(value ?? '')}
       onChangeText={changeText}
       errorMessage={errorMessage}

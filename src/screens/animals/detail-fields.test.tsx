@@ -101,3 +101,9 @@ test('the Info tab shows a value with its unit', async () => {
 
   expect(await screen.findByText('11.5 cm')).toBeOnTheScreen();
 });
+
+test('takes the label of the iOS number pad button from the catalog', async () => {
+  await openCloverForm();
+
+  expect(await screen.findByLabelText('Weight, ounces')).toHaveProp('inputAccessoryViewButtonLabel', 'Next');
+});

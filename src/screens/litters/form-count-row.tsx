@@ -68,6 +68,7 @@ export function FormCountRow<Values extends FieldValues>({
             onChangeText={changeText}
             keyboardType="number-pad"
             returnKeyType="done"
+            inputAccessoryViewButtonLabel={t('common.done')}
             selectTextOnFocus
             aria-label={label}
             accessibilityHint={errorMessage}

@@ -90,3 +90,9 @@ test('shows the share alive on the History tab of a parent', async () => {
 
   expect(await screen.findByLabelText('Alive: 80%')).toBeOnTheScreen();
 });
+
+test('takes the label of the iOS number pad button from the catalog', async () => {
+  await renderNewLitterForm();
+
+  expect(screen.getByLabelText('Born')).toHaveProp('inputAccessoryViewButtonLabel', 'Done');
+});

@@ -39,3 +39,9 @@ test('onboarding starts a tree of an unlisted species', async () => {
 
   expect(screen.getByRole('button', { name: 'Axolotl' })).toBeOnTheScreen();
 });
+
+test('takes the label of the iOS number pad button from the catalog', async () => {
+  await openRabbitForm();
+
+  expect(screen.getByLabelText('Days')).toHaveProp('inputAccessoryViewButtonLabel', 'Done');
+});

@@ -68,6 +68,7 @@ export const common: typeof english.common = {
     message: 'Tiere, Zuchtpläne und Würfe gehören zu einem Stammbaum.',
     action: 'Zu den Stammbäumen',
   },
+  next: 'Weiter',
 };
 
 export const commonFailures: typeof english.commonFailures = {

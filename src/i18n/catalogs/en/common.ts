@@ -66,6 +66,7 @@ export const common = {
     message: 'Animals, plans and litters are kept in a tree.',
     action: 'Go to Trees',
   },
+  next: 'Next',
 };
 
 export const commonFailures = {

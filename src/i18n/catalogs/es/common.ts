@@ -68,6 +68,7 @@ export const common: typeof english.common = {
     message: 'Los animales, planes y camadas se guardan en un árbol.',
     action: 'Ir a Árboles',
   },
+  next: 'Siguiente',
 };
 
 export const commonFailures: typeof english.commonFailures = {

@@ -68,6 +68,7 @@ export const common: typeof english.common = {
     message: 'Les animaux, projets et portées sont rangés dans un arbre.',
     action: 'Aller aux arbres',
   },
+  next: 'Suivant',
 };
 
 export const commonFailures: typeof english.commonFailures = {

@@ -68,6 +68,7 @@ export const common: typeof english.common = {
     message: 'Animali, piani e cucciolate si trovano in un albero.',
     action: 'Vai agli alberi',
   },
+  next: 'Avanti',
 };
 
 export const commonFailures: typeof english.commonFailures = {

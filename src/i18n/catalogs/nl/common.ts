@@ -68,6 +68,7 @@ export const common: typeof english.common = {
     message: 'Dieren, fokplannen en nesten horen bij een stamboom.',
     action: 'Naar Stambomen',
   },
+  next: 'Volgende',
 };
 
 export const commonFailures: typeof english.commonFailures = {

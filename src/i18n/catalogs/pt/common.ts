@@ -68,6 +68,7 @@ export const common: typeof english.common = {
     message: 'Animais, planos e ninhadas ficam em uma árvore.',
     action: 'Ir para Árvores',
   },
+  next: 'Seguinte',
 };
 
 export const commonFailures: typeof english.commonFailures = {
