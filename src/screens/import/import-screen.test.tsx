@@ -1,4 +1,5 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { createTestCollection } from '../../../test/builders';
 import { readImportFixture, readNamedAnimals } from '../../../test/import-builders';
@@ -77,4 +78,18 @@ test('opens the paywall after the preview of an import over the limit', async ()
   await pressButton('Import 6 animals');
 
   await waitFor(() => expect(screen).toHavePathname('/paywall'));
+});
+
+test('keeps the import open when the keeper goes back during a slow check', async () => {
+  const collection = await createTestCollection();
+  const { pressButton } = await openMapping(collection, 'Name,Sex\nAsh,m');
+  let releaseDatabase;
+  void collection.services.database.runQuery(() => new Promise((resolve) => (releaseDatabase = resolve)));
+  await pressButton('Preview');
+  await screen.findByRole('button', { name: 'Cancel' });
+
+  act(() => router.back());
+  await act(async () => releaseDatabase());
+
+  expect(screen).toHavePathname('/import');
 });

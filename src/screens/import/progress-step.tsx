@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 
@@ -14,6 +15,9 @@ interface ProgressStepProps {
 
 export function ProgressStep({ phase, operation }: ProgressStepProps): ReactElement {
   const { t } = useLocalizer();
+  // A swipe and Android's back button act as Cancel, which keeps the column mapping.
+  usePreventRemove(true, operation.cancel);
+
   return (
     <Screen header={<ScreenHeader title={t('importing.title')} />}>
       <ProgressState
