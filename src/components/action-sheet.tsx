@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useSheet } from '../hooks/use-sheet';
 import { Icon, type IconComponent } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
-import { RowGroup } from '../ui/row-group';
-import { spacing } from '../ui/tokens';
+import { SheetRows } from '../ui/sheet-rows';
 import { Sheet } from './sheet';
 
 export interface SheetAction {
@@ -20,7 +18,7 @@ export function ActionSheet({ title, actions }: { title: string; actions: readon
   const { closeSheet } = useSheet();
   return (
     <Sheet title={title}>
-      <RowGroup style={styles.actions}>
+      <SheetRows>
         {actions.map(({ label, icon, isDestructive, onPress }) => (
           <ListRow
             key={label}
@@ -33,11 +31,7 @@ export function ActionSheet({ title, actions }: { title: string; actions: readon
             }}
           />
         ))}
-      </RowGroup>
+      </SheetRows>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { marginHorizontal: spacing.lg, marginBottom: spacing.lg },
-});

@@ -3,7 +3,7 @@ import { useLocalizer } from '../hooks/use-localizer';
 import { useOperation } from '../hooks/use-operation';
 import { useSheet } from '../hooks/use-sheet';
 import { savePreferences } from '../operations/settings/save-preferences';
-import { getOptionSheetSize, OptionSheet } from './option-sheet';
+import { OptionSheet } from './option-sheet';
 
 /** Each name is in its own language, so that it can be found when the app is in any other. */
 export const LANGUAGE_NAMES: Readonly<Record<Language, string>> = {
@@ -32,6 +32,6 @@ export function useLanguagePicker(): () => void {
         selectedValue={language}
         onSelect={(value) => saving.run({ language: value })}
       />,
-      getOptionSheetSize(LANGUAGE_OPTIONS),
+      'fitted',
     );
 }

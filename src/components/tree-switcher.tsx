@@ -11,7 +11,7 @@ import { activateTree } from '../operations/trees/activate-tree';
 import { Button } from '../ui/button';
 import { IconTile } from '../ui/icon-tile';
 import { getSpeciesIcon } from './animal-appearance';
-import { getOptionSheetSize, OptionSheet, type SheetOption } from './option-sheet';
+import { OptionSheet, type SheetOption } from './option-sheet';
 
 function useTreeOptions(): SheetOption<string>[] {
   const { t } = useLocalizer();
@@ -44,9 +44,8 @@ export function TreeSwitcher(): ReactElement {
   );
 }
 
-/** Returns a function that opens `TreeSwitcher` in a sheet whose size suits the number of trees. */
+/** Returns a function that opens `TreeSwitcher`. */
 export function useTreeSwitcher(): () => void {
   const { openSheet } = useSheet();
-  const options = useTreeOptions();
-  return () => openSheet(<TreeSwitcher />, getOptionSheetSize(options));
+  return () => openSheet(<TreeSwitcher />, 'fitted');
 }

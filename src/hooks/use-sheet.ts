@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useRoutePayloads } from './use-route-payloads';
 import { useServices } from './use-services';
 
-/** `fitted` takes the height of its content. Content that scrolls or takes text input needs `tall`. */
+/** `fitted` takes the height of its content, up to that of the window. Text inputs and virtualized lists need `tall`. */
 type SheetSize = 'fitted' | 'tall';
 
 interface SheetControls {

@@ -1,12 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
 import { MAX_HEADER_FONT_SCALE, Text } from './text';
 import { spacing } from './tokens';
-import { useColors } from './use-colors';
 import { IsAtBottomEdgeContext } from './use-scroll-inset';
 
 interface SheetLayoutProps {
@@ -28,9 +26,8 @@ export function SheetLayout({
   footer,
   children,
 }: SheetLayoutProps): ReactElement {
-  const colors = useColors();
   return (
-    <SafeAreaView edges={['bottom']} style={[styles.flexible, { backgroundColor: colors.background }]}>
+    <View style={styles.flexible}>
       <View style={styles.header}>
         <View style={styles.titles}>
           <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
@@ -48,7 +45,7 @@ export function SheetLayout({
         <View style={styles.flexible}>{children}</View>
       </IsAtBottomEdgeContext>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </SafeAreaView>
+    </View>
   );
 }
 

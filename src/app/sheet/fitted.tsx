@@ -1,1 +1,1 @@
-export { SheetScreen as default } from '../../screens/shell/sheet-screen';
+export { FittedSheetScreen as default } from '../../screens/shell/sheet-screen';

@@ -1,1 +1,1 @@
-export { SheetScreen as default } from '../../screens/shell/sheet-screen';
+export { TallSheetScreen as default } from '../../screens/shell/sheet-screen';

@@ -6,7 +6,7 @@ import { useSheet } from '../../hooks/use-sheet';
 import { ListRow } from '../../ui/list-row';
 import { FieldFrame } from '../forms/field-frame';
 import { type FormFieldProps, useFormField } from '../forms/use-form-field';
-import { getOptionSheetSize, OptionSheet, type SheetOption } from '../option-sheet';
+import { OptionSheet, type SheetOption } from '../option-sheet';
 
 interface FormChoiceRowProps<Values extends FieldValues> extends FormFieldProps<Values> {
   label: string;
@@ -27,7 +27,7 @@ export function FormChoiceRow<Values extends FieldValues>({
     const options = [...choices, { value: '', title: t('customFields.notRecorded') }];
     openSheet(
       <OptionSheet title={label} options={options} selectedValue={value ?? ''} onSelect={setValue} />,
-      getOptionSheetSize(options),
+      'fitted',
     );
   }
 

@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { Tag } from '../../domain/tags/tag';
 import { suggestTagColor } from '../../domain/tags/tag-colors';
@@ -40,28 +38,26 @@ export function TagSheet({ tagId, initialFields, onSaved }: TagSheetProps): Reac
   const colorField = useFormField<TagFields, string>({ form, name: 'color' });
 
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
-      <Sheet
-        title={t(tagId === null ? 'tags.newTitle' : 'tags.editTitle')}
-        footer={<Button label={t('common.save')} onPress={submitForm} />}
-      >
-        <ScrollContent>
-          <FormTextField
-            form={form}
-            name="name"
-            label={t('tags.name')}
-            placeholder={t('tags.namePlaceholder')}
-            autoFocus={tagId === null}
-            returnKeyType="done"
-            onSubmitEditing={submitForm}
-          />
-          <Section title={t('tags.color')}>
-            <TagColorPicker selectedColor={colorField.value} onSelect={colorField.setValue} />
-          </Section>
-          {tagId === null ? null : <DeleteTagButton tagId={tagId} onDeleted={discardForm} />}
-        </ScrollContent>
-      </Sheet>
-    </KeyboardAvoidingView>
+    <Sheet
+      title={t(tagId === null ? 'tags.newTitle' : 'tags.editTitle')}
+      footer={<Button label={t('common.save')} onPress={submitForm} />}
+    >
+      <ScrollContent>
+        <FormTextField
+          form={form}
+          name="name"
+          label={t('tags.name')}
+          placeholder={t('tags.namePlaceholder')}
+          autoFocus={tagId === null}
+          returnKeyType="done"
+          onSubmitEditing={submitForm}
+        />
+        <Section title={t('tags.color')}>
+          <TagColorPicker selectedColor={colorField.value} onSelect={colorField.setValue} />
+        </Section>
+        {tagId === null ? null : <DeleteTagButton tagId={tagId} onDeleted={discardForm} />}
+      </ScrollContent>
+    </Sheet>
   );
 }
 
@@ -71,7 +67,3 @@ export function NewTagSheet({
 }: Pick<TagSheetProps, 'onSaved'> & { storedTags: readonly Tag[] }): ReactElement {
   return <TagSheet tagId={null} initialFields={{ name: '', color: suggestTagColor(storedTags) }} onSaved={onSaved} />;
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

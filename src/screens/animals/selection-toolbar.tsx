@@ -4,7 +4,7 @@ import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useState } from 'react';
 
-import { getOptionSheetSize, OptionSheet } from '../../components/option-sheet';
+import { OptionSheet } from '../../components/option-sheet';
 import { SALE_APPEARANCES } from '../../components/sale-appearance';
 import type { AnimalFilter } from '../../domain/animals/animal-filter';
 import { SALE_STATUSES } from '../../domain/sales/sale';
@@ -70,7 +70,7 @@ export function SelectionToolbar({ filter, selectedIds, onChange }: SelectionToo
         selectedValue={null}
         onSelect={(status) => statusChange.run([...selectedIds], status)}
       />,
-      getOptionSheetSize(options),
+      'fitted',
     );
   }
 

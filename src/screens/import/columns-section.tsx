@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { getOptionSheetSize, OptionSheet, type SheetOption } from '../../components/option-sheet';
+import { OptionSheet, type SheetOption } from '../../components/option-sheet';
 import type { CustomField } from '../../domain/custom-fields/custom-field';
 import type { ColumnTarget } from '../../domain/import/column-headers';
 import { type ColumnSummary, summarizeColumns } from '../../domain/import/column-mapping';
@@ -65,7 +65,7 @@ export function ColumnsSection({ form }: { form: ImportForm }): ReactElement {
           if (option) setColumn(columnIndex, option.target, option.fieldLabel);
         }}
       />,
-      getOptionSheetSize(options),
+      'fitted',
     );
   }
 

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { getSpeciesIcon } from '../../components/animal-appearance';
-import { getOptionSheetSize, OptionSheet } from '../../components/option-sheet';
+import { OptionSheet } from '../../components/option-sheet';
 import type { Sheet } from '../../domain/import/table';
 import { MAX_TREE_NAME_LENGTH } from '../../domain/trees/tree-input';
 import { useAppState } from '../../hooks/use-app-state';
@@ -46,7 +46,7 @@ export function SourceGroup({ form, file, sheet, onChangeSheet }: SourceGroupPro
         selectedValue={treeId ?? NEW_TREE_VALUE}
         onSelect={(value) => form.setDestination({ treeId: value === NEW_TREE_VALUE ? null : value, newTreeName })}
       />,
-      getOptionSheetSize(options),
+      'fitted',
     );
   }
 

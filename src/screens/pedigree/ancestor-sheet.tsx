@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { FormTextField, nextFieldProps } from '../../components/forms/form-text-input';
 import { Sheet } from '../../components/sheet';
@@ -25,37 +24,35 @@ export function AncestorSheet({ initialStep }: { initialStep: AncestorStep }): R
   const progress = t('pedigree.knownCount', countAncestorPositions(pedigree));
 
   return (
-    <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.fill}>
-      <Sheet
-        title={describeSlot(t, slot)}
-        subtitle={joinDetails([describeRelation(t, slot.position), progress])}
-        footer={<AncestorActions {...ancestorForm} />}
-      >
-        <ScrollContent>
-          <View style={styles.nameRow}>
-            <PedigreeMinimap pedigree={pedigree} currentPosition={slot.position} />
-            <View style={styles.fill}>
-              <FormTextField
-                {...nextFieldProps}
-                form={form}
-                name="name"
-                label={t('animals.field.name')}
-                variant="name"
-                autoFocus
-                autoCapitalize="words"
-                autoCorrect={false}
-              />
-            </View>
+    <Sheet
+      title={describeSlot(t, slot)}
+      subtitle={joinDetails([describeRelation(t, slot.position), progress])}
+      footer={<AncestorActions {...ancestorForm} />}
+    >
+      <ScrollContent>
+        <View style={styles.nameRow}>
+          <PedigreeMinimap pedigree={pedigree} currentPosition={slot.position} />
+          <View style={styles.fill}>
+            <FormTextField
+              {...nextFieldProps}
+              form={form}
+              name="name"
+              label={t('animals.field.name')}
+              variant="name"
+              autoFocus
+              autoCapitalize="words"
+              autoCorrect={false}
+            />
           </View>
-          <AncestorSuggestions
-            form={form}
-            slot={slot}
-            onSelect={(existingId) => saveAncestor({ existingId, shouldAdvance: true })}
-          />
-          <AncestorDetailFields form={form} slot={slot} />
-        </ScrollContent>
-      </Sheet>
-    </KeyboardAvoidingView>
+        </View>
+        <AncestorSuggestions
+          form={form}
+          slot={slot}
+          onSelect={(existingId) => saveAncestor({ existingId, shouldAdvance: true })}
+        />
+        <AncestorDetailFields form={form} slot={slot} />
+      </ScrollContent>
+    </Sheet>
   );
 }
 

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 
-import { getOptionSheetSize, OptionSheet } from '../../components/option-sheet';
+import { OptionSheet } from '../../components/option-sheet';
 import { DATE_FORMATS } from '../../domain/settings/settings';
 import { useSettings } from '../../hooks/use-app-state';
 import { useLocalizer } from '../../hooks/use-localizer';
@@ -34,7 +34,7 @@ export function DateFormatRow(): ReactElement {
         selectedValue={settings.dateFormat}
         onSelect={(dateFormat) => saving.run({ dateFormat })}
       />,
-      getOptionSheetSize(options),
+      'fitted',
     );
   }
 
