@@ -31,6 +31,8 @@ export function SpeciesPicker({ selectedId, onSelect }: SpeciesPickerProps): Rea
   const creation = useOperation(saveSpecies, { onSuccess: selectSpecies });
   const searchKey = toSearchKey(searchText);
   const matches = allSpecies.filter((species) => getNameSearchKey(species).includes(searchKey));
+  const selectedMatches = matches.filter((species) => species.id === selectedId);
+  const otherMatches = matches.filter((species) => species.id !== selectedId);
   const isNewName = searchKey !== '' && matches.every((species) => getNameSearchKey(species) !== searchKey);
 
   function getNameSearchKey(species: Species): string {
@@ -51,7 +53,7 @@ export function SpeciesPicker({ selectedId, onSelect }: SpeciesPickerProps): Rea
         autoCapitalize="sentences"
       />
       <GroupedList
-        items={sortByName(matches, (species) => getSpeciesName(localizer, species))}
+        items={[...selectedMatches, ...sortByName(otherMatches, (species) => getSpeciesName(localizer, species))]}
         ListHeaderComponent={
           isNewName ? (
             <CreateFromSearchRow

@@ -18,6 +18,7 @@ export interface InputRowProps extends InputProps {
 export function InputRow({ label, errorMessage, trailing, ...inputProps }: InputRowProps): ReactElement {
   const isStacked = useIsLargeText();
   const { isFocused, focusInput, focusProps } = useInputFocus(inputProps);
+  const accentColor = errorMessage ? 'danger' : 'primary';
   // On Android a right-aligned input keeps every drag that starts on it, so the form would not scroll
   // (react-native#25594). Until the input has the focus, an overlay receives its touches.
   const hasOverlay = Platform.OS === 'android' && !isStacked && !isFocused;
@@ -32,7 +33,7 @@ export function InputRow({ label, errorMessage, trailing, ...inputProps }: Input
         <View style={[styles.field, !isStacked && styles.row]}>
           <Text
             aria-hidden
-            color={isFocused ? 'primary' : 'textMuted'}
+            color={isFocused ? accentColor : 'textMuted'}
             style={isStacked ? styles.stackedLabel : styles.inlineLabel}
           >
             {label}

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Footer } from './footer';
 import { IconButton } from './icon-button';
 import { MAX_HEADER_FONT_SCALE, Text } from './text';
 import { spacing } from './tokens';
@@ -44,7 +45,7 @@ export function SheetLayout({
       <IsAtBottomEdgeContext value={!footer}>
         <View style={styles.flexible}>{children}</View>
       </IsAtBottomEdgeContext>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <Footer>{footer}</Footer> : null}
     </View>
   );
 }
@@ -60,5 +61,4 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.xs,
   },
   titles: { flex: 1 },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -52,7 +52,7 @@ export const darkColors: Colors = {
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const radii = { input: 12, button: 14, card: 16, pill: 999 } as const;
+export const radii = { input: 12, button: 14, card: 16, sheet: 24, pill: 999 } as const;
 
 export const sizes = { touchTarget: 44, row: 48, button: 52, border: 1, maxContentWidth: 640 } as const;
 

@@ -15,17 +15,21 @@ import type { AnimalDetail } from '../../operations/animals/get-animal-detail';
 import { Badge } from '../../ui/badge';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 
 /** Longer names are set in the smaller title style. */
 const MAX_DISPLAY_NAME_LENGTH = 12;
+/** Longer names move below the avatar, where they have the full width. */
+const MAX_INLINE_NAME_LENGTH = 36;
 
 export function AnimalHeading({ animal }: { animal: AnimalDetail }): ReactElement {
   const localizer = useLocalizer();
   const today = useToday();
+  const isStacked = useIsLargeText() || animal.name.length > MAX_INLINE_NAME_LENGTH;
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, !isStacked && styles.inlineHeading]}>
       {animal.photoFileName === null ? <AnimalAvatar animal={animal} size={96} /> : null}
-      <View style={styles.text}>
+      <View style={[styles.text, !isStacked && styles.inlineText]}>
         <View style={styles.nameRow}>
           <Text
             role="heading"
@@ -55,8 +59,10 @@ export function AnimalHeading({ animal }: { animal: AnimalDetail }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  text: { flex: 1, gap: spacing.xs },
+  heading: { gap: spacing.lg },
+  inlineHeading: { flexDirection: 'row', alignItems: 'center' },
+  text: { gap: spacing.xs },
+  inlineText: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

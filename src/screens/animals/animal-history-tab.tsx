@@ -13,7 +13,7 @@ import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperationQuery } from '../../hooks/use-operation-query';
 import { type BreedingHistory, getBreedingHistory } from '../../operations/breeding/get-breeding-history';
 import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
+import { EmptyCard } from '../../ui/empty-card';
 import { RowGroup } from '../../ui/row-group';
 import { Section } from '../../ui/section';
 import { spacing } from '../../ui/tokens';
@@ -44,7 +44,7 @@ function HistorySections({
   const { t } = useLocalizer();
   if (!birthLitter && litters.length === 0 && plans.length === 0) {
     return (
-      <Notice
+      <EmptyCard
         icon={CalendarHeart}
         title={t('litters.history.emptyTitle')}
         message={t('litters.history.emptyMessage')}

@@ -11,7 +11,7 @@ import { useOperationQuery } from '../../hooks/use-operation-query';
 import { getSpeciesName } from '../../i18n/species-name';
 import { getSpeciesMilestones } from '../../operations/milestones/milestones';
 import { Badge } from '../../ui/badge';
-import { IconButton } from '../../ui/icon-button';
+import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { RowGroup } from '../../ui/row-group';
@@ -59,11 +59,12 @@ export function MilestoneListScreen(): ReactElement {
     router.navigate({ pathname: '/milestone-edit', params: { speciesId } });
   }
 
-  const addButton = <IconButton icon={Plus} label={t('breeding.milestones.add')} onPress={addMilestone} />;
+  const addButton = <Button icon={Plus} label={t('breeding.milestones.add')} onPress={addMilestone} />;
 
   return (
     <Screen
-      header={<BackHeader title={t('breeding.milestones.title')} trailing={query.isSuccess ? addButton : null} />}
+      header={<BackHeader title={t('breeding.milestones.title')} />}
+      footer={query.data?.milestones.length ? addButton : null}
     >
       <QueryContent query={query}>
         {({ species, milestones }) =>

@@ -1,9 +1,11 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 import type { PlatformOSType } from 'react-native';
 
+import { radii } from '../../ui/tokens';
+
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'formSheet',
-  sheetCornerRadius: 24,
+  sheetCornerRadius: radii.sheet,
   sheetGrabberVisible: true,
 };
 

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { type Edge, SafeAreaProvider, SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRoutePayload, useRoutePayloads } from '../../hooks/use-route-payloads';
-import { spacing } from '../../ui/tokens';
+import { radii, sizes, spacing } from '../../ui/tokens';
 import { useColors } from '../../ui/use-colors';
 
 const SHEET_EDGES: Edge[] = ['bottom', 'left', 'right'];
@@ -28,7 +28,7 @@ export function FittedSheetScreen(): ReactElement {
     <SafeAreaView
       testID="fitted-sheet"
       edges={SHEET_EDGES}
-      style={[styles.fullWidth, { maxHeight, backgroundColor: colors.background }]}
+      style={[styles.fitted, { maxHeight, backgroundColor: colors.background, borderColor: colors.border }]}
     >
       <SheetContent />
     </SafeAreaView>
@@ -51,5 +51,11 @@ export function TallSheetScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  fullWidth: { width: '100%' },
+  // In dark mode the border is all that separates the sheet from the dimmed screen behind it.
+  fitted: {
+    width: '100%',
+    borderTopWidth: sizes.border,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
 });
