@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 
 import { useDialogs } from './use-dialogs';
 import { useLocalizer } from './use-localizer';
+import { useRouteCheck } from './use-route-check';
 
 /**
  * While `hasChanges` is true, asks before the route closes by Cancel, a swipe or Android's back button.
@@ -12,6 +13,7 @@ import { useLocalizer } from './use-localizer';
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const { t } = useLocalizer();
   const navigation = useNavigation();
+  const isRouteOpen = useRouteCheck();
   const { confirmDestruction } = useDialogs();
   const isDisabledRef = useRef(false);
 
@@ -29,7 +31,10 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
       message: t('common.discard.message'),
       confirmLabel: t('common.discard.confirm'),
       cancelLabel: t('common.discard.cancel'),
-      onConfirm: () => navigation.dispatch(data.action),
+      onConfirm: () => {
+        // A pending save can close the route while the alert is open.
+        if (isRouteOpen()) navigation.dispatch(data.action);
+      },
     });
   });
 

@@ -11,20 +11,39 @@ function lockDatabase(database) {
   return releaseLock;
 }
 
-test('a save that finishes after its form was closed does not close another screen', async () => {
+async function cancelDuringSave() {
   const { services, addAnimal } = await createTestCollection();
-  const clover = await addAnimal('Clover');
-  const { user, pressDialogButton } = await renderApp(services, `/animal/${clover.id}`);
+  const detailPathname = `/animal/${(await addAnimal('Clover')).id}`;
+  const { user, pressDialogButton } = await renderApp(services, detailPathname);
   await user.press(await screen.findByRole('button', { name: 'Edit' }));
   await user.paste(await screen.findByLabelText('Colour'), 'Blue');
   const releaseLock = lockDatabase(services.database);
-
   await user.press(screen.getByRole('button', { name: 'Save' }));
   await user.press(screen.getByRole('button', { name: 'Cancel' }));
-  await pressDialogButton('Discard');
-  releaseLock();
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-  await screen.findByText('Blue');
 
-  expect(screen).toHavePathname(`/animal/${clover.id}`);
+  async function finishSave() {
+    releaseLock();
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await screen.findByText('Blue');
+  }
+
+  return { detailPathname, pressDialogButton, finishSave };
+}
+
+test('a save that finishes after its form was discarded does not close another screen', async () => {
+  const { detailPathname, pressDialogButton, finishSave } = await cancelDuringSave();
+
+  await pressDialogButton('Discard');
+  await finishSave();
+
+  expect(screen).toHavePathname(detailPathname);
+});
+
+test('discarding a form that its save has closed does not close another screen', async () => {
+  const { detailPathname, pressDialogButton, finishSave } = await cancelDuringSave();
+
+  await finishSave();
+  await pressDialogButton('Discard');
+
+  expect(screen).toHavePathname(detailPathname);
 });

@@ -1,5 +1,4 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useNavigation, useRoute } from 'expo-router';
 import { useRef } from 'react';
 
 import { FailureError } from '../domain/failures/failure';
@@ -7,6 +6,7 @@ import type { Services } from '../services/services';
 import { refreshQueries } from './query-client';
 import { useDialogs } from './use-dialogs';
 import { usePaywall } from './use-paywall';
+import { useRouteCheck } from './use-route-check';
 import { useServices } from './use-services';
 
 export interface OperationOptions<Result> {
@@ -33,16 +33,11 @@ export function useOperation<Arguments extends unknown[], Result>(
 ): OperationHandle<Arguments> {
   const services = useServices();
   const queryClient = useQueryClient();
-  const navigation = useNavigation();
-  const route = useRoute();
+  const isRouteOpen = useRouteCheck();
   const { showError } = useDialogs();
   const openPaywall = usePaywall();
   // `mutation.isPending` changes only with the next render, which a quick second tap can precede.
   const isPendingRef = useRef(false);
-
-  function isRouteOpen(): boolean {
-    return navigation.getState()?.routes.some(({ key }) => key === route.key) ?? false;
-  }
 
   const mutation = useMutation({
     mutationFn: (operationArguments: Arguments) => operation(services, ...operationArguments),

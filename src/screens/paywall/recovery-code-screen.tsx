@@ -1,4 +1,4 @@
-import { useNavigation, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CloseHeader } from '../../components/close-header';
@@ -18,14 +18,10 @@ const PLACEHOLDER = formatRecoveryCode('X'.repeat(RECOVERY_CODE_LENGTH));
 export function RecoveryCodeScreen(): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
-  const navigation = useNavigation();
   const { form, submitForm, isSaving } = useEditForm({
     defaultValues: { recoveryCode: '' },
     save: restoreWithCode,
-    onSaved: () => {
-      // The keeper can close the screen before the server responds.
-      if (navigation.isFocused()) router.back();
-    },
+    onSaved: () => router.back(),
   });
 
   const restoreButton = <Button label={t('paywall.recoveryCode.restore')} isBusy={isSaving} onPress={submitForm} />;

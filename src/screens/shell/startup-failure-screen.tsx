@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { RestoreFlow } from '../../components/backup/restore-flow';
-import { FailureError } from '../../domain/failures/failure';
+import { hasFailureCode } from '../../domain/failures/failure';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { Button } from '../../ui/button';
 import { FailureScreen } from './failure-screen';
@@ -21,7 +21,7 @@ export function StartupFailureScreen({ error, onRetry }: { error: Error; onRetry
   }, [isRestoreOpen]);
   if (isRestoreOpen) return <RestoreFlow onClose={() => setIsRestoreOpen(false)} onRestored={onRetry} />;
 
-  const isDatabaseTooNew = error instanceof FailureError && error.failure.code === 'databaseTooNew';
+  const isDatabaseTooNew = hasFailureCode(error, 'databaseTooNew');
   return (
     <FailureScreen
       title={t('common.startupFailure.title')}
