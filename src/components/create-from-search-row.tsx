@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocalizer } from '../hooks/use-localizer';
@@ -12,10 +12,12 @@ interface CreateFromSearchRowProps {
   name: string;
   subtitle: string;
   onPress: () => void;
+  /** Rows with options for the new record. */
+  children?: ReactNode;
 }
 
 /** For the header of a picker's list: offers to create a record that has the typed `name`. */
-export function CreateFromSearchRow({ name, subtitle, onPress }: CreateFromSearchRowProps): ReactElement {
+export function CreateFromSearchRow({ name, subtitle, onPress, children }: CreateFromSearchRowProps): ReactElement {
   const { t } = useLocalizer();
   return (
     <RowGroup style={styles.group}>
@@ -25,6 +27,7 @@ export function CreateFromSearchRow({ name, subtitle, onPress }: CreateFromSearc
         leading={<IconTile icon={Plus} size={40} />}
         onPress={onPress}
       />
+      {children}
     </RowGroup>
   );
 }

@@ -15,6 +15,7 @@ import { listNamesakes } from '../operations/animals/list-namesakes';
 import { saveAnimal } from '../operations/animals/save-animal';
 import { EmptyState } from '../ui/empty-state';
 import { RowGroup } from '../ui/row-group';
+import { SwitchRow } from '../ui/switch-row';
 import { spacing } from '../ui/tokens';
 import { AnimalRow } from './animal-row';
 import { CreateFromSearchRow } from './create-from-search-row';
@@ -29,7 +30,7 @@ export interface ParentPickerProps {
   role: ParentRole;
   /** Lists every species of the tree. A new parent still takes `child.speciesId`. */
   includesAllSpecies?: boolean;
-  /** Creates a new parent as the keeper's own animal, instead of marking it "Not mine". */
+  /** Starts with the "Not mine" switch of a new parent off. */
   createsOwnAnimal?: boolean;
   onSelect: (parentId: string) => void;
 }
@@ -46,6 +47,7 @@ export function ParentPicker({
   const { t } = localizer;
   const { closeSheet } = useSheet();
   const [searchText, setSearchText] = useState('');
+  const [isExternal, setIsExternal] = useState(!createsOwnAnimal);
   const speciesId = includesAllSpecies ? undefined : child.speciesId;
   const filter = getParentFilter({ ...child, speciesId }, role);
   const name = searchText.trim();
@@ -61,7 +63,7 @@ export function ParentPicker({
   }
 
   function createParent(): void {
-    creation.run(null, { ...createBlankParentFields(child, role), name, isExternal: !createsOwnAnimal });
+    creation.run(null, { ...createBlankParentFields(child, role), name, isExternal });
   }
 
   function renderCandidate(animal: AnimalSummary): ReactElement {
@@ -86,11 +88,9 @@ export function ParentPicker({
             ))}
           </RowGroup>
         ) : null}
-        <CreateFromSearchRow
-          name={name}
-          subtitle={t(createsOwnAnimal ? 'animals.edit.newTitle' : 'animals.picker.createHint')}
-          onPress={createParent}
-        />
+        <CreateFromSearchRow name={name} subtitle={t('animals.edit.newTitle')} onPress={createParent}>
+          <SwitchRow title={t('animals.field.isExternal')} value={isExternal} onValueChange={setIsExternal} />
+        </CreateFromSearchRow>
       </>
     );
   }

@@ -84,6 +84,19 @@ test('creates a parent from the name typed in the picker', async () => {
   expect(dam).toMatchObject({ id: child.damId, name: 'Hazel', sex: 'female', isExternal: true });
 });
 
+test('creates a parent as the keeper’s own animal when Not mine is switched off in the picker', async () => {
+  const { user, pressSave, readSavedAnimals } = await openNewAnimalForm(await createTestCollection());
+
+  await user.press(screen.getByRole('button', { name: 'Choose or add sire' }));
+  await user.paste(await screen.findByLabelText('Search'), 'Rowan');
+  await user.press(await screen.findByRole('switch', { name: 'Not mine' }));
+  await user.press(screen.getByRole('button', { name: /Add “Rowan”/ }));
+  await screen.findByRole('button', { name: 'Remove sire' });
+  await pressSave();
+
+  expect((await readSavedAnimals())[0]).toMatchObject({ name: 'Rowan', isExternal: false });
+});
+
 test('offers a parent with exactly the typed name before the row that adds one', async () => {
   const collection = await createTestCollection();
   await collection.addAnimal('Ash', { breed: 'Mini Rex' });
