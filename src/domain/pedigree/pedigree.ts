@@ -7,6 +7,9 @@ import {
   type PedigreePosition,
 } from './pedigree-positions';
 
+/** The depth of a usual paper pedigree. */
+export const PAPER_GENERATION_COUNT = 3;
+
 export interface Pedigree {
   readonly generationCount: number;
   /** An unknown ancestor's position is absent. */

@@ -39,6 +39,22 @@ test('copies 14 ancestors from a paper in 15 taps, within the target of 16', asy
   expect(pressButton).toHaveBeenCalledTimes(15);
 });
 
+test('offers Done when Save and next completes three generations', async () => {
+  const { services, addAnimal } = await createTestCollection();
+  const greatGrandsire = await addAnimal('Elm');
+  const granddam = await addAnimal('Fern', { sireId: greatGrandsire.id });
+  const dam = await addAnimal('Hazel', { damId: granddam.id });
+  const clover = await addAnimal('Clover', { damId: dam.id });
+  const { user } = await renderPedigree(services, clover.id);
+
+  await user.press(screen.getByRole('button', { name: 'Dam’s dam’s dam: Unknown' }));
+  await user.paste(await screen.findByLabelText('Name'), 'Tansy');
+  await user.press(screen.getByRole('button', { name: 'Save and next' }));
+  await user.press(await screen.findByRole('button', { name: 'Done' }));
+
+  expect(screen).toHavePathname(`/pedigree/${clover.id}`);
+});
+
 test('focuses the name when it opens', async () => {
   const { pressButton } = await renderClover();
 

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Pedigree } from '../../domain/pedigree/pedigree';
+import { PAPER_GENERATION_COUNT, type Pedigree } from '../../domain/pedigree/pedigree';
 import { getGeneration, listPositions, type PedigreePosition } from '../../domain/pedigree/pedigree-positions';
 import { useColors } from '../../ui/use-colors';
-
-const MIN_GENERATION_COUNT = 3;
 
 interface PedigreeMinimapProps {
   pedigree: Pedigree;
@@ -15,7 +13,7 @@ interface PedigreeMinimapProps {
 /** Draws the boxes of a paper pedigree with that of `currentPosition` highlighted, so that it is easy to find there. */
 export function PedigreeMinimap({ pedigree, currentPosition }: PedigreeMinimapProps): ReactElement {
   const colors = useColors();
-  const generationCount = Math.max(getGeneration(currentPosition), MIN_GENERATION_COUNT);
+  const generationCount = Math.max(getGeneration(currentPosition), PAPER_GENERATION_COUNT);
   const generations = Array.from({ length: generationCount }, (_, index) => index + 1);
 
   function getCellColor(position: PedigreePosition): string {
@@ -26,7 +24,7 @@ export function PedigreeMinimap({ pedigree, currentPosition }: PedigreeMinimapPr
   return (
     <View aria-hidden style={styles.minimap}>
       {generations.map((generation) => (
-        <View key={generation} style={[styles.column, generation > MIN_GENERATION_COUNT && styles.denseColumn]}>
+        <View key={generation} style={[styles.column, generation > PAPER_GENERATION_COUNT && styles.denseColumn]}>
           {listPositions(generation)
             .filter((position) => getGeneration(position) === generation)
             .map((position) => (
