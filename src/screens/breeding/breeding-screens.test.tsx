@@ -128,3 +128,10 @@ test('a plan without milestones leads to the usual ones of its species', async (
 
   expect(await screen.findByRole('checkbox', { name: /^Nest box in/ })).toBeOnTheScreen();
 });
+
+test('a mated plan that is due does not ask to confirm the pregnancy', async () => {
+  await renderPlan({ matingDate: '2026-12-08' });
+  await screen.findByRole('button', { name: 'Record litter' });
+
+  expect(screen.queryByRole('button', { name: 'Confirm pregnancy' })).not.toBeOnTheScreen();
+});

@@ -2,10 +2,12 @@ import { useRouter } from 'expo-router';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 
+import { getGestation } from '../../domain/breeding/gestation';
 import type { Plan } from '../../domain/breeding/plan';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useOperation } from '../../hooks/use-operation';
 import { useServices } from '../../hooks/use-services';
+import { useToday } from '../../hooks/use-today';
 import { changePlanStatus } from '../../operations/breeding/change-plan-status';
 import { Button } from '../../ui/button';
 import { usePlanRepetition } from './use-plan-repetition';
@@ -17,15 +19,18 @@ export function PlanNextAction({ plan }: { plan: Plan }): ReactElement {
   const { haptics } = useServices();
   const startRepetition = usePlanRepetition(plan.id);
   const statusChange = useOperation(changePlanStatus, { onSuccess: () => haptics.playFeedback('success') });
+  const isDue = getGestation(plan, useToday())?.progress === 1;
 
   function openForm(pathname: string): void {
     router.navigate({ pathname, params: { planId: plan.id } });
   }
 
+  const recordLitterButton = <Button label={t('litters.action.record')} onPress={() => openForm('/litter-edit')} />;
   switch (plan.status) {
     case 'planned':
       return <Button label={t('breeding.action.recordMating')} onPress={() => openForm('/plan-mating')} />;
     case 'mated':
+      if (isDue) return recordLitterButton;
       return (
         <>
           <Button label={t('breeding.action.confirmPregnancy')} onPress={() => statusChange.run(plan.id, 'pregnant')} />
@@ -34,7 +39,7 @@ export function PlanNextAction({ plan }: { plan: Plan }): ReactElement {
       );
     case 'pregnant':
     case 'delivered':
-      return <Button label={t('litters.action.record')} onPress={() => openForm('/litter-edit')} />;
+      return recordLitterButton;
     case 'failed':
     case 'cancelled':
       return <Button icon={Repeat} label={t('breeding.action.repeat')} onPress={startRepetition} />;
