@@ -141,3 +141,11 @@ test('litter', async ({ app, page, t, captureScreen }) => {
   await page.getByRole('button', { name: t('litters.action.export') }).click();
   await captureScreen('litter-export');
 });
+
+test('litter of an expecting dam', async ({ app, page, t, captureScreen }) => {
+  await app.openApp({ ...SAMPLE, route: '/litter-edit?damId=sample-clover' });
+  await page.getByLabel(t('litters.field.bornCount'), { exact: true }).fill('5');
+  await page.getByRole('button', { name: t('common.save') }).click();
+  await page.getByRole('alertdialog').waitFor();
+  await captureScreen('litter-plan-choice');
+});

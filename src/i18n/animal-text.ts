@@ -22,6 +22,7 @@ export function describeAge(
   if (isDeceased) return t('animals.field.isDeceased');
   const age = birthDate ? getAge(birthDate, today) : null;
   if (!age) return null;
+  if (birthDate === today) return t('litters.newborn');
   const ageText = t(`common.age.${age.unit}`, { count: age.count });
   return age.isApproximate ? t('common.age.approximate', { age: ageText }) : ageText;
 }

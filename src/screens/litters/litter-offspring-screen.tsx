@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { PairSummary } from '../../components/breeding/pair-summary';
 import { FormLoader } from '../../components/forms/form-loader';
@@ -21,11 +21,28 @@ interface AdditionValues extends OffspringValues {
   readonly offspringCount: number | null;
 }
 
+interface AddedOffspringSectionProps {
+  form: UseFormReturn<AdditionValues>;
+  litter: LitterDetail;
+  maximum: number;
+}
+
+function AddedOffspringSection({ form, litter, maximum }: AddedOffspringSectionProps): ReactElement {
+  const { t } = useLocalizer();
+  const suggestion = useOffspringSuggestion(litter);
+  const offspringCount = useWatch({ control: form.control, name: 'offspringCount' });
+
+  return (
+    <OffspringRows form={form} rowCount={clampRowCount(offspringCount, maximum)} suggestion={suggestion}>
+      <FormCountRow form={form} name="offspringCount" label={t('litters.form.offspringCount')} maximum={maximum} />
+    </OffspringRows>
+  );
+}
+
 function OffspringForm({ litter }: { litter: LitterDetail }): ReactElement {
   const localizer = useLocalizer();
   const { t } = localizer;
   const router = useRouter();
-  const suggestion = useOffspringSuggestion(litter);
   const maximum = litter.bornCount - litter.animals.length;
   const defaultValues: AdditionValues = {
     offspringCount: Math.max(litter.aliveCount - litter.animals.length, 1),
@@ -37,16 +54,13 @@ function OffspringForm({ litter }: { litter: LitterDetail }): ReactElement {
       addOffspring(services, litter.id, offspring.slice(0, clampRowCount(offspringCount, maximum))),
     onSaved: () => router.back(),
   });
-  const offspringCount = useWatch({ control: form.control, name: 'offspringCount' });
 
   return (
     <FormScreen title={t('litters.action.addOffspring')} onSave={submitForm} isSaving={isSaving}>
       <Card>
         <PairSummary pair={litter} subtitle={describeLitterCounts(localizer, litter)} />
       </Card>
-      <OffspringRows form={form} rowCount={clampRowCount(offspringCount, maximum)} suggestion={suggestion}>
-        <FormCountRow form={form} name="offspringCount" label={t('litters.form.offspringCount')} maximum={maximum} />
-      </OffspringRows>
+      <AddedOffspringSection form={form} litter={litter} maximum={maximum} />
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { PairFieldsSection } from '../../components/breeding/pair-fields-section';
@@ -8,6 +8,7 @@ import { FormSwitchRow } from '../../components/forms/form-switch-row';
 import { FormTextField } from '../../components/forms/form-text-input';
 import { type Litter, MAX_LITTER_SIZE } from '../../domain/breeding/litter';
 import type { PairFields } from '../../domain/breeding/pair';
+import type { Plan } from '../../domain/breeding/plan';
 import { useEditForm } from '../../hooks/use-edit-form';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { useToday } from '../../hooks/use-today';
@@ -18,6 +19,7 @@ import { BirthFields } from './birth-fields';
 import { clampRowCount, createBlankOffspring, type LitterFormValues } from './litter-form-values';
 import { OffspringRows } from './offspring-rows';
 import { useOffspringSuggestion } from './use-offspring-suggestion';
+import { usePlanChoice } from './use-plan-choice';
 
 /** Returns the number of living offspring that are not among the `existingCount` stored animals. */
 function countNewOffspring(
@@ -56,14 +58,15 @@ export function NewLitterForm({ planId, pairFields }: { planId: string | null; p
   const { t } = useLocalizer();
   const router = useRouter();
   const today = useToday();
+  const planIdRef = useRef(planId);
 
   async function saveLitter(services: Services, values: LitterFormValues): Promise<Litter> {
     const { existingCount } = await suggestOffspring(services, { ...values, id: null });
     const offspring = values.offspring.slice(0, countNewOffspring(values, existingCount));
-    return recordLitter(services, { ...values, planId, offspring });
+    return recordLitter(services, { ...values, planId: planIdRef.current, offspring });
   }
 
-  const { form, submitForm, isSaving } = useEditForm<LitterFormValues, Litter>({
+  const { form, submitForm, isSaving, showSaveError } = useEditForm<LitterFormValues, Litter>({
     defaultValues: {
       ...pairFields,
       birthDate: today,
@@ -79,10 +82,23 @@ export function NewLitterForm({ planId, pairFields }: { planId: string | null; p
       router.push(`/litter/${id}`);
     },
   });
+  const planChoice = usePlanChoice(submitWithPlan, showSaveError);
+
+  function submitWithPlan(plan: Plan | null): void {
+    planIdRef.current = plan?.id ?? null;
+    if (plan?.sireId) form.setValue('sireId', plan.sireId);
+    submitForm();
+  }
+
+  function requestSave(): void {
+    form.clearErrors();
+    if (planId === null) planChoice.run(form.getValues());
+    else submitForm();
+  }
 
   // A plan has already chosen the parents, so they come after the fields that are still empty.
   return (
-    <FormScreen title={t('litters.action.record')} onSave={submitForm} isSaving={isSaving}>
+    <FormScreen title={t('litters.action.record')} onSave={requestSave} isSaving={isSaving}>
       {planId === null ? <PairFieldsSection form={form} /> : null}
       <BirthFields form={form} />
       <NewOffspringSection form={form} />

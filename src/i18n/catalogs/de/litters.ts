@@ -64,6 +64,13 @@ export const litters: typeof english.litters = {
     emptyTitle: 'Noch keine Würfe oder Pläne',
     emptyMessage: 'Hier erscheinen der Wurf, aus dem dieses Tier stammt, und seine eigenen Würfe und Pläne.',
   },
+  planChoice: {
+    title: 'Ist das der Wurf von {{pair}}?',
+    message: 'Der Zuchtplan dieses Paares wartet noch auf seinen Wurf.',
+    accept: 'Diesem Zuchtplan zuordnen',
+    decline: 'Ohne Zuchtplan speichern',
+  },
+  newborn: 'Neugeboren',
 };
 
 export const littersFailures: typeof english.littersFailures = {

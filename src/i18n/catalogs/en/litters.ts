@@ -60,6 +60,13 @@ export const litters = {
     emptyTitle: 'No litters or plans yet',
     emptyMessage: 'The litter this animal was born in, and its own litters and plans, appear here.',
   },
+  planChoice: {
+    title: 'Is this the litter of {{pair}}?',
+    message: 'This pair’s breeding plan is still waiting for its litter.',
+    accept: 'Add to this plan',
+    decline: 'Keep separate',
+  },
+  newborn: 'Newborn',
 };
 
 export const littersFailures = {

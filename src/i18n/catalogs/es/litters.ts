@@ -62,6 +62,13 @@ export const litters: typeof english.litters = {
     emptyTitle: 'Aún no hay camadas ni planes',
     emptyMessage: 'Aquí aparecen la camada en que nació este animal y sus propias camadas y planes.',
   },
+  planChoice: {
+    title: '¿Es la camada de {{pair}}?',
+    message: 'El plan de cría de esta pareja sigue esperando su camada.',
+    accept: 'Añadir a este plan',
+    decline: 'Guardar aparte',
+  },
+  newborn: 'Recién nacido',
 };
 
 export const littersFailures: typeof english.littersFailures = {

@@ -63,6 +63,13 @@ export const litters: typeof english.litters = {
     emptyTitle: 'Aucune portée ni aucun projet',
     emptyMessage: 'La portée d’origine de cet animal, ses propres portées et ses projets s’affichent ici.',
   },
+  planChoice: {
+    title: 'Est-ce la portée de {{pair}} ?',
+    message: 'Le projet d’élevage de ce couple attend encore sa portée.',
+    accept: 'Rattacher à ce projet',
+    decline: 'Enregistrer à part',
+  },
+  newborn: 'Nouveau-né',
 };
 
 export const littersFailures: typeof english.littersFailures = {

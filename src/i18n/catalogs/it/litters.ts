@@ -63,6 +63,13 @@ export const litters: typeof english.litters = {
     emptyTitle: 'Ancora nessuna cucciolata o piano',
     emptyMessage: 'Qui compaiono la cucciolata d’origine di questo animale, le sue cucciolate e i suoi piani.',
   },
+  planChoice: {
+    title: 'È la cucciolata di {{pair}}?',
+    message: 'Il piano di accoppiamento di questa coppia aspetta ancora la sua cucciolata.',
+    accept: 'Aggiungi a questo piano',
+    decline: 'Salva a parte',
+  },
+  newborn: 'Neonato',
 };
 
 export const littersFailures: typeof english.littersFailures = {

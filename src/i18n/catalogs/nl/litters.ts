@@ -60,6 +60,13 @@ export const litters: typeof english.litters = {
     emptyTitle: 'Nog geen nesten of plannen',
     emptyMessage: 'Hier staan het nest waarin dit dier is geboren en zijn eigen nesten en plannen.',
   },
+  planChoice: {
+    title: 'Is dit het nest van {{pair}}?',
+    message: 'Het fokplan van dit koppel wacht nog op zijn nest.',
+    accept: 'Aan dit fokplan toevoegen',
+    decline: 'Apart opslaan',
+  },
+  newborn: 'Pasgeboren',
 };
 
 export const littersFailures: typeof english.littersFailures = {

@@ -61,6 +61,13 @@ export const litters: typeof english.litters = {
     emptyTitle: 'Nenhuma ninhada ou plano ainda',
     emptyMessage: 'Aqui aparecem a ninhada em que este animal nasceu e suas próprias ninhadas e planos.',
   },
+  planChoice: {
+    title: 'Esta é a ninhada de {{pair}}?',
+    message: 'O plano de acasalamento deste casal ainda espera a ninhada.',
+    accept: 'Adicionar a este plano',
+    decline: 'Salvar à parte',
+  },
+  newborn: 'Recém-nascido',
 };
 
 export const littersFailures: typeof english.littersFailures = {
