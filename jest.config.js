@@ -47,6 +47,7 @@ const nodeProject = {
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/device/'],
   transform: createTransform('ios'),
+  setupFilesAfterEnv: ['<rootDir>/test/setup-console.js'],
 };
 
 module.exports = {

@@ -3,9 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../ui/text';
 import { spacing } from '../ui/tokens';
+import { useAnnouncement } from '../ui/use-announcement';
+
+interface HeroHeadingProps {
+  title: string;
+  message: string;
+  /** Set for the result of an action, which a screen reader must speak. */
+  isAnnounced?: boolean;
+}
 
 /** The centred title below a screen's illustration. */
-export function HeroHeading({ title, message }: { title: string; message: string }): ReactElement {
+export function HeroHeading({ title, message, isAnnounced = false }: HeroHeadingProps): ReactElement {
+  useAnnouncement(isAnnounced && title, isAnnounced && message);
   return (
     <View style={styles.heading}>
       <Text role="heading" variant="display" style={[styles.text, styles.title]}>

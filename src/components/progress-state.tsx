@@ -5,6 +5,7 @@ import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import type { IconComponent } from '../ui/icon';
 import { ProgressBar } from '../ui/progress-bar';
+import { useAnnouncement } from '../ui/use-announcement';
 
 interface ProgressStateProps {
   icon: IconComponent;
@@ -17,6 +18,7 @@ interface ProgressStateProps {
 /** The content of a screen while its `useLongOperation` is pending. */
 export function ProgressState({ progress, onCancel, ...stateProps }: ProgressStateProps): ReactElement {
   const { t } = useLocalizer();
+  useAnnouncement(stateProps.title);
   return (
     <EmptyState {...stateProps}>
       <ProgressBar progress={progress} label={stateProps.title} />

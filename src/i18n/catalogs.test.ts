@@ -9,7 +9,10 @@ function listMessages(node, prefix = '') {
 
 function getPlaceholdersByKey(language) {
   return Object.fromEntries(
-    listMessages(CATALOGS[language]).map(([key, message]) => [key, new Set(message.match(/{{.*?}}/g))]),
+    listMessages(CATALOGS[language]).map(([key, message]) => [
+      key,
+      new Set(message.replaceAll(', withDe', '').match(/{{.*?}}/g)),
+    ]),
   );
 }
 

@@ -5,6 +5,7 @@ import type { IconComponent } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
 import { spacing, type Tone } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -17,6 +18,9 @@ interface EmptyStateProps {
 
 /** Centred in the available space, and scrollable when it does not fit. */
 export function EmptyState({ icon, tone, title, message, children }: EmptyStateProps): ReactElement {
+  const isError = tone === 'warning' || tone === 'danger';
+  useAnnouncement(isError && title, isError && message);
+
   return (
     <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <IconTile icon={icon} tone={tone} size={96} />

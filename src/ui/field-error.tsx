@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { spacing, typography } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 interface FieldErrorProps {
   message?: string;
@@ -12,9 +13,10 @@ interface FieldErrorProps {
 
 export function FieldError({ message }: FieldErrorProps): ReactElement | null {
   const { fontScale } = useWindowDimensions();
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
+    <View accessible role="alert" style={styles.error}>
       <View style={[styles.icon, { height: typography.caption.lineHeight * fontScale }]}>
         <Icon icon={CircleAlert} size={16} color="danger" />
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { radii, spacing, type Tone, toneColorNames } from './tokens';
+import { useAnnouncement } from './use-announcement';
 import { useColors } from './use-colors';
 
 interface NoticeProps {
@@ -11,16 +12,26 @@ interface NoticeProps {
   icon?: IconComponent;
   title?: string;
   message: string;
+  /** Set for the result of an action, which a screen reader must speak. True by default for the `danger` tone. */
+  isAnnounced?: boolean;
   /** Actions below the message. */
   children?: ReactNode;
 }
 
-export function Notice({ tone = 'neutral', icon, title, message, children }: NoticeProps): ReactElement {
+export function Notice({
+  tone = 'neutral',
+  icon,
+  title,
+  message,
+  isAnnounced = tone === 'danger',
+  children,
+}: NoticeProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = toneColorNames[tone];
+  useAnnouncement(isAnnounced && title, isAnnounced && message);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <View accessible role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.summary}>
+      <View accessible role={tone === 'danger' ? 'alert' : undefined} style={styles.summary}>
         {icon ? <Icon icon={icon} color={foreground} /> : null}
         <View style={styles.texts}>
           {title ? (

@@ -47,7 +47,7 @@ function SpreadsheetExport({ tree, filter }: { tree: TreeSummary; filter: Animal
           />
         </RowGroup>
         <Section title={t('transfer.spreadsheet.fileType')}>
-          <RowGroup role="radiogroup">
+          <RowGroup role="radiogroup" aria-label={t('transfer.spreadsheet.fileType')}>
             {SPREADSHEET_FILE_TYPES.map((option) => (
               <OptionRow
                 key={option}
