@@ -58,7 +58,7 @@ test('inbreeding', async ({ app, page, t, captureScreen }) => {
 
   await insertColony(app);
   await app.pushRoute('/litter-inbreeding?sireId=colony-110&damId=colony-111');
-  await getButton(page, t('genetics.showMore')).waitFor();
+  await getButton(page, t('common.showMore')).waitFor();
   await captureScreen('inbreeding-litter');
   await getText(page, t('genetics.detail.clubFootnote')).scrollIntoViewIfNeeded();
   await captureScreen('inbreeding-litter-figures');

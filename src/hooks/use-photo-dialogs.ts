@@ -27,7 +27,7 @@ export function usePhotoDialogs(): PhotoDialogs {
       message: describeError(localizer, error),
       buttons: [
         { label: t('common.cancel'), choice: false, style: 'cancel' },
-        { label: t('photos.openSettings'), choice: true },
+        { label: t('common.openSettings'), choice: true },
       ],
     });
     if (isAccepted) await appEnvironment.openSystemSettings();

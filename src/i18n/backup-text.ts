@@ -24,7 +24,7 @@ export function formatFileSize({ t }: Localizer, byteCount: number): string {
 }
 
 export function describeRecordCounts({ t }: Localizer, { animals = 0, photos = 0 }: RecordCounts): string {
-  return joinDetails([t('backup.animalCount', { count: animals }), t('backup.photoCount', { count: photos })]);
+  return joinDetails([t('animals.count', { count: animals }), t('photos.count', { count: photos })]);
 }
 
 /** Returns null for an error that has no title of its own. */

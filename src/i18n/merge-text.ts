@@ -58,7 +58,7 @@ export function formatAttributeValue(localizer: Localizer, { attribute }: Compar
 
 /** Returns "Label: value". */
 export function describeAttribute(localizer: Localizer, comparison: Comparison, record: DescribedRecord): string {
-  return localizer.t('merge.labelledValue', {
+  return localizer.t('common.labelledValue', {
     label: getAttributeLabel(localizer, comparison),
     value: formatAttributeValue(localizer, comparison, record),
   });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile, type IconTileProps } from '../../ui/icon-tile';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 interface StatusHeadingProps extends Pick<IconTileProps, 'icon' | 'tone'> {
   title: string;
@@ -11,6 +12,7 @@ interface StatusHeadingProps extends Pick<IconTileProps, 'icon' | 'tone'> {
 }
 
 export function StatusHeading({ icon, tone, title, message }: StatusHeadingProps): ReactElement {
+  useAnnouncement(title);
   return (
     <View style={styles.heading}>
       <IconTile icon={icon} tone={tone} size={72} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocalizer } from '../../hooks/use-localizer';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -12,6 +13,7 @@ interface Statistic {
 }
 
 export function StatisticTiles({ statistics }: { statistics: readonly Statistic[] }): ReactElement {
+  const { t } = useLocalizer();
   const isStacked = useIsLargeText();
   return (
     <View style={[styles.tiles, !isStacked && styles.row]}>
@@ -19,7 +21,7 @@ export function StatisticTiles({ statistics }: { statistics: readonly Statistic[
         <Card
           key={label}
           accessible
-          aria-label={`${label}: ${value}`}
+          aria-label={t('common.labelledValue', { label, value })}
           style={isStacked ? styles.wideTile : styles.tile}
         >
           <Text variant="title">{value}</Text>

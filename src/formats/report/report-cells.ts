@@ -74,7 +74,7 @@ export function createNotesCell(animal: ReportAnimal, context: ReportContext): P
 
   function describePrivateText(column: PrivateColumn, labelKey: MessageKey, text: string | null): string {
     if (!text || !privateColumns.includes(column)) return '';
-    return t('report.labelledValue', { label: t(labelKey), value: truncateText(text) });
+    return t('common.labelledValue', { label: t(labelKey), value: truncateText(text) });
   }
 
   const texts = [

@@ -47,7 +47,7 @@ export function OffspringSection({ parentId }: { parentId: string }): ReactEleme
               {animals.length < totalCount ? (
                 <Button
                   variant="plain"
-                  label={t('animals.detail.showMoreOffspring')}
+                  label={t('common.showMore')}
                   onPress={() => setRowLimit(rowLimit + ROWS_PER_STEP)}
                 />
               ) : null}

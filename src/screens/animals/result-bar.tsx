@@ -9,6 +9,7 @@ import { describeFilter } from '../../i18n/filter-text';
 import { MAX_HEADER_FONT_SCALE, Text } from '../../ui/text';
 import { sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 interface ResultBarProps {
   filter: AnimalFilter;
@@ -28,11 +29,11 @@ export const ResultBar = memo(function ResultBar({ filter, totalCount, onReset }
     options && describeFilter(localizer, { ...filter, searchText: '' }, options),
     sortOrder !== 'name' && t(`list.sortHint.${sortOrder}`),
   ]);
+  useAnnouncement(summary);
 
   return (
     <View style={styles.bar}>
       <Text
-        aria-live="polite"
         variant="captionMedium"
         color="textMuted"
         numberOfLines={2}

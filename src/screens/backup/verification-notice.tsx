@@ -14,7 +14,9 @@ export function VerificationNotice({ result }: { result: VerificationResult }): 
   const { t } = localizer;
   if (result === 'intact') {
     const title = t('backup.verify.intactTitle');
-    return <Notice tone="primary" icon={ShieldCheck} title={title} message={t('backup.verify.intactMessage')} />;
+    return (
+      <Notice isAnnounced tone="primary" icon={ShieldCheck} title={title} message={t('backup.verify.intactMessage')} />
+    );
   }
   const title = getBackupErrorTitle(localizer, result) ?? t('common.error.actionTitle');
   return <Notice tone="danger" icon={TriangleAlert} title={title} message={describeError(localizer, result)} />;

@@ -47,6 +47,7 @@ export function ReminderSwitch({ value, onValueChange }: ReminderSwitchProps): R
       </RowGroup>
       {isBlocked ? (
         <Notice
+          isAnnounced
           tone="warning"
           icon={BellOff}
           title={t('breeding.reminders.blockedTitle')}

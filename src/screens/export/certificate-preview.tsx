@@ -16,6 +16,7 @@ export function CertificatePreview({ pedigree, page }: PreparedCertificate): Rea
   if (!page) {
     return (
       <Notice
+        isAnnounced
         tone="warning"
         icon={TriangleAlert}
         title={t('certificate.export.overflowTitle')}

@@ -17,7 +17,9 @@ export function ReportPagePreview({ preview }: { preview: ReportPreview }): Reac
   const localizer = useLocalizer();
   const { t } = localizer;
   if (preview.failure) {
-    return <Notice tone="warning" icon={TriangleAlert} message={describeFailure(localizer, preview.failure)} />;
+    return (
+      <Notice isAnnounced tone="warning" icon={TriangleAlert} message={describeFailure(localizer, preview.failure)} />
+    );
   }
   const { firstPage, hasThumbnails } = preview;
   return (

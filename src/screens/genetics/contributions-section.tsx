@@ -68,9 +68,7 @@ export function ContributionsSection({
         {rows.map((contribution) => (
           <ContributionRow key={contribution.ancestor.id} {...contribution} totalCoefficient={totalCoefficient} />
         ))}
-        {rows.length < totalCount ? (
-          <Button variant="plain" label={t('genetics.showMore')} onPress={onShowMore} />
-        ) : null}
+        {rows.length < totalCount ? <Button variant="plain" label={t('common.showMore')} onPress={onShowMore} /> : null}
       </RowGroup>
     </Section>
   );

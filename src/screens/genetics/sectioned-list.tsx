@@ -60,7 +60,7 @@ export function SectionedList<Key extends string | number, Row>({
       case 'more':
         return (
           <GroupedItem isFirst={false} isLast>
-            <Button variant="plain" label={t('genetics.showMore')} onPress={() => onShowMore(item.section.key)} />
+            <Button variant="plain" label={t('common.showMore')} onPress={() => onShowMore(item.section.key)} />
           </GroupedItem>
         );
     }

@@ -35,7 +35,7 @@ export function ColumnRow({ column, target, fieldLabel, onPress }: ColumnRowProp
   return (
     <Touchable
       feedback="highlight"
-      aria-label={`${column.label}: ${targetName}`}
+      aria-label={t('common.labelledValue', { label: column.label, value: targetName })}
       accessibilityHint={samples}
       onPress={onPress}
       style={rowStyles.row}

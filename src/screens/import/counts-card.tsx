@@ -11,12 +11,13 @@ import { useColors } from '../../ui/use-colors';
 
 function CountTile({ label, count, tone }: { label: string; count: number; tone: Tone }): ReactElement {
   const colors = useColors();
-  const countText = useLocalizer().formatNumber(count);
+  const { t, formatNumber } = useLocalizer();
+  const countText = formatNumber(count);
   const { foreground, background } = toneColorNames[count === 0 ? 'neutral' : tone];
   return (
     <View
       accessible
-      aria-label={`${label}: ${countText}`}
+      aria-label={t('common.labelledValue', { label, value: countText })}
       style={[styles.tile, { backgroundColor: colors[background] }]}
     >
       <Text variant="title" color={foreground}>

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { ColumnsSection } from './columns-section';
 import { QuestionField } from './question-field';
 import type { ImportForm } from './use-import-form';
@@ -35,12 +36,13 @@ export function MappingStep({ form, isBusy, onPreview, children }: MappingStepPr
   const { t } = localizer;
   const missingInput = describeMissingInput(localizer, form);
   const lacksTreeName = form.destination.treeId === null && form.destination.newTreeName.trim() === '';
+  useAnnouncement(missingInput);
   useDiscardGuard(form.hasChanges);
 
   const footer = (
     <>
       {missingInput ? (
-        <Text aria-live="polite" variant="captionMedium" color="warning" style={styles.missingInput}>
+        <Text variant="captionMedium" color="warning" style={styles.missingInput}>
           {missingInput}
         </Text>
       ) : null}

@@ -29,7 +29,7 @@ export function ResultStep({ result }: { result: ImportResult }): ReactElement {
         <View style={styles.icon}>
           <IconTile icon={Check} size={96} />
         </View>
-        <HeroHeading title={t('importing.result.title')} message={message} />
+        <HeroHeading isAnnounced title={t('importing.result.title')} message={message} />
         <CountsCard newCount={newCount} matchedCount={matchedCount} warnings={warnings} />
         <DuplicatesLink treeId={treeId} />
         <WarningsSection

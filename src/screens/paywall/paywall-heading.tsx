@@ -17,7 +17,8 @@ function describeLimit(t: Translate, limitKind: LimitKind, animalCount: number):
 export function PaywallHeading({ limitKind }: { limitKind: LimitKind | null }): ReactElement {
   const { t } = useLocalizer();
   const { isPremium, trees } = useAppState();
-  if (isPremium) return <HeroHeading title={t('paywall.active.title')} message={t('paywall.active.message')} />;
+  if (isPremium)
+    return <HeroHeading isAnnounced title={t('paywall.active.title')} message={t('paywall.active.message')} />;
 
   const limitLines = limitKind ? [describeLimit(t, limitKind, countAllAnimals(trees))] : [];
   return <HeroHeading title={t('paywall.title')} message={[...limitLines, t('paywall.subtitle')].join('\n')} />;

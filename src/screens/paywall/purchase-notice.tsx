@@ -5,8 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { useLocalizer } from '../../hooks/use-localizer';
 import { Button } from '../../ui/button';
@@ -28,10 +27,8 @@ export function PurchaseNotice({ status, action }: UnsuccessfulAttempt): ReactEl
   const { t } = useLocalizer();
   const router = useRouter();
   const title = t(`paywall.result.${status}.title`);
-  // VoiceOver has no live regions.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
-    <Notice {...APPEARANCE_BY_STATUS[status]} title={title} message={t(`paywall.result.${status}.message`)}>
+    <Notice isAnnounced {...APPEARANCE_BY_STATUS[status]} title={title} message={t(`paywall.result.${status}.message`)}>
       {action === 'restore' && status !== 'unreachable' ? (
         <Button label={t('paywall.recoveryCode.enter')} icon={KeyRound} onPress={() => router.push('/recovery-code')} />
       ) : null}

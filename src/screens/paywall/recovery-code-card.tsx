@@ -11,6 +11,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 export function RecoveryCodeCard(): ReactElement | null {
   const { t } = useLocalizer();
@@ -18,6 +19,8 @@ export function RecoveryCodeCard(): ReactElement | null {
   const [isCopied, setIsCopied] = useState(false);
   const recoveryCode = useRecoveryCode();
   if (!recoveryCode) return null;
+
+  useAnnouncement(isCopied && t('paywall.recoveryCode.copied'));
 
   return (
     <Card>

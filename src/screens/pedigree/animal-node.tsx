@@ -8,6 +8,7 @@ import type { NodeLayout } from '../../domain/pedigree/chart-layout';
 import { countOccurrences, isRepeatOrigin, type Pedigree } from '../../domain/pedigree/pedigree';
 import { ROOT_POSITION } from '../../domain/pedigree/pedigree-positions';
 import { useLocalizer } from '../../hooks/use-localizer';
+import { joinDetails } from '../../i18n/animal-text';
 import { Text } from '../../ui/text';
 import { radii, sizes, spacing } from '../../ui/tokens';
 import { useColors } from '../../ui/use-colors';
@@ -31,6 +32,7 @@ export function AnimalNode({ layout, animal, pedigree, onPress }: AnimalNodeProp
   const isRoot = position === ROOT_POSITION;
   const occurrenceCount = countOccurrences(pedigree, animal.id);
   const isRepeated = occurrenceCount > 1;
+  const birthYear = animal.birthDate?.slice(0, 'YYYY'.length);
   const hasAccent = isRoot || isRepeatOrigin(pedigree, position);
   const accentStyle = { borderWidth: 2 * sizes.border, borderColor: isRoot ? colors.primary : colors.warning };
 
@@ -38,6 +40,7 @@ export function AnimalNode({ layout, animal, pedigree, onPress }: AnimalNodeProp
     <ChartButton
       frame={frame}
       label={getNodeLabel(t, position, animal.name)}
+      details={joinDetails([animal.sex !== 'unknown' && t(`animals.sex.${animal.sex}`), birthYear])}
       hint={isRepeated ? t('pedigree.node.repeatHint', { occurrenceCount }) : undefined}
       backgroundColor="surface"
       onPress={onPress}
@@ -59,9 +62,9 @@ export function AnimalNode({ layout, animal, pedigree, onPress }: AnimalNodeProp
           </Text>
           <View style={styles.row}>
             <SexIcon sex={animal.sex} size={13} />
-            {animal.birthDate ? (
+            {birthYear ? (
               <Text variant="caption" color="textMuted" allowFontScaling={false}>
-                {animal.birthDate.slice(0, 'YYYY'.length)}
+                {birthYear}
               </Text>
             ) : null}
             {isRepeated ? (

@@ -10,6 +10,8 @@ import { useColors } from '../../ui/use-colors';
 interface ChartButtonProps {
   frame: Frame;
   label: string;
+  /** What the button shows besides `label`. A screen reader speaks it even if hints are off. */
+  details?: string;
   hint?: string;
   backgroundColor: ColorName;
   onPress: () => void;
@@ -23,6 +25,7 @@ interface ChartButtonProps {
 export function ChartButton({
   frame,
   label,
+  details,
   hint,
   backgroundColor,
   onPress,
@@ -36,6 +39,7 @@ export function ChartButton({
       accessible
       accessibilityRole="button"
       accessibilityLabel={label}
+      accessibilityValue={{ text: details }}
       accessibilityHint={hint}
       rippleColor={colors.border}
       onActiveStateChange={(isActive) => isPressed.set(isActive)}

@@ -21,7 +21,7 @@ export function describeRelation(t: Translate, position: PedigreePosition): stri
 /** Returns what a screen reader says for the node at `position`: "Sire’s dam: Juniper". */
 export function getNodeLabel(t: Translate, position: PedigreePosition, name: string): string {
   if (position === ROOT_POSITION) return name;
-  return t('pedigree.node.label', { relation: describeRelation(t, position), name });
+  return t('common.labelledValue', { label: describeRelation(t, position), value: name });
 }
 
 /** Names `slot` after its child: "Dam of Barley". */

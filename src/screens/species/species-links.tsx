@@ -24,7 +24,7 @@ export function SpeciesLinks({ speciesId }: { speciesId: string }): ReactElement
       />
       <ListRow
         leading={<Icon icon={Flag} color="primary" />}
-        title={t('species.milestones')}
+        title={t('breeding.milestones.title')}
         subtitle={t('species.milestonesHint')}
         onPress={() => router.navigate(`/milestones/${speciesId}`)}
       />

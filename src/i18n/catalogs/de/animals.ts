@@ -42,7 +42,6 @@ export const animals: typeof english.animals = {
     exportPdf: 'PDF-Export',
     details: 'Details',
     offspring: 'Nachkommen',
-    showMoreOffspring: 'Mehr anzeigen',
     addParent: {
       sire: 'Vater ergänzen',
       dam: 'Mutter ergänzen',
@@ -74,8 +73,8 @@ export const animals: typeof english.animals = {
     newTitle: 'Neues Tier',
     editTitle: 'Tier bearbeiten',
     moreDetails: 'Weitere Angaben',
-    externalHint: 'Ein Vorfahr oder Decktier aus fremdem Bestand',
-    notesPlaceholder: 'Privat. Erscheint nie auf Urkunden.',
+    externalHint: 'Ein Ahne oder ein Decktier aus fremdem Bestand',
+    notesPlaceholder: 'Privat. Erscheint nie auf Ahnentafeln.',
     chooseParent: {
       sire: 'Vater wählen oder anlegen',
       dam: 'Mutter wählen oder anlegen',
@@ -98,7 +97,7 @@ export const animalsFailures: typeof english.animalsFailures = {
   deathBeforeBirth: 'Darf nicht vor der Geburt liegen ({{birthDate, date}}).',
   ownParent: '{{childName}} kann nicht von sich selbst abstammen.',
   sameSireAndDam: '{{parentName}} kann nicht Vater und Mutter zugleich sein.',
-  parentageCycle: '{{parentName}} stammt von {{childName}} ab. So entstünde ein Kreis in der Ahnentafel.',
+  parentageCycle: '{{parentName}} stammt von {{childName}} ab. Ein Tier kann nicht sein eigener Ahne sein.',
   femaleSire: '{{parentName}} kann nicht weiblich und zugleich Vater von {{childName}} sein.',
   maleDam: '{{parentName}} kann nicht männlich und zugleich Mutter von {{childName}} sein.',
   parentSpeciesDiffers: '{{childName}} und das Elterntier {{parentName}} müssen zur selben Tierart gehören.',

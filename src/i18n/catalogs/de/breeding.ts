@@ -44,8 +44,8 @@ export const breeding: typeof english.breeding = {
     overdueDays_other: '{{count, number}} Tage überfällig',
   },
   countdown: {
-    remaining_one: 'Tag noch',
-    remaining_other: 'Tage noch',
+    remaining_one: 'Tag übrig',
+    remaining_other: 'Tage übrig',
     overdue_one: 'Tag überfällig',
     overdue_other: 'Tage überfällig',
     day: 'Tag {{elapsedDays, number}} von {{gestationDays, number}}',

@@ -47,7 +47,7 @@ export const certificate: typeof english.certificate = {
       'Ein Zuchtbuchamt kann eine lückenhafte Ahnentafel ablehnen. Tippe auf ein Tier, um sie zu ergänzen.',
     missingFields: 'Fehlt: {{labels}}',
     showAllIncomplete: 'Alle {{total, number}} anzeigen',
-    coiUnknown: 'Hier ist dafür zu wenig bekannt',
+    coiUnknown: 'Zu wenig bekannt, um den IK zu drucken',
   },
   profile: {
     title: 'Züchter-Profil',

@@ -1,7 +1,6 @@
 import type * as english from '../en/common';
 
 export const common: typeof english.common = {
-  add: 'Hinzufügen',
   back: 'Zurück',
   cancel: 'Abbrechen',
   close: 'Schließen',
@@ -69,6 +68,9 @@ export const common: typeof english.common = {
     action: 'Zu den Stammbäumen',
   },
   next: 'Weiter',
+  showMore: 'Mehr anzeigen',
+  openSettings: 'Einstellungen öffnen',
+  labelledValue: '{{label}}: {{value}}',
 };
 
 export const commonFailures: typeof english.commonFailures = {

@@ -16,7 +16,7 @@ export const customFields: typeof english.customFields = {
   emptyMessage: 'Ein neues Feld erscheint bei jedem Tier dieser Tierart.',
   onCertificate: 'Auf der Ahnentafel',
   notRecorded: 'Nicht erfasst',
-  startersTitle: 'Mit einem Tipp hinzufügen',
+  startersTitle: 'Zum Hinzufügen tippen',
   starters: {
     chipId: 'Chipnummer',
     earNumber: 'Ohrnummer',
@@ -59,7 +59,7 @@ export const customFields: typeof english.customFields = {
     addChoice: 'Option hinzufügen',
     certificate: 'Ahnentafel',
     showOnCertificate: 'Dieses Feld drucken',
-    certificateHint: 'Wird für das Tier und drei Generationen seiner Vorfahren gedruckt.',
+    certificateHint: 'Wird für das Tier und drei Generationen seiner Ahnen gedruckt.',
   },
   discard: {
     title_one: '{{count, number}} Wert verwerfen?',

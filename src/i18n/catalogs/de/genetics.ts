@@ -17,7 +17,6 @@ export const genetics: typeof english.genetics = {
   },
   completeness:
     '{{knownCount, number}} von {{totalCount, number}} Ahnen in {{generationCount, number}} Generationen bekannt',
-  showMore: 'Mehr anzeigen',
   bothSides: '{{name}} steht auf beiden Seiten',
   noCommonAncestor: 'Kein gemeinsamer Ahne bekannt',
   trialPedigree: 'Test-Ahnentafel',
@@ -36,7 +35,7 @@ export const genetics: typeof english.genetics = {
       above: 'Mehr als bei einer Verpaarung von {{relatives}}.',
       unrelated: 'Vater und Mutter haben keinen erfassten gemeinsamen Ahnen.',
       unknown:
-        'Eine Zahl würde beruhigen, aber nichts aussagen. Erfasse beide Eltern und auf jeder Seite mindestens einen Großelternteil.',
+        'Eine Zahl würde beruhigen, aber nichts aussagen. Erfasse beide Eltern und auf jeder Seite mindestens ein Großelternteil.',
     },
     relatives: {
       secondCousins: 'Cousin und Cousine zweiten Grades',
@@ -85,7 +84,7 @@ export const genetics: typeof english.genetics = {
     empty: {
       title: 'Noch keine möglichen Partner',
       message:
-        'Füge ein lebendes Tier des anderen Geschlechts und derselben Art hinzu. Es darf auch ein fremdes Tier sein.',
+        'Füge ein lebendes Tier des anderen Geschlechts und derselben Tierart hinzu. Es darf auch ein fremdes Tier sein.',
     },
     noMatches: {
       message: 'Kein möglicher Partner passt zu dieser Suche und diesen Filtern.',
@@ -148,5 +147,3 @@ export const genetics: typeof english.genetics = {
     emptyMessage: 'Erfasse einen Wurf oder wähle {{name}} als Elternteil eines anderen Tieres.',
   },
 };
-
-export const geneticsFailures: typeof english.geneticsFailures = {};

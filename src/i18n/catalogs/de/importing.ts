@@ -25,7 +25,7 @@ export const importing: typeof english.importing = {
     },
     breeder: {
       title: 'Ahnendatei vom Züchter',
-      description: 'Vorhandene Vorfahren werden erkannt',
+      description: 'Vorhandene Ahnen werden erkannt',
     },
     limits:
       'CSV: bis {{csvRowCount, number}} Zeilen und {{csvMegabytes, number}} MB.\nxlsx: bis {{xlsxRowCount, number}} Zeilen und {{xlsxMegabytes, number}} MB.',
@@ -96,9 +96,9 @@ export const importing: typeof english.importing = {
     skippedRows: 'Weggelassene Zeilen',
     limitTitle: 'Dieser Import erfordert Premium',
     limit: {
-      animals: 'Die Gratisversion fasst {{limit, number}} Tiere. Ohne Upgrade wird nichts gespeichert.',
+      animals: 'Die Gratisversion erlaubt {{limit, number}} Tiere. Ohne Premium wird nichts gespeichert.',
       trees:
-        'Die Gratisversion fasst {{limit, number}} Stammbaum. Du kannst auch zurückgehen und in den vorhandenen importieren.',
+        'Die Gratisversion erlaubt {{limit, number}} Stammbaum. Du kannst auch zurückgehen und in den vorhandenen importieren.',
     },
     import_one: '{{count, number}} Tier importieren',
     import_other: '{{count, number}} Tiere importieren',
@@ -118,13 +118,13 @@ export const importing: typeof english.importing = {
     inFile: 'In der Datei',
   },
   warning: {
-    ownParent: 'Ist als eigenes Elternteil eingetragen. {{field}} wird nicht verknüpft.',
-    cycle: 'Wäre sein eigener Vorfahr, im Kreis mit {{others}}. {{field}} wird nicht verknüpft.',
-    sameParents: 'Hat {{others}} als Vater und als Mutter. {{field}} wird nicht verknüpft.',
-    speciesMismatch: 'Gehört zu einer anderen Tierart als das Elternteil {{others}}. {{field}} wird nicht verknüpft.',
-    ambiguousParent: '„{{value}}“ passt auf mehrere Tiere: {{others}}. {{field}} wird nicht verknüpft.',
+    ownParent: 'Ist als eigenes Elternteil eingetragen. Das Feld {{field}} bleibt leer.',
+    cycle: 'Würde über {{others}} von sich selbst abstammen. Das Feld {{field}} bleibt leer.',
+    sameParents: 'Hat {{others}} als Vater und als Mutter. Das Feld {{field}} bleibt leer.',
+    speciesMismatch: 'Gehört zu einer anderen Tierart als das Elternteil {{others}}. Das Feld {{field}} bleibt leer.',
+    ambiguousParent: '„{{value}}“ passt auf mehrere Tiere: {{others}}. Das Feld {{field}} bleibt leer.',
     storedConflict:
-      'Das gespeicherte Geschlecht oder Geburtsdatum schließt {{others}} als Elternteil aus. {{field}} wird nicht verknüpft.',
+      'Das gespeicherte Geschlecht oder Geburtsdatum schließt {{others}} als Elternteil aus. Das Feld {{field}} bleibt leer.',
     femaleSire: 'Ist weiblich, aber auch Vater von {{others}}. Das Geschlecht bleibt unbekannt.',
     maleDam: 'Ist männlich, aber auch Mutter von {{others}}. Das Geschlecht bleibt unbekannt.',
     parentNotOlder: 'Ist nicht älter als der Nachwuchs {{others}}. Das Geburtsdatum ({{value}}) bleibt leer.',

@@ -56,5 +56,3 @@ export const list: typeof english.list = {
   },
   menu: 'Auswählen oder exportieren',
 };
-
-export const listFailures: typeof english.listFailures = {};

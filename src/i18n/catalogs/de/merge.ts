@@ -4,7 +4,7 @@ export const merge: typeof english.merge = {
   duplicates: {
     action: 'Dubletten finden',
     title: 'Mögliche Dubletten',
-    hint: 'Ein doppelt erfasster Vorfahr verdeckt Inzucht.',
+    hint: 'Ein doppelt erfasster Ahne verdeckt Inzucht.',
     reason: {
       registrationNo: 'Gleiche Zuchtbuch-Nr.',
       name: 'Gleicher Name',
@@ -25,7 +25,6 @@ export const merge: typeof english.merge = {
   agreements: 'Ohne Widerspruch',
   carriedOver: 'Nachkommen, Fotos, Tags, Notizen, Zuchtpläne und Würfe beider Tiere bleiben erhalten.',
   confirmTitle: 'Beide Einträge zusammenführen?',
-  labelledValue: '{{label}}: {{value}}',
   noteHeading: 'Aus einer am {{mergeDate, date}} zusammengeführten Dublette:',
 };
 

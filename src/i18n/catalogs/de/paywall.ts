@@ -14,7 +14,7 @@ export const paywall: typeof english.paywall = {
   benefit: {
     animals: {
       title: 'Unbegrenzt viele Tiere',
-      description: 'Jeder Wurf und jeder Vorfahre',
+      description: 'Jeder Wurf und jeder Ahne',
     },
     trees: {
       title: 'Mehrere Stammbäume',

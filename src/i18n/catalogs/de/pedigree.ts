@@ -7,10 +7,9 @@ export const pedigree: typeof english.pedigree = {
   emptyHint: 'Ahnentafel abschreiben? Tippe auf + und gib die Namen ein.',
   fit: 'Ganze Ahnentafel zeigen',
   node: {
-    label: '{{relation}}: {{name}}',
     repeatBadge: '{{occurrenceCount, number}}×',
     repeatHint: 'Kommt {{occurrenceCount, number}}-mal in dieser Ahnentafel vor',
-    addHint: 'Fügt diesen Vorfahren hinzu',
+    addHint: 'Fügt diesen Ahnen hinzu',
     continue: 'Ahnentafel ab {{name}} fortsetzen',
   },
   relation: {

@@ -2,7 +2,6 @@ import type * as english from '../en/photos';
 
 export const photos: typeof english.photos = {
   deniedTitle: 'Berechtigung nötig',
-  openSettings: 'Einstellungen öffnen',
   add: 'Fotos hinzufügen',
   sources: {
     camera: 'Foto aufnehmen',
@@ -18,14 +17,14 @@ export const photos: typeof english.photos = {
   primary: 'Hauptfoto',
   openPrimary: 'Foto von {{name}} ansehen',
   setPrimary: 'Als Hauptfoto',
-  saving: 'Fotos werden gespeichert…',
+  saving: 'Fotos werden gespeichert …',
   unreadableTitle_one: '{{count, number}} Bild war nicht lesbar',
   unreadableTitle_other: '{{count, number}} Bilder waren nicht lesbar',
   unreadableMessage: 'Der Rest deiner Auswahl wurde hinzugefügt.',
   deletion: {
     action: 'Foto löschen',
     title: 'Dieses Foto löschen?',
-    message: 'Das lässt sich nicht rückgängig machen. Die Fotomediathek des Telefons bleibt unverändert.',
+    message: 'Das lässt sich nicht rückgängig machen. Die Fotomediathek des Handys bleibt unverändert.',
   },
   reorder: {
     action: 'Sortieren',
@@ -35,7 +34,7 @@ export const photos: typeof english.photos = {
   viewer: {
     previous: 'Vorheriges Foto',
     next: 'Nächstes Foto',
-    missing: 'Dieses Foto ist nicht auf diesem Telefon. Ein Backup, das es enthält, bringt es zurück.',
+    missing: 'Dieses Foto ist nicht auf diesem Handy. Ein Backup, das es enthält, bringt es zurück.',
   },
   remove: 'Foto {{position, number}} entfernen',
 };
@@ -43,7 +42,7 @@ export const photos: typeof english.photos = {
 export const photosFailures: typeof english.photosFailures = {
   unreadablePhoto: 'Dieses Bild konnte nicht gelesen werden. Wähle ein anderes.',
   cameraDenied:
-    'Erlaube dieser App in den Einstellungen des Telefons den Zugriff auf die Kamera. Deine Fotos bleiben auf diesem Telefon.',
+    'Erlaube dieser App in den Einstellungen des Handys den Zugriff auf die Kamera. Deine Fotos bleiben auf diesem Handy.',
   libraryDenied:
-    'Erlaube dieser App in den Einstellungen des Telefons den Zugriff auf Fotos. Deine Fotos bleiben auf diesem Telefon.',
+    'Erlaube dieser App in den Einstellungen des Handys den Zugriff auf Fotos. Deine Fotos bleiben auf diesem Handy.',
 };

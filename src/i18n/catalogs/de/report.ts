@@ -26,7 +26,6 @@ export const report: typeof english.report = {
     parents: 'Vater × Mutter',
     status: 'Status',
   },
-  labelledValue: '{{label}}: {{value}}',
   pageNumber: 'Seite {{pageNumber, number}} von {{pageCount, number}}',
   photosOmitted: 'Bei mehr als {{limit, number}} Tieren entfallen die Fotos.',
   creating: 'PDF wird erstellt',

@@ -15,7 +15,7 @@ export const sales: typeof english.sales = {
   price: 'Preis',
   currency: 'Währung',
   saleDate: 'Verkauft am',
-  buyerNote: 'Notiz zum Käufer',
+  buyerNote: 'Käufernotiz',
   buyerNotePlaceholder: 'Name, Telefon, Anzahlung, Abholtag',
   privacy: 'Preise und Käufernotizen stehen nie auf Ahnentafeln.',
   priceIn: 'Preis in {{currency}}',

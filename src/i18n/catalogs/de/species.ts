@@ -13,13 +13,12 @@ export const species: typeof english.species = {
   gestationHint: 'Neue Zuchtpläne übernehmen diese Zahl. Bestehende behalten ihre.',
   gestationSummary_one: 'Tragzeit {{count, number}} Tag',
   gestationSummary_other: 'Tragzeit {{count, number}} Tage',
-  milestones: 'Meilensteine',
-  milestonesHint: 'Erinnerungen wie Nistkasten und Absetzen',
+  milestonesHint: 'Erinnerungen wie Wurfkiste und Absetzen',
   createHint: 'Als neue Tierart',
   deletion: {
     action: 'Tierart löschen',
     title: '„{{name}}“ löschen?',
-    message: 'Kein Tier gehört zu dieser Tierart. Ihre eigenen Felder und Meilensteine werden mitgelöscht.',
+    message: 'Kein Tier gehört zu dieser Tierart. Die zugehörigen eigenen Felder und Meilensteine werden mitgelöscht.',
   },
 };
 

@@ -21,11 +21,11 @@ export const transfer: typeof english.transfer = {
   pedigreeFile: {
     action: 'Ahnen an Käufer senden',
     title: 'Ahnendatei',
-    ancestorCount_one: 'Mit {{count, number}} Vorfahren',
-    ancestorCount_other: 'Mit {{count, number}} Vorfahren',
+    ancestorCount_one: 'Mit {{count, number}} Ahnen',
+    ancestorCount_other: 'Mit {{count, number}} Ahnen',
     complete: {
       title: 'Alle erfassten Generationen',
-      hint: 'Vorfahren, die der Käufer schon hat, werden erkannt. So stimmen die Inzuchtwerte.',
+      hint: 'Ahnen, die der Käufer schon hat, werden erkannt. So stimmen die Inzuchtwerte.',
     },
     private: {
       title: 'Nichts Privates',
@@ -39,7 +39,7 @@ export const transfer: typeof english.transfer = {
   buyer: {
     title: 'Für den Käufer',
     certificateHint: 'Ein PDF zum Drucken und Unterschreiben',
-    fileHint: 'Alle Vorfahren, bereit zum Importieren',
+    fileHint: 'Alle Ahnen, bereit zum Importieren',
   },
 };
 

@@ -10,7 +10,7 @@ export const trees: typeof english.trees = {
   unlimited: 'Beliebig viele Stammbäume',
   empty: {
     title: 'Noch keine Stammbäume',
-    message: 'Ein Stammbaum enthält die Tiere einer Linie oder Tierart mit all ihren Vorfahren.',
+    message: 'Ein Stammbaum enthält die Tiere einer Linie oder Tierart mit all ihren Ahnen.',
     action: 'Stammbaum anlegen',
   },
   upgrade: {

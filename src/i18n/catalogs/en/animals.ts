@@ -40,7 +40,6 @@ export const animals = {
     exportPdf: 'Export PDF',
     details: 'Details',
     offspring: 'Offspring',
-    showMoreOffspring: 'Show more',
     addParent: {
       sire: 'Add sire',
       dam: 'Add dam',

@@ -4,9 +4,9 @@ import { breeding, breedingFailures } from './breeding';
 import { certificate, certificateFailures } from './certificate';
 import { common, commonFailures } from './common';
 import { customFields, customFieldsFailures } from './custom-fields';
-import { genetics, geneticsFailures } from './genetics';
+import { genetics } from './genetics';
 import { importing, importingFailures } from './importing';
-import { list, listFailures } from './list';
+import { list } from './list';
 import { litters, littersFailures } from './litters';
 import { merge, mergeFailures } from './merge';
 import { onboarding } from './onboarding';
@@ -53,9 +53,7 @@ export const en = {
     ...certificateFailures,
     ...commonFailures,
     ...customFieldsFailures,
-    ...geneticsFailures,
     ...importingFailures,
-    ...listFailures,
     ...littersFailures,
     ...mergeFailures,
     ...paywallFailures,

@@ -1,5 +1,4 @@
 export const common = {
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -67,6 +66,9 @@ export const common = {
     action: 'Go to Trees',
   },
   next: 'Next',
+  showMore: 'Show more',
+  openSettings: 'Open Settings',
+  labelledValue: '{{label}}: {{value}}',
 };
 
 export const commonFailures = {

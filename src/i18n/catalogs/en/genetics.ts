@@ -15,7 +15,6 @@ export const genetics = {
   },
   completeness:
     '{{knownCount, number}} of {{totalCount, number}} ancestors known in {{generationCount, number}} generations',
-  showMore: 'Show more',
   bothSides: '{{name}} is on both sides',
   noCommonAncestor: 'No common ancestor known',
   trialPedigree: 'Trial pedigree',
@@ -145,5 +144,3 @@ export const genetics = {
     emptyMessage: 'Record a litter, or choose {{name}} as the parent of another animal.',
   },
 };
-
-export const geneticsFailures = {};

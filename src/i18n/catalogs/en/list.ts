@@ -54,5 +54,3 @@ export const list = {
   },
   menu: 'Select or export',
 };
-
-export const listFailures = {};

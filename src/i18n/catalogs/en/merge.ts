@@ -10,7 +10,7 @@ export const merge = {
     },
     compare: 'Compare',
     emptyTitle: 'No duplicates found',
-    emptyMessage: 'If you know of one, open that animal and choose Merge with a duplicate.',
+    emptyMessage: 'If you know of one, open that animal and choose “Merge with a duplicate”.',
   },
   menuAction: 'Merge with a duplicate',
   pickerTitle: 'Choose the duplicate',
@@ -23,7 +23,6 @@ export const merge = {
   agreements: 'No conflict',
   carriedOver: 'Offspring, photos, tags, notes, plans and litters of both are kept.',
   confirmTitle: 'Merge these two records?',
-  labelledValue: '{{label}}: {{value}}',
   noteHeading: 'From a duplicate merged on {{mergeDate, date}}:',
 };
 

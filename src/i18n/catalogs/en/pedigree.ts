@@ -5,7 +5,6 @@ export const pedigree = {
   emptyHint: 'Copying a paper pedigree? Tap + and type the names in turn.',
   fit: 'Fit to screen',
   node: {
-    label: '{{relation}}: {{name}}',
     repeatBadge: '{{occurrenceCount, number}}×',
     repeatHint: 'Appears {{occurrenceCount, number}} times in this pedigree',
     addHint: 'Adds this ancestor',

@@ -1,6 +1,5 @@
 export const photos = {
   deniedTitle: 'Permission needed',
-  openSettings: 'Open Settings',
   add: 'Add photos',
   sources: {
     camera: 'Take photo',

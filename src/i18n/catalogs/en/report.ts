@@ -23,7 +23,6 @@ export const report = {
     parents: 'Sire × dam',
     status: 'Status',
   },
-  labelledValue: '{{label}}: {{value}}',
   pageNumber: 'Page {{pageNumber, number}} of {{pageCount, number}}',
   photosOmitted: 'Photos are left out of a list of more than {{limit, number}} animals.',
   creating: 'Creating the PDF',

@@ -11,7 +11,6 @@ export const species = {
   gestationHint: 'New breeding plans start with this number. Existing plans keep theirs.',
   gestationSummary_one: 'Gestation {{count, number}} day',
   gestationSummary_other: 'Gestation {{count, number}} days',
-  milestones: 'Milestones',
   milestonesHint: 'Reminders such as nest box and weaning',
   createHint: 'As a new species',
   deletion: {

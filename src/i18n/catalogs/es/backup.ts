@@ -29,21 +29,21 @@ export const backup: typeof english.backup = {
     'Faltaba {{count, number}} foto en el teléfono, así que no está en esta copia. Todos los registros están completos.',
   missingPhotos_other:
     'Faltaban {{count, number}} fotos en el teléfono, así que no están en esta copia. Todos los registros están completos.',
-  keepAppOpen: 'Mantén la aplicación abierta hasta que termine.',
+  keepAppOpen: 'Mantén la app abierta hasta que termine.',
   create: {
     action: 'Crear copia de seguridad',
     progress: 'Creando la copia',
     doneTitle: 'Tu copia está lista',
     doneMessage:
       'Ahora guárdala en otro lugar, como la nube o un ordenador. Una copia en este teléfono se pierde con el teléfono.',
-    failureTitle: 'No se creó la copia',
+    failureTitle: 'No se ha creado la copia',
   },
   share: 'Guardar o enviar',
   local: {
     title: 'Copias en este teléfono',
-    footnote: 'Se pierden con el teléfono o si desinstalas la aplicación. Guarda también una copia en otro lugar.',
+    footnote: 'Se pierden con el teléfono o si desinstalas la app. Guarda también una copia en otro lugar.',
     rawFiles:
-      'Estos archivos no se podían leer cuando una restauración los sustituyó. La aplicación no puede restaurarlos, pero un especialista quizá pueda rescatar registros.',
+      'Estos archivos no se podían leer cuando una restauración los sustituyó. La app no puede restaurarlos, pero un especialista quizá pueda rescatar registros.',
   },
   deletion: {
     action: 'Eliminar copia',
@@ -63,7 +63,7 @@ export const backup: typeof english.backup = {
     fromBackup: 'Restaurar una copia',
     action: 'Restaurar esta copia',
     chooseTitle: 'Recupera tus registros',
-    chooseMessage: 'Elige una copia de esta aplicación. Verás su contenido antes de sustituir nada.',
+    chooseMessage: 'Elige una copia de esta app. Verás su contenido antes de sustituir nada.',
     chooseFile: 'Elegir archivo',
     chooseAgain: 'Volver a elegir',
     reviewTitle: 'Todo listo para restaurar',
@@ -72,14 +72,14 @@ export const backup: typeof english.backup = {
     after: 'Después',
     currentData: {
       readable:
-        'Se sustituirán todos los registros y fotos de la aplicación. Primero se guardan en este teléfono como copia «Antes de restaurar», para que puedas volver atrás.',
+        'Se sustituirán todos los registros y fotos de la app. Primero se guardan en este teléfono como copia «Antes de restaurar», para que puedas volver atrás.',
       unreadable:
         'Se sustituirán los registros que no se pudieron abrir. Primero se guardan junto a las copias de este teléfono.',
     },
     replace: 'Sustituir mis registros',
     progress: 'Restaurando tus registros',
     doneTitle: 'Copia restaurada',
-    failureTitle: 'No se restauró nada',
+    failureTitle: 'No se ha restaurado nada',
     comparison: '{{label}}: {{currentCount, number}} ahora, {{restoredCount, number}} después de restaurar',
   },
   cloud: {
@@ -94,7 +94,7 @@ export const backup: typeof english.backup = {
         'Incluye tus registros, fotos y las copias de este teléfono, si la copia de iCloud está activada y tiene espacio.',
       databaseOnly:
         'Incluye tus registros, pero no tus fotos, si la copia del teléfono está activada. Android los omite si superan 25 MB. Para proteger tus fotos, crea una copia de seguridad.',
-      unavailable: 'Esta versión de la aplicación no puede cambiar la copia en la nube del teléfono.',
+      unavailable: 'Esta versión de la app no puede cambiar la copia en la nube del teléfono.',
     },
     withoutPhotos: 'Solo registros, sin fotos',
   },
@@ -118,12 +118,12 @@ export const backupFailures: typeof english.backupFailures = {
   backupDamaged:
     'Este archivo está incompleto o ha sido alterado. Prueba con otra copia. Tus registros no han cambiado.',
   notABackup:
-    'Elige un archivo zip creado por esta aplicación. Su nombre suele empezar por «pedigree-backup». Tus registros no han cambiado.',
-  backupTooNew: 'Actualiza la aplicación para restaurar esta copia. Tus registros no han cambiado.',
+    'Elige un archivo zip creado por esta app. Su nombre suele empezar por «pedigree-backup». Tus registros no han cambiado.',
+  backupTooNew: 'Actualiza la app para restaurar esta copia. Tus registros no han cambiado.',
   backupTooLarge:
     'Una copia admite 500 MB de registros y 250.000 archivos de hasta 50 MB cada uno. Tus registros no han cambiado.',
   notEnoughSpace:
     'Libera al menos {{missingMegabyteCount, number}} MB en este teléfono y vuelve a intentarlo. Tus registros no han cambiado.',
   recordsUnreadable:
-    'No se pudieron leer algunos registros. Cierra y abre la aplicación y vuelve a intentarlo. Conserva tus copias anteriores.',
+    'No se pudieron leer algunos registros. Cierra y abre la app y vuelve a intentarlo. Conserva tus copias anteriores.',
 };

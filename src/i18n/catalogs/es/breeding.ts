@@ -66,9 +66,9 @@ export const breeding: typeof english.breeding = {
     editTitle: 'Editar plan',
     dates: 'Fechas',
     gestationHint:
-      'Valor habitual ({{speciesName}}): {{gestationDays, number}}. Otro número solo se aplica a este plan.',
+      'Valor por defecto ({{speciesName}}): {{gestationDays, number}}. Otro número solo se aplica a este plan.',
     firstGestationHint:
-      'Indica los días entre la monta y el parto. Se guardan como valor habitual de la especie ({{speciesName}}).',
+      'Indica los días entre la monta y el parto. Se guardan como valor por defecto de la especie ({{speciesName}}).',
   },
   action: {
     add: 'Planificar una monta',
@@ -85,7 +85,7 @@ export const breeding: typeof english.breeding = {
       action: 'Cancelar plan',
       title: '¿Cancelar este plan?',
     },
-    message: 'Pasa a Finalizados con su diario y no se puede reabrir. Podrás repetir la pareja.',
+    message: 'Pasa a «Finalizados» con su diario y no se puede reabrir. Podrás repetir la pareja.',
     keep: 'Mantener activo',
   },
   deletion: {
@@ -105,7 +105,7 @@ export const breeding: typeof english.breeding = {
     emptyTitle: 'Escribe la primera nota',
     examples: 'Apetito, peso, conducta, veterinario',
     lockedTitle: 'Las notas están bloqueadas',
-    lockedMessage: 'Añade notas con fecha con Premium.',
+    lockedMessage: 'Con Premium puedes añadir notas con fecha.',
     delete: 'Eliminar nota',
     deleteTitle: '¿Eliminar esta nota?',
   },

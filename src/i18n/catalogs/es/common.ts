@@ -1,7 +1,6 @@
 import type * as english from '../en/common';
 
 export const common: typeof english.common = {
-  add: 'Añadir',
   back: 'Atrás',
   cancel: 'Cancelar',
   close: 'Cerrar',
@@ -69,6 +68,9 @@ export const common: typeof english.common = {
     action: 'Ir a Árboles',
   },
   next: 'Siguiente',
+  showMore: 'Mostrar más',
+  openSettings: 'Abrir Ajustes',
+  labelledValue: '{{label}}: {{value}}',
 };
 
 export const commonFailures: typeof english.commonFailures = {

@@ -16,13 +16,12 @@ export const genetics: typeof english.genetics = {
     },
   },
   completeness:
-    '{{knownCount, number}} de {{totalCount, number}} ancestros conocidos en {{generationCount, number}} generaciones',
-  showMore: 'Mostrar más',
+    '{{knownCount, number}} de {{totalCount, number}} antepasados conocidos en {{generationCount, number}} generaciones',
   bothSides: '{{name}} aparece en ambos lados',
-  noCommonAncestor: 'Ningún ancestro común conocido',
+  noCommonAncestor: 'Ningún antepasado común conocido',
   trialPedigree: 'Pedigrí de prueba',
   trialMating: 'Cruce de prueba',
-  planMating: 'Planear cruce',
+  planMating: 'Planificar monta',
   plannedLitter: 'Camada prevista',
   detail: {
     title: 'Consanguinidad',
@@ -34,7 +33,7 @@ export const genetics: typeof english.genetics = {
       below: 'Menos que un cruce entre {{relatives}}.',
       equal: 'Igual que un cruce entre {{relatives}}.',
       above: 'Más que un cruce entre {{relatives}}.',
-      unrelated: 'El padre y la madre no comparten ningún ancestro registrado.',
+      unrelated: 'El padre y la madre no comparten ningún antepasado registrado.',
       unknown:
         'Una cifra tranquilizaría, pero no significaría nada. Registra ambos padres y al menos un abuelo de cada lado.',
     },
@@ -50,22 +49,22 @@ export const genetics: typeof english.genetics = {
       fullSiblings: 'Hermanos completos',
     },
     explanation:
-      'El COI es la probabilidad de que las dos copias de un gen procedan de la misma copia de un ancestro. Cuanto más alto, mayor es el riesgo de enfermedades hereditarias.',
-    addAncestors: 'Añadir ancestros',
-    commonAncestors: 'Ancestros comunes',
+      'El COI es la probabilidad de que las dos copias de un gen procedan de la misma copia de un antepasado. Cuanto más alto, mayor es el riesgo de enfermedades hereditarias.',
+    addAncestors: 'Añadir antepasados',
+    commonAncestors: 'Antepasados comunes',
     share: '{{share}} del COI',
     clubFigures: 'Cifras que citan los clubes',
     clubFigure: 'COI de {{generationCount, number}} generaciones',
-    distinctAncestors: '{{distinctCount, number}} ancestros distintos en {{knownCount, number}} casillas ocupadas',
+    distinctAncestors: '{{distinctCount, number}} antepasados distintos en {{knownCount, number}} casillas ocupadas',
     clubFootnote:
-      'Los ancestros que aparecen por primera vez en la 5.ª o 10.ª generación cuentan como no emparentados.',
-    completeness: 'Integridad del pedigrí',
-    knownByGeneration: 'Ancestros conocidos por generación',
+      'Los antepasados que aparecen por primera vez en la 5.ª o 10.ª generación cuentan como no emparentados.',
+    completeness: 'Completitud del pedigrí',
+    knownByGeneration: 'Antepasados conocidos por generación',
     generationKnown: 'Generación {{generation, number}}: {{share}} conocidos',
     equivalentGenerations: 'Generaciones completas equivalentes',
-    ancestorCount: 'Ancestros distintos registrados',
+    ancestorCount: 'Antepasados distintos registrados',
     completenessFootnote:
-      'Los ancestros desconocidos pueden ocultar consanguinidad, así que la cifra real puede ser mayor.',
+      'Los antepasados desconocidos pueden ocultar consanguinidad, así que la cifra real puede ser mayor.',
   },
   mates: {
     action: 'Buscar pareja',
@@ -149,5 +148,3 @@ export const genetics: typeof english.genetics = {
     emptyMessage: 'Registra una camada o elige a {{name}} como progenitor de otro animal.',
   },
 };
-
-export const geneticsFailures: typeof english.geneticsFailures = {};

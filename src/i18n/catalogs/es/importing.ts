@@ -117,14 +117,14 @@ export const importing: typeof english.importing = {
   },
   warning: {
     ownParent: 'Figura como su propio progenitor. El campo {{field}} queda vacío.',
-    cycle: 'Sería su propio antepasado, en un ciclo con {{others}}. El campo {{field}} queda vacío.',
+    cycle: 'Sería su propio antepasado, a través de {{others}}. El campo {{field}} queda vacío.',
     sameParents: 'Tiene a {{others}} como padre y madre. El campo {{field}} queda vacío.',
     speciesMismatch: 'Es de otra especie que su progenitor {{others}}. El campo {{field}} queda vacío.',
     ambiguousParent: '«{{value}}» coincide con varios animales: {{others}}. El campo {{field}} queda vacío.',
     storedConflict:
       'El sexo o la fecha de nacimiento que guardaste descarta a {{others}} como progenitor. El campo {{field}} queda vacío.',
-    femaleSire: 'Es hembra, pero también el padre de {{others}}. El sexo queda como desconocido.',
-    maleDam: 'Es macho, pero también la madre de {{others}}. El sexo queda como desconocido.',
+    femaleSire: 'Es hembra, pero también el padre de {{others}}. Queda sin sexar.',
+    maleDam: 'Es macho, pero también la madre de {{others}}. Queda sin sexar.',
     parentNotOlder: 'No es mayor que su descendencia {{others}}. La fecha de nacimiento ({{value}}) queda vacía.',
     offspringNotYounger:
       'No es más joven que su progenitor {{others}}. La fecha de nacimiento ({{value}}) queda vacía.',
@@ -141,8 +141,8 @@ export const importing: typeof english.importing = {
   },
   result: {
     title: 'Importación completada',
-    added_one: 'Se añadió {{count, number}} animal a {{treeName}}.',
-    added_other: 'Se añadieron {{count, number}} animales a {{treeName}}.',
+    added_one: 'Se ha añadido {{count, number}} animal a {{treeName}}.',
+    added_other: 'Se han añadido {{count, number}} animales a {{treeName}}.',
     noneAdded: 'Todos los animales ya estaban en {{treeName}}.',
     checkHint:
       'Filtra la lista por la etiqueta «{{tagName}}» para ver los animales con aviso. Sus notas guardan los valores que no se pudieron usar.',

@@ -24,8 +24,7 @@ export const merge: typeof english.merge = {
   conflictsHint: 'El otro valor se guarda en las notas.',
   agreements: 'Sin conflicto',
   carriedOver: 'Se conservan las crías, fotos, etiquetas, notas, planes y camadas de ambos.',
-  confirmTitle: '¿Fusionar estos dos registros?',
-  labelledValue: '{{label}}: {{value}}',
+  confirmTitle: '¿Fusionar estas dos fichas?',
   noteHeading: 'De un duplicado fusionado el {{mergeDate, date}}:',
 };
 

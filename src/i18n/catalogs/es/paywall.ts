@@ -51,7 +51,7 @@ export const paywall: typeof english.paywall = {
       message: 'Vuelven a aplicarse los límites gratuitos. Puedes seguir viendo y editando todos tus registros.',
     },
     notFound: {
-      title: 'No se encontró ninguna compra',
+      title: 'No se ha encontrado ninguna compra',
       message: '¿Compraste Premium en otro teléfono o antes de reinstalar? Recupéralo con tu código de recuperación.',
     },
     unreachable: {

@@ -7,7 +7,6 @@ export const pedigree: typeof english.pedigree = {
   emptyHint: '¿Copias un pedigrí en papel? Toca + y escribe los nombres.',
   fit: 'Ajustar a la pantalla',
   node: {
-    label: '{{relation}}: {{name}}',
     repeatBadge: '{{occurrenceCount, number}}×',
     repeatHint: 'Aparece {{occurrenceCount, number}} veces en este pedigrí',
     addHint: 'Añade este antepasado',

@@ -2,7 +2,6 @@ import type * as english from '../en/photos';
 
 export const photos: typeof english.photos = {
   deniedTitle: 'Se necesita permiso',
-  openSettings: 'Abrir ajustes',
   add: 'Añadir fotos',
   sources: {
     camera: 'Hacer una foto',
@@ -30,7 +29,7 @@ export const photos: typeof english.photos = {
   reorder: {
     action: 'Reordenar',
     title: 'Reordenar fotos',
-    hint: 'Arrastra una foto por su asa. El orden se guarda al instante.',
+    hint: 'Arrastra una foto por su icono lateral. El orden se guarda al instante.',
   },
   viewer: {
     previous: 'Foto anterior',

@@ -1,7 +1,7 @@
 import type * as english from '../en/report';
 
 export const report: typeof english.report = {
-  title: 'Informe del plantel',
+  title: 'Listado de animales',
   saleList: 'Lista de venta',
   linkHint: 'Una lista de todos tus animales o de los que vendes',
   preview: 'Vista previa de la primera página',
@@ -16,7 +16,7 @@ export const report: typeof english.report = {
       'Solo se imprimen si los activas para este PDF. Las notas se cortan a los {{maxLength, number}} caracteres.',
     price: 'Precios',
     tags: 'Etiquetas',
-    buyerNote: 'Notas del comprador',
+    buyerNote: 'Notas sobre el comprador',
     notes: 'Notas privadas',
   },
   column: {
@@ -26,7 +26,6 @@ export const report: typeof english.report = {
     parents: 'Padre × madre',
     status: 'Estado',
   },
-  labelledValue: '{{label}}: {{value}}',
   pageNumber: 'Página {{pageNumber, number}} de {{pageCount, number}}',
   photosOmitted: 'Las fotos se omiten en listas de más de {{limit, number}} animales.',
   creating: 'Creando el PDF',

@@ -15,9 +15,9 @@ export const sales: typeof english.sales = {
   price: 'Precio',
   currency: 'Moneda',
   saleDate: 'Fecha de venta',
-  buyerNote: 'Nota del comprador',
+  buyerNote: 'Nota sobre el comprador',
   buyerNotePlaceholder: 'Nombre, teléfono, señal, día de recogida',
-  privacy: 'Los precios y las notas del comprador nunca aparecen en los certificados.',
+  privacy: 'Los precios y las notas sobre el comprador nunca aparecen en los certificados.',
   priceIn: 'Precio en {{currency}}',
   title: 'Venta',
 };

@@ -13,7 +13,6 @@ export const species: typeof english.species = {
   gestationHint: 'Los nuevos planes de cría usan este número. Los existentes conservan el suyo.',
   gestationSummary_one: 'Gestación de {{count, number}} día',
   gestationSummary_other: 'Gestación de {{count, number}} días',
-  milestones: 'Hitos',
   milestonesHint: 'Recordatorios como el nidal y el destete',
   createHint: 'Como especie nueva',
   deletion: {

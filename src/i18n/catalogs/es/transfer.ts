@@ -13,10 +13,10 @@ export const transfer: typeof english.transfer = {
     },
     csv: {
       title: 'CSV (.csv)',
-      hint: 'Para otros programas de pedigrí',
+      hint: 'Para otros programas de cría',
     },
     contents:
-      'Incluye padres, etiquetas, campos personalizados, precios, notas del comprador y notas privadas. Las fotos, los planes y las camadas solo están en la copia de seguridad.',
+      'Incluye padres, etiquetas, campos personalizados, precios, notas sobre el comprador y notas privadas. Las fotos, los planes y las camadas solo están en la copia de seguridad.',
   },
   pedigreeFile: {
     action: 'Enviar pedigrí a un comprador',

@@ -20,7 +20,7 @@ export const trees: typeof english.trees = {
   form: {
     title: 'Nuevo árbol',
     name: 'Nombre del árbol',
-    namePlaceholder: 'p. ej. Mi criadero',
+    namePlaceholder: 'p. ej., Mi criadero',
     species: '¿Qué animales tienes?',
     moreSpecies: 'Más',
   },

@@ -54,7 +54,7 @@ export const backup: typeof english.backup = {
   verify: {
     action: 'Vérifier la sauvegarde',
     progress: 'Vérification de la sauvegarde',
-    progressMessage: 'Chaque fiche et chaque photo est lue. Rien n’est modifié.',
+    progressMessage: 'Chaque fiche et chaque photo sont lues. Rien n’est modifié.',
     intactTitle: 'Cette sauvegarde est intacte',
     intactMessage: 'Chaque fiche et chaque photo est exactement telle qu’elle a été enregistrée.',
   },

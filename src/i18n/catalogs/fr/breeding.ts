@@ -16,7 +16,7 @@ export const breeding: typeof english.breeding = {
   },
   finished: {
     emptyTitle: 'Aucun projet terminé',
-    emptyMessage: 'Les projets menés à terme, échoués ou annulés restent ici avec leur journal.',
+    emptyMessage: 'Les projets menés à terme, en échec ou annulés restent ici avec leur journal.',
   },
   status: {
     planned: 'Prévu',
@@ -85,7 +85,8 @@ export const breeding: typeof english.breeding = {
       action: 'Annuler le projet',
       title: 'Annuler ce projet ?',
     },
-    message: 'Il passe dans Terminés avec son journal et ne peut pas être rouvert. Vous pourrez replanifier ce couple.',
+    message:
+      'Le projet passe dans « Terminés » avec son journal et ne peut pas être rouvert. Vous pourrez replanifier ce couple.',
     keep: 'Garder en cours',
   },
   deletion: {
@@ -114,7 +115,7 @@ export const breeding: typeof english.breeding = {
     hint: 'Le matin du terme et de chaque étape',
     channelName: 'Rappels d’élevage',
     blockedTitle: 'Notifications désactivées',
-    blockedMessage: 'Vous ne recevrez les rappels qu’après avoir autorisé les notifications de cette app.',
+    blockedMessage: 'Vous ne recevrez les rappels qu’après avoir autorisé les notifications de cette application.',
     openSettings: 'Ouvrir les réglages',
     allow: 'Autoriser les notifications',
     body: {
@@ -155,7 +156,7 @@ export const breeding: typeof english.breeding = {
 };
 
 export const breedingFailures: typeof english.breedingFailures = {
-  invalidPlanTransition: 'Cette étape est impossible dans l’état actuel du projet.',
+  invalidPlanTransition: 'Cette action est impossible dans l’état actuel du projet.',
   parentsFollowLitter: 'Ce projet a une portée. Modifiez les parents dans la portée, le projet suivra.',
   damRequired: 'Choisissez la mère.',
   pairedInOtherTree: '{{parentName}} est dans un autre arbre.',

@@ -6,7 +6,7 @@ export const certificate: typeof english.certificate = {
   statement: 'Je certifie qu’à ma connaissance ce pedigree est exact.',
   plannedLitterStatement: 'Cette portée est prévue et n’est pas encore née.',
   issuerNote: 'Établi par l’éleveur, et non par un livre des origines.',
-  soldTo: 'Vendu à',
+  soldTo: 'Acheteur',
   preparedFor: 'Établi pour',
   signature: 'Signature',
   date: 'Date',
@@ -21,8 +21,8 @@ export const certificate: typeof english.certificate = {
   },
   export: {
     title: 'Certificat',
-    preview: 'Aperçu du certificat de {{name}}',
-    knownAncestors: 'Ancêtres connus : {{knownCount, number}} sur {{totalCount, number}}',
+    preview: 'Aperçu du certificat {{name, withDe}}',
+    knownAncestors: 'Ancêtres connus : {{knownCount, number}} sur {{totalCount, number}}',
     generations: 'Générations',
     detailHints: {
       generation3: 'Chaque ancêtre figure avec tous ses détails.',
@@ -46,7 +46,7 @@ export const certificate: typeof english.certificate = {
     incompleteTitle_other: '{{count, number}} animaux à compléter',
     incompleteMessage: 'Un livre des origines peut refuser un pedigree incomplet. Touchez un animal pour le compléter.',
     missingFields: 'Manque : {{labels}}',
-    showAllIncomplete: 'Afficher les {{total, number}}',
+    showAllIncomplete: 'Tout afficher ({{total, number}})',
     coiUnknown: 'Trop peu de données pour l’imprimer ici',
   },
   profile: {
@@ -66,5 +66,5 @@ export const certificate: typeof english.certificate = {
 
 export const certificateFailures: typeof english.certificateFailures = {
   certificateOverflow:
-    'Le certificat de {{name}} contient trop de texte pour une page. Exportez-le seul, avec moins de générations.',
+    'Le certificat {{name, withDe}} contient trop de texte pour une page. Exportez-le seul, avec moins de générations.',
 };

@@ -1,7 +1,6 @@
 import type * as english from '../en/common';
 
 export const common: typeof english.common = {
-  add: 'Ajouter',
   back: 'Retour',
   cancel: 'Annuler',
   close: 'Fermer',
@@ -69,6 +68,9 @@ export const common: typeof english.common = {
     action: 'Aller aux arbres',
   },
   next: 'Suivant',
+  showMore: 'Afficher plus',
+  openSettings: 'Ouvrir les réglages',
+  labelledValue: '{{label}} : {{value}}',
 };
 
 export const commonFailures: typeof english.commonFailures = {

@@ -57,7 +57,7 @@ export const customFields: typeof english.customFields = {
     choice: 'Choix {{position, number}}',
     removeChoice: 'Retirer le choix {{position, number}}',
     addChoice: 'Ajouter un choix',
-    certificate: 'Certificat de pedigree',
+    certificate: 'Certificat de généalogie',
     showOnCertificate: 'Imprimer ce champ',
     certificateHint: 'Imprimé pour l’animal et trois générations de ses ancêtres.',
   },

@@ -17,7 +17,6 @@ export const genetics: typeof english.genetics = {
   },
   completeness:
     'Ancêtres connus sur {{generationCount, number}} générations : {{knownCount, number}} sur {{totalCount, number}}',
-  showMore: 'Afficher plus',
   bothSides: '{{name}} figure des deux côtés',
   noCommonAncestor: 'Aucun ancêtre commun connu',
   trialPedigree: 'Pedigree virtuel',
@@ -94,7 +93,7 @@ export const genetics: typeof english.genetics = {
     },
     unknownSex: {
       title: 'Mâle ou femelle ?',
-      message: 'Indiquez le sexe de {{name}} pour voir les partenaires possibles.',
+      message: 'Indiquez le sexe {{name, withDe}} pour voir les partenaires possibles.',
     },
     anyAge: 'Tout âge',
     ageLimit: 'Moins de {{yearCount, number}} ans',
@@ -149,5 +148,3 @@ export const genetics: typeof english.genetics = {
     emptyMessage: 'Enregistrez une portée ou choisissez {{name}} comme parent d’un autre animal.',
   },
 };
-
-export const geneticsFailures: typeof english.geneticsFailures = {};

@@ -2,7 +2,7 @@ import type * as english from '../en/importing';
 
 export const importing: typeof english.importing = {
   title: 'Importer',
-  action: 'Importer un tableur',
+  action: 'Importer un tableau',
   actionHint: 'Depuis Excel, un CSV ou un autre logiciel d’élevage',
   checkTag: 'À vérifier',
   defaultName: 'Sans nom',
@@ -13,10 +13,10 @@ export const importing: typeof english.importing = {
   rowCount_other: '{{count, number}} lignes',
   showAll: 'Tout afficher',
   pick: {
-    title: 'Reprenez vos registres',
+    title: 'Reprenez vos données',
     message: 'Une ligne par animal suffit. Vous voyez le résultat avant tout enregistrement.',
     spreadsheet: {
-      title: 'Votre propre tableur',
+      title: 'Votre propre tableau',
       description: 'xlsx, CSV ou TSV, colonnes dans n’importe quel ordre',
     },
     program: {
@@ -95,9 +95,9 @@ export const importing: typeof english.importing = {
     skippedRows: 'Lignes ignorées',
     limitTitle: 'Cet import nécessite Premium',
     limit: {
-      animals: 'La version gratuite contient {{limit, number}} animaux. Rien n’est enregistré sans Premium.',
+      animals: 'La version gratuite est limitée à {{limit, number}} animaux. Rien n’est enregistré sans Premium.',
       trees:
-        'La version gratuite contient {{limit, number}} arbre. Vous pouvez aussi revenir et importer dans le vôtre.',
+        'La version gratuite est limitée à {{limit, number}} arbre. Vous pouvez aussi revenir et importer dans le vôtre.',
     },
     import_one: 'Importer {{count, number}} animal',
     import_other: 'Importer {{count, number}} animaux',
@@ -118,23 +118,24 @@ export const importing: typeof english.importing = {
   },
   warning: {
     ownParent: 'Figure comme son propre parent. Le champ {{field}} reste vide.',
-    cycle: 'Serait son propre ancêtre, en boucle avec {{others}}. Le champ {{field}} reste vide.',
+    cycle: 'Serait son propre ancêtre, par {{others}}. Le champ {{field}} reste vide.',
     sameParents: 'A {{others}} à la fois pour père et pour mère. Le champ {{field}} reste vide.',
     speciesMismatch: 'N’est pas de la même espèce que son parent {{others}}. Le champ {{field}} reste vide.',
     ambiguousParent: '« {{value}} » correspond à plusieurs animaux : {{others}}. Le champ {{field}} reste vide.',
     storedConflict:
       'Le sexe ou la date de naissance enregistrés excluent {{others}} comme parent. Le champ {{field}} reste vide.',
-    femaleSire: 'Est une femelle, mais aussi le père de {{others}}. Le sexe reste inconnu.',
-    maleDam: 'Est un mâle, mais aussi la mère de {{others}}. Le sexe reste inconnu.',
-    parentNotOlder: 'N’est pas plus âgé que sa descendance {{others}}. La date de naissance ({{value}}) reste vide.',
+    femaleSire: 'Est une femelle, mais aussi le père {{others, withDe}}. Le sexe reste inconnu.',
+    maleDam: 'Est un mâle, mais aussi la mère {{others, withDe}}. Le sexe reste inconnu.',
+    parentNotOlder:
+      'Sa naissance ne précède pas celle de sa descendance {{others}}. La date de naissance ({{value}}) reste vide.',
     offspringNotYounger: 'N’est pas plus jeune que son parent {{others}}. La date de naissance ({{value}}) reste vide.',
     pairingConflict: '« {{value}} » contredit un projet d’élevage ou une portée. Le champ {{field}} reste vide.',
     futureDate: 'La date sous « {{field}} » ({{value}}) est dans le futur et reste vide.',
     deathBeforeBirth: 'Le décès précède la naissance. La date sous « {{field}} » ({{value}}) reste vide.',
     unreadableValue: '« {{value}} » est illisible sous « {{field}} ».',
     valueTooLong: 'Le texte sous « {{field}} » est trop long pour ce champ.',
-    duplicateRow: 'Est peut-être un doublon de {{others}}. Les deux sont importés.',
-    ambiguousMatch: 'Est peut-être déjà dans cet arbre, sans certitude. Il est ajouté comme nouvel animal.',
+    duplicateRow: 'Est peut-être un doublon {{others, withDe}}. Les deux sont importés.',
+    ambiguousMatch: 'Est peut-être déjà dans cet arbre, sans certitude. Une nouvelle fiche est créée.',
     missingName: 'N’a ni nom, ni identifiant, ni numéro d’inscription.',
     roundedNumber:
       'Le numéro sous « {{field}} » a perdu des chiffres à l’enregistrement en CSV ({{value}}). Importez plutôt le fichier xlsx d’origine.',
@@ -154,7 +155,7 @@ export const importingFailures: typeof english.importingFailures = {
   importNotUtf8:
     'Ce fichier n’est ni du texte UTF-8 ni un classeur xlsx. Dans votre tableur, enregistrez-le en « CSV UTF-8 » ou xlsx.',
   importUnreadableWorkbook:
-    'Ce fichier est endommagé ou n’est pas un tableur. Réenregistrez-le en xlsx ou « CSV UTF-8 ».',
+    'Ce fichier est endommagé ou n’est pas un tableau. Réenregistrez-le en xlsx ou « CSV UTF-8 ».',
   importNoRows:
     'Ce fichier ne contient aucun animal. Il faut une ligne de noms de colonnes, puis une ligne par animal.',
   importNoNameColumn: 'Choisissez la colonne du nom ou de l’identifiant des animaux.',

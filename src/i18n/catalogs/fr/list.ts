@@ -56,5 +56,3 @@ export const list: typeof english.list = {
   },
   menu: 'Sélectionner ou exporter',
 };
-
-export const listFailures: typeof english.listFailures = {};

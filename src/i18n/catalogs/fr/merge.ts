@@ -25,7 +25,6 @@ export const merge: typeof english.merge = {
   agreements: 'Sans conflit',
   carriedOver: 'Les descendants, photos, étiquettes, notes, projets et portées des deux sont conservés.',
   confirmTitle: 'Fusionner ces deux fiches ?',
-  labelledValue: '{{label}} : {{value}}',
   noteHeading: 'D’un doublon fusionné le {{mergeDate, date}} :',
 };
 

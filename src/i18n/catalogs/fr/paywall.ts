@@ -5,8 +5,8 @@ export const paywall: typeof english.paywall = {
   title: 'De la place pour toute la lignée',
   allAnimalsUsed: 'Vous avez atteint la limite gratuite de {{limit, number}} animaux.',
   limit: {
-    animals: 'La version gratuite permet {{limit, number}} animaux.',
-    trees: 'La version gratuite permet {{limit, number}} arbre.',
+    animals: 'La version gratuite est limitée à {{limit, number}} animaux.',
+    trees: 'La version gratuite est limitée à {{limit, number}} arbre.',
     activePlans: 'La version gratuite suit {{limit, number}} projet d’élevage à la fois.',
     journalNotes: 'Les notes du journal sont verrouillées dans la version gratuite.',
   },
@@ -69,9 +69,9 @@ export const paywall: typeof english.paywall = {
     copy: 'Copier le code',
     copied: 'Copié',
     enter: 'Saisir le code',
-    title: 'Bon retour',
+    title: 'Bon retour parmi nous',
     instructions:
-      'Saisissez le code reçu à l’achat de Premium. Il figure aussi dans les réglages de l’app sur votre autre téléphone.',
+      'Saisissez le code reçu à l’achat de Premium. Il figure aussi dans les réglages de l’application sur votre autre téléphone.',
     restore: 'Restaurer Premium',
   },
   aboveAnimalLimit: 'Vous gardez vos {{animalCount, number}} animaux. Pour en ajouter, il faut Premium.',

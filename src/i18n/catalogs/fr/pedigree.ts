@@ -1,13 +1,12 @@
 import type * as english from '../en/pedigree';
 
 export const pedigree: typeof english.pedigree = {
-  title: 'Pedigree de {{name}}',
+  title: 'Pedigree {{name, withDe}}',
   generations: 'Générations',
   knownCount: 'Connus : {{knownCount, number}} sur {{totalCount, number}}',
   emptyHint: 'Un pedigree à recopier ? Touchez + et saisissez les noms.',
   fit: 'Ajuster à l’écran',
   node: {
-    label: '{{relation}} : {{name}}',
     repeatBadge: '{{occurrenceCount, number}}×',
     repeatHint: 'Apparaît {{occurrenceCount, number}} fois dans ce pedigree',
     addHint: 'Ajoute cet ancêtre',
@@ -25,8 +24,8 @@ export const pedigree: typeof english.pedigree = {
   },
   ancestor: {
     title: {
-      sire: 'Père de {{name}}',
-      dam: 'Mère de {{name}}',
+      sire: 'Père {{name, withDe}}',
+      dam: 'Mère {{name, withDe}}',
     },
     suggestions: 'Déjà dans cet arbre',
     saveAndNext: 'Enregistrer et continuer',

@@ -2,7 +2,6 @@ import type * as english from '../en/photos';
 
 export const photos: typeof english.photos = {
   deniedTitle: 'Autorisation requise',
-  openSettings: 'Ouvrir les réglages',
   add: 'Ajouter des photos',
   sources: {
     camera: 'Prendre une photo',
@@ -16,7 +15,7 @@ export const photos: typeof english.photos = {
   takenOn: 'Prise le {{takenDate, date}}',
   showMore: 'Afficher plus de photos',
   primary: 'Photo principale',
-  openPrimary: 'Voir la photo de {{name}}',
+  openPrimary: 'Voir la photo {{name, withDe}}',
   setPrimary: 'Définir comme principale',
   saving: 'Enregistrement des photos…',
   unreadableTitle_one: '{{count, number}} image est illisible',

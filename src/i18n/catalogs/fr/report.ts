@@ -26,7 +26,6 @@ export const report: typeof english.report = {
     parents: 'Père × mère',
     status: 'Statut',
   },
-  labelledValue: '{{label}} : {{value}}',
   pageNumber: 'Page {{pageNumber, number}} sur {{pageCount, number}}',
   photosOmitted: 'Les photos sont omises au-delà de {{limit, number}} animaux.',
   creating: 'Création du PDF',

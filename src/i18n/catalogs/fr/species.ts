@@ -13,7 +13,6 @@ export const species: typeof english.species = {
   gestationHint: 'Les nouveaux projets d’élevage reprennent ce nombre. Les projets existants gardent le leur.',
   gestationSummary_one: 'Gestation de {{count, number}} jour',
   gestationSummary_other: 'Gestation de {{count, number}} jours',
-  milestones: 'Étapes',
   milestonesHint: 'Rappels comme la boîte à nid et le sevrage',
   createHint: 'Comme nouvelle espèce',
   deletion: {

@@ -67,7 +67,7 @@ export const backup: typeof english.backup = {
     chooseFile: 'Scegli il file di backup',
     chooseAgain: 'Scegli di nuovo',
     reviewTitle: 'Pronto per il ripristino',
-    reviewMessage: 'Il backup del {{time}} ha superato tutte le verifiche.',
+    reviewMessage: 'Il backup in data {{time}} ha superato tutte le verifiche.',
     now: 'Ora',
     after: 'Dopo',
     currentData: {
@@ -102,7 +102,7 @@ export const backup: typeof english.backup = {
     firstTitle: 'Proteggi i tuoi dati',
     firstMessage: 'Esistono solo su questo telefono e non passeranno a uno nuovo.',
     outdatedTitle: 'È ora di un nuovo backup',
-    outdatedMessage: 'I tuoi dati sono cambiati dall’ultimo backup del {{date, date}}.',
+    outdatedMessage: 'I tuoi dati sono cambiati dall’ultimo backup in data {{date, date}}.',
     dismiss: 'Ricordamelo più tardi',
   },
   failureTitles: {

@@ -12,7 +12,7 @@ export const breeding: typeof english.breeding = {
     thisWeek: 'Questa settimana',
     later: 'Più avanti',
     emptyTitle: 'Nessun piano attivo',
-    emptyMessage: 'Pianifica un accoppiamento per contare i giorni al parto e vedere cosa fare ogni settimana.',
+    emptyMessage: 'Pianifica una monta per contare i giorni al parto e vedere cosa fare ogni settimana.',
   },
   finished: {
     emptyTitle: 'Nessun piano concluso',
@@ -71,7 +71,7 @@ export const breeding: typeof english.breeding = {
       'Indica i giorni tra la monta e il parto. Diventano il valore predefinito della specie ({{speciesName}}).',
   },
   action: {
-    add: 'Pianifica un accoppiamento',
+    add: 'Pianifica una monta',
     recordMating: 'Registra monta',
     confirmPregnancy: 'Conferma gravidanza',
     repeat: 'Ripeti questa coppia',
@@ -85,7 +85,7 @@ export const breeding: typeof english.breeding = {
       action: 'Annulla piano',
       title: 'Annullare questo piano?',
     },
-    message: 'Passa in Conclusi con il suo diario e non può essere riaperto. Potrai ripetere la coppia.',
+    message: 'Passa in «Conclusi» con il suo diario e non può essere riaperto. Potrai ripetere la coppia.',
     keep: 'Lascia attivo',
   },
   deletion: {

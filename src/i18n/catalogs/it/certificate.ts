@@ -1,12 +1,12 @@
 import type * as english from '../en/certificate';
 
 export const certificate: typeof english.certificate = {
-  heading: 'Certificato di pedigree',
-  plannedLitterHeading: 'Pedigree di una cucciolata in programma',
+  heading: 'Certificato genealogico',
+  plannedLitterHeading: 'Pedigree di una cucciolata prevista',
   statement: 'Dichiaro che, per quanto a mia conoscenza, questo pedigree è corretto.',
-  plannedLitterStatement: 'Questa cucciolata è in programma e non è ancora nata.',
+  plannedLitterStatement: 'Questa cucciolata è prevista e non è ancora nata.',
   issuerNote: 'Rilasciato dall’allevatore, non da un libro genealogico.',
-  soldTo: 'Venduto a',
+  soldTo: 'Acquirente',
   preparedFor: 'Preparato per',
   signature: 'Firma',
   date: 'Data',
@@ -43,7 +43,7 @@ export const certificate: typeof english.certificate = {
     coiHint: '{{coi}}, su tutte le generazioni registrate',
     incompleteTitle_one: 'Mancano dati per {{count, number}} animale',
     incompleteTitle_other: 'Mancano dati per {{count, number}} animali',
-    incompleteMessage: 'Un registro può rifiutare un pedigree incompleto. Tocca un animale per completarlo.',
+    incompleteMessage: 'Un libro genealogico può rifiutare un pedigree incompleto. Tocca un animale per completarlo.',
     missingFields: 'Manca: {{labels}}',
     showAllIncomplete: 'Mostra tutti ({{total, number}})',
     coiUnknown: 'Dati insufficienti per stamparla qui',

@@ -1,7 +1,6 @@
 import type * as english from '../en/common';
 
 export const common: typeof english.common = {
-  add: 'Aggiungi',
   back: 'Indietro',
   cancel: 'Annulla',
   close: 'Chiudi',
@@ -69,6 +68,9 @@ export const common: typeof english.common = {
     action: 'Vai agli alberi',
   },
   next: 'Avanti',
+  showMore: 'Mostra altro',
+  openSettings: 'Apri Impostazioni',
+  labelledValue: '{{label}}: {{value}}',
 };
 
 export const commonFailures: typeof english.commonFailures = {

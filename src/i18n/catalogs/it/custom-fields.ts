@@ -75,7 +75,7 @@ export const customFields: typeof english.customFields = {
   },
   deletion: {
     action: 'Elimina campo',
-    title: 'Eliminare “{{label}}”?',
+    title: 'Eliminare «{{label}}»?',
     noValues: 'Nessun animale ha un valore in questo campo.',
     values_one: 'Verrà eliminato anche {{count, number}} valore. L’azione è irreversibile.',
     values_other: 'Verranno eliminati anche {{count, number}} valori. L’azione è irreversibile.',

@@ -16,8 +16,7 @@ export const genetics: typeof english.genetics = {
     },
   },
   completeness:
-    '{{knownCount, number}} su {{totalCount, number}} antenati noti in {{generationCount, number}} generazioni',
-  showMore: 'Mostra altri',
+    'Antenati noti in {{generationCount, number}} generazioni: {{knownCount, number}} su {{totalCount, number}}',
   bothSides: '{{name}} compare su entrambi i lati',
   noCommonAncestor: 'Nessun antenato comune noto',
   trialPedigree: 'Pedigree virtuale',
@@ -95,7 +94,7 @@ export const genetics: typeof english.genetics = {
       title: 'Maschio o femmina?',
       message: 'Indica il sesso di {{name}} per vedere i partner possibili.',
     },
-    anyAge: 'Ogni età',
+    anyAge: 'Qualsiasi età',
     ageLimit: 'Meno di {{yearCount, number}} anni',
   },
   relation: {
@@ -128,8 +127,8 @@ export const genetics: typeof english.genetics = {
       female: 'Zia',
     },
     siblingOffspring: {
-      male: 'Figlio di un fratello',
-      female: 'Figlia di un fratello',
+      male: 'Figlio di fratello o sorella',
+      female: 'Figlia di fratello o sorella',
     },
     firstCousin: {
       male: 'Cugino di primo grado',
@@ -148,5 +147,3 @@ export const genetics: typeof english.genetics = {
     emptyMessage: 'Registra una cucciolata o scegli {{name}} come genitore di un altro animale.',
   },
 };
-
-export const geneticsFailures: typeof english.geneticsFailures = {};

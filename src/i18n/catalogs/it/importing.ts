@@ -13,7 +13,7 @@ export const importing: typeof english.importing = {
   rowCount_other: '{{count, number}} righe',
   showAll: 'Mostra tutto',
   pick: {
-    title: 'Porta i tuoi registri',
+    title: 'Porta i tuoi dati',
     message: 'Basta una riga per animale. Vedi il risultato prima di salvare.',
     spreadsheet: {
       title: 'Il tuo foglio di calcolo',
@@ -24,7 +24,7 @@ export const importing: typeof english.importing = {
       description: 'Come Kintraks, ZooEasy, Everbreed o BreedMate',
     },
     breeder: {
-      title: 'Il file di pedigree di un allevatore',
+      title: 'Il file del pedigree di un allevatore',
       description: 'Gli antenati già presenti vengono riconosciuti',
     },
     limits:
@@ -48,7 +48,7 @@ export const importing: typeof english.importing = {
     columns: 'Colonne',
     columnsHint: 'Tocca una colonna per cambiarne l’uso. Ognuna può diventare un campo personalizzato.',
     keepAll: 'Tieni tutte',
-    columnTitle: 'Importa “{{header}}” come',
+    columnTitle: 'Importa «{{header}}» come',
     preview: 'Anteprima',
     openQuestions_one: 'Rispondi a {{count, number}} domanda per continuare',
     openQuestions_other: 'Rispondi a {{count, number}} domande per continuare',
@@ -60,9 +60,9 @@ export const importing: typeof english.importing = {
     dateOrder: 'In {{example}} viene prima il giorno o il mese?',
     dayMonthYear: 'Prima il giorno',
     monthDayYear: 'Prima il mese',
-    sexCode: 'Quale sesso indica “{{code}}”?',
+    sexCode: 'Quale sesso indica «{{code}}»?',
     examples: 'Ad esempio: {{example}}',
-    weightUnit: 'Qual è l’unità di {{example}} in “{{header}}”?',
+    weightUnit: 'Qual è l’unità di {{example}} in «{{header}}»?',
     decimalSeparator: 'Che numero è {{example}}?',
     aboutNumber: 'Circa {{value, number}}',
   },
@@ -72,8 +72,8 @@ export const importing: typeof english.importing = {
     id: 'ID',
     sireId: 'ID del padre',
     damId: 'ID della madre',
-    sireRegistrationNo: 'Registrazione del padre',
-    damRegistrationNo: 'Registrazione della madre',
+    sireRegistrationNo: 'N. di registro del padre',
+    damRegistrationNo: 'N. di registro della madre',
     weight: 'Peso',
     status: 'Stato',
     tags: 'Etichette',
@@ -83,11 +83,11 @@ export const importing: typeof english.importing = {
     matched: 'Già presenti',
     toCheck: 'Da verificare',
     newAnimals: 'Nuovi animali',
-    createdParents_one: '{{count, number}} genitore non ha una riga e viene aggiunto come “Non mio”.',
-    createdParents_other: '{{count, number}} genitori non hanno una riga e vengono aggiunti come “Non mio”.',
+    createdParents_one: '{{count, number}} genitore non ha una riga e viene aggiunto come «Non mio».',
+    createdParents_other: '{{count, number}} genitori non hanno una riga e vengono aggiunti come «Non mio».',
     warnings: 'Avvisi',
     warningsHint:
-      'Questi animali vengono importati con l’etichetta “{{tagName}}”. I valori inutilizzabili finiscono nelle loro note.',
+      'Questi animali vengono importati con l’etichetta «{{tagName}}». I valori inutilizzabili finiscono nelle loro note.',
     details: 'Altre modifiche',
     newSpecies: 'Nuove specie',
     newFields: 'Nuovi campi personalizzati',
@@ -95,9 +95,9 @@ export const importing: typeof english.importing = {
     skippedRows: 'Righe escluse',
     limitTitle: 'Questa importazione richiede Premium',
     limit: {
-      animals: 'La versione gratuita contiene {{limit, number}} animali. Senza Premium non viene salvato nulla.',
+      animals: 'La versione gratuita consente {{limit, number}} animali. Senza Premium non viene salvato nulla.',
       trees:
-        'La versione gratuita contiene {{limit, number}} albero. Puoi anche tornare indietro e importare in quello che hai.',
+        'La versione gratuita consente {{limit, number}} albero. Puoi anche tornare indietro e importare in quello che hai.',
     },
     import_one: 'Importa {{count, number}} animale',
     import_other: 'Importa {{count, number}} animali',
@@ -108,35 +108,36 @@ export const importing: typeof english.importing = {
     hint: 'Si completano solo i campi vuoti. I tuoi valori restano invariati.',
     reason: {
       importKey: 'Stessa scheda',
-      registrationNo: 'Stesso numero di registrazione',
+      registrationNo: 'Stesso numero di registro',
       name: 'Stesso nome',
     },
     filled: 'Aggiunge: {{fields}}',
-    difference: '{{field}}: resta “{{storedValue}}”, il file indica “{{fileValue}}”',
+    difference: '{{field}}: resta «{{storedValue}}», il file indica «{{fileValue}}»',
     separate: 'Non è lo stesso animale',
     inFile: 'Nel file',
   },
   warning: {
-    ownParent: 'Risulta genitore di sé stesso. Il campo {{field}} resta vuoto.',
-    cycle: 'Sarebbe antenato di sé stesso, in un ciclo con {{others}}. Il campo {{field}} resta vuoto.',
+    ownParent: 'Risulta essere il proprio genitore. Il campo {{field}} resta vuoto.',
+    cycle: 'Sarebbe tra i propri antenati, tramite {{others}}. Il campo {{field}} resta vuoto.',
     sameParents: 'Ha {{others}} sia come padre sia come madre. Il campo {{field}} resta vuoto.',
     speciesMismatch: 'È di specie diversa dal genitore {{others}}. Il campo {{field}} resta vuoto.',
-    ambiguousParent: '“{{value}}” corrisponde a più animali: {{others}}. Il campo {{field}} resta vuoto.',
+    ambiguousParent: '«{{value}}» corrisponde a più animali: {{others}}. Il campo {{field}} resta vuoto.',
     storedConflict:
       'Il sesso o la data di nascita salvati escludono {{others}} come genitore. Il campo {{field}} resta vuoto.',
-    femaleSire: 'È femmina, ma anche padre di {{others}}. Il sesso resta sconosciuto.',
-    maleDam: 'È maschio, ma anche madre di {{others}}. Il sesso resta sconosciuto.',
-    parentNotOlder: 'Non è più anziano della prole {{others}}. La data di nascita ({{value}}) resta vuota.',
+    femaleSire: 'È femmina, ma anche padre di {{others}}. Il sesso resta ignoto.',
+    maleDam: 'È maschio, ma anche madre di {{others}}. Il sesso resta ignoto.',
+    parentNotOlder:
+      'La sua nascita non precede quella della prole {{others}}. La data di nascita ({{value}}) resta vuota.',
     offspringNotYounger: 'Non è più giovane del genitore {{others}}. La data di nascita ({{value}}) resta vuota.',
     pairingConflict:
-      '“{{value}}” contraddice un piano di accoppiamento o una cucciolata. Il campo {{field}} resta vuoto.',
-    futureDate: 'La data in “{{field}}” ({{value}}) è nel futuro e resta vuota.',
-    deathBeforeBirth: 'La morte precede la nascita. La data in “{{field}}” ({{value}}) resta vuota.',
-    unreadableValue: '“{{value}}” non è leggibile in “{{field}}”.',
-    valueTooLong: 'Il testo in “{{field}}” è troppo lungo per quel campo.',
+      '«{{value}}» contraddice un piano di accoppiamento o una cucciolata. Il campo {{field}} resta vuoto.',
+    futureDate: 'La data in «{{field}}» ({{value}}) è nel futuro e resta vuota.',
+    deathBeforeBirth: 'La morte precede la nascita. La data in «{{field}}» ({{value}}) resta vuota.',
+    unreadableValue: '«{{value}}» non è leggibile in «{{field}}».',
+    valueTooLong: 'Il testo in «{{field}}» è troppo lungo per quel campo.',
     duplicateRow: 'Potrebbe essere un duplicato di {{others}}. Vengono importati entrambi.',
     ambiguousMatch: 'Potrebbe essere già in questo albero, ma non è certo. Viene aggiunto come nuovo animale.',
-    missingName: 'Non ha nome, ID né numero di registrazione.',
+    missingName: 'Non ha nome, ID né numero di registro.',
     roundedNumber:
       'Il numero in «{{field}}» ha perso delle cifre nel salvataggio come CSV ({{value}}). Importa invece il file xlsx originale.',
   },
@@ -146,25 +147,25 @@ export const importing: typeof english.importing = {
     added_other: '{{count, number}} animali sono stati aggiunti a {{treeName}}.',
     noneAdded: 'Tutti gli animali erano già in {{treeName}}.',
     checkHint:
-      'Filtra l’elenco per l’etichetta “{{tagName}}” per trovare gli animali con un avviso. Le loro note contengono i valori inutilizzabili.',
+      'Filtra l’elenco per l’etichetta «{{tagName}}» per trovare gli animali con un avviso. Le loro note contengono i valori inutilizzabili.',
     showAnimals: 'Mostra gli animali',
   },
 };
 
 export const importingFailures: typeof english.importingFailures = {
   importNotUtf8:
-    'Questo file non è testo UTF-8 né una cartella xlsx. Nel foglio di calcolo salvalo come “CSV UTF-8” o xlsx.',
+    'Questo file non è testo UTF-8 né una cartella di lavoro xlsx. Nel foglio di calcolo salvalo come «CSV UTF-8» o xlsx.',
   importUnreadableWorkbook:
-    'Questo file è danneggiato o non è un foglio di calcolo. Salvalo di nuovo come xlsx o “CSV UTF-8”.',
+    'Questo file è danneggiato o non è un foglio di calcolo. Salvalo di nuovo come xlsx o «CSV UTF-8».',
   importNoRows: 'Questo file non contiene animali. Serve una riga con i nomi delle colonne, poi una riga per animale.',
   importNoNameColumn: 'Scegli la colonna con il nome o l’ID di ogni animale.',
   importFileTooLarge:
     'Questo file supera {{maxMegabytes, number}} MB. Rimuovi le immagini o dividilo in file più piccoli.',
   importWorkbookTooLarge:
-    'Questa cartella supera {{maxMegabytes, number}} MB una volta decompressa. Salva il foglio degli animali come “CSV UTF-8”.',
+    'Questa cartella di lavoro supera {{maxMegabytes, number}} MB una volta decompressa. Salva il foglio degli animali come «CSV UTF-8».',
   importTooManyRows: 'Questo file ha più di {{maxRowCount, number}} righe. Dividilo in file più piccoli.',
   importTooManyWorkbookRows:
-    'Un foglio di questa cartella ha più di {{maxRowCount, number}} righe. Salvalo come “CSV UTF-8”, che ne accetta di più.',
+    'Un foglio di questa cartella di lavoro ha più di {{maxRowCount, number}} righe. Salvalo come «CSV UTF-8», che ne accetta di più.',
   importTooManyColumns: 'Questo file ha più di {{maxColumnCount, number}} colonne. Serve una riga per animale.',
   importTooManyNames:
     'Verrebbero create più di {{maxNameCount, number}} specie o etichette. Verifica le colonne importate come Specie ed Etichette.',

@@ -56,5 +56,3 @@ export const list: typeof english.list = {
   },
   menu: 'Seleziona o esporta',
 };
-
-export const listFailures: typeof english.listFailures = {};

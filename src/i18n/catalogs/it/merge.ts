@@ -25,8 +25,7 @@ export const merge: typeof english.merge = {
   agreements: 'Nessun conflitto',
   carriedOver: 'Prole, foto, etichette, note, piani e cucciolate di entrambi vengono conservati.',
   confirmTitle: 'Unire queste due schede?',
-  labelledValue: '{{label}}: {{value}}',
-  noteHeading: 'Da un duplicato unito il {{mergeDate, date}}:',
+  noteHeading: 'Da un duplicato unito in data {{mergeDate, date}}:',
 };
 
 export const mergeFailures: typeof english.mergeFailures = {

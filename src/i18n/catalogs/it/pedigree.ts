@@ -7,7 +7,6 @@ export const pedigree: typeof english.pedigree = {
   emptyHint: 'Copi un pedigree cartaceo? Tocca + e scrivi i nomi.',
   fit: 'Adatta allo schermo',
   node: {
-    label: '{{relation}}: {{name}}',
     repeatBadge: '{{occurrenceCount, number}}×',
     repeatHint: 'Compare {{occurrenceCount, number}} volte in questo pedigree',
     addHint: 'Aggiunge questo antenato',

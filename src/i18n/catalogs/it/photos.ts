@@ -2,7 +2,6 @@ import type * as english from '../en/photos';
 
 export const photos: typeof english.photos = {
   deniedTitle: 'Serve l’autorizzazione',
-  openSettings: 'Apri le impostazioni',
   add: 'Aggiungi foto',
   sources: {
     camera: 'Scatta una foto',

@@ -25,7 +25,6 @@ export const report: typeof english.report = {
     parents: 'Padre × madre',
     status: 'Stato',
   },
-  labelledValue: '{{label}}: {{value}}',
   pageNumber: 'Pagina {{pageNumber, number}} di {{pageCount, number}}',
   photosOmitted: 'Le foto sono omesse oltre i {{limit, number}} animali.',
   creating: 'Creazione del PDF',

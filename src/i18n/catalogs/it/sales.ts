@@ -8,7 +8,7 @@ export const sales: typeof english.sales = {
     reserved: 'Prenotato',
     sold: 'Venduto',
   },
-  statusChanged: 'Stato impostato il {{changeDate, date}}.',
+  statusChanged: 'Stato impostato in data {{changeDate, date}}.',
   details: 'Dettagli della vendita',
   addDetails: 'Aggiungi prezzo, acquirente o data',
   editDetails: 'Modifica la vendita',

@@ -13,12 +13,11 @@ export const species: typeof english.species = {
   gestationHint: 'I nuovi piani di accoppiamento usano questo numero. Quelli esistenti mantengono il proprio.',
   gestationSummary_one: 'Gestazione di {{count, number}} giorno',
   gestationSummary_other: 'Gestazione di {{count, number}} giorni',
-  milestones: 'Tappe',
   milestonesHint: 'Promemoria come nido e svezzamento',
   createHint: 'Come nuova specie',
   deletion: {
     action: 'Elimina specie',
-    title: 'Eliminare “{{name}}”?',
+    title: 'Eliminare «{{name}}»?',
     message: 'Nessun animale è di questa specie. Verranno eliminati anche i suoi campi personalizzati e le sue tappe.',
   },
 };

@@ -25,7 +25,7 @@ export const tags: typeof english.tags = {
   unused: 'Non ancora usata',
   deletion: {
     action: 'Elimina etichetta',
-    title: 'Eliminare “{{name}}”?',
+    title: 'Eliminare «{{name}}»?',
     animals_one: 'L’etichetta verrà rimossa da {{count, number}} animale.',
     animals_other: 'L’etichetta verrà rimossa da {{count, number}} animali.',
   },

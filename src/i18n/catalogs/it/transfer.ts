@@ -13,7 +13,7 @@ export const transfer: typeof english.transfer = {
     },
     csv: {
       title: 'CSV (.csv)',
-      hint: 'Per altri programmi di pedigree',
+      hint: 'Per altri programmi di allevamento',
     },
     contents:
       'Include genitori, etichette, campi personalizzati, prezzi, note sull’acquirente e note private. Foto, piani e cucciolate sono solo nel backup.',

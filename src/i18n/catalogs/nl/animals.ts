@@ -4,8 +4,8 @@ export const animals: typeof english.animals = {
   count_one: '{{count, number}} dier',
   count_other: '{{count, number}} dieren',
   sex: {
-    male: 'Man',
-    female: 'Vrouw',
+    male: 'Mannelijk',
+    female: 'Vrouwelijk',
     unknown: 'Onbekend',
   },
   role: {
@@ -42,7 +42,6 @@ export const animals: typeof english.animals = {
     exportPdf: 'Pdf maken',
     details: 'Gegevens',
     offspring: 'Nakomelingen',
-    showMoreOffspring: 'Meer tonen',
     addParent: {
       sire: 'Vader toevoegen',
       dam: 'Moeder toevoegen',
@@ -75,7 +74,7 @@ export const animals: typeof english.animals = {
     editTitle: 'Dier bewerken',
     moreDetails: 'Meer gegevens',
     externalHint: 'Een voorouder of dekdier van iemand anders',
-    notesPlaceholder: 'Privé. Komt nooit op certificaten.',
+    notesPlaceholder: 'Privé. Komt nooit op afstammingsbewijzen.',
     chooseParent: {
       sire: 'Vader kiezen of toevoegen',
       dam: 'Moeder kiezen of toevoegen',
@@ -98,7 +97,7 @@ export const animalsFailures: typeof english.animalsFailures = {
   deathBeforeBirth: 'Kan niet vóór de geboorte liggen ({{birthDate, date}}).',
   ownParent: '{{childName}} kan niet van zichzelf afstammen.',
   sameSireAndDam: '{{parentName}} kan niet vader én moeder zijn.',
-  parentageCycle: '{{parentName}} stamt af van {{childName}}. Zo ontstaat een lus in de afstamming.',
+  parentageCycle: '{{parentName}} stamt af van {{childName}}. Een dier kan niet zijn eigen voorouder zijn.',
   femaleSire: '{{parentName}} kan niet vrouwelijk én de vader van {{childName}} zijn.',
   maleDam: '{{parentName}} kan niet mannelijk én de moeder van {{childName}} zijn.',
   parentSpeciesDiffers: '{{childName}} en ouder {{parentName}} moeten van dezelfde diersoort zijn.',

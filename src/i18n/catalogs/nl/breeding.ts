@@ -84,7 +84,7 @@ export const breeding: typeof english.breeding = {
       action: 'Plan annuleren',
       title: 'Dit plan annuleren?',
     },
-    message: 'Het gaat met het dagboek naar Afgerond en kan niet worden heropend. Je kunt het paar opnieuw plannen.',
+    message: 'Het gaat met het dagboek naar ‘Afgerond’ en kan niet worden heropend. Je kunt het paar opnieuw plannen.',
     keep: 'Actief houden',
   },
   deletion: {
@@ -130,7 +130,7 @@ export const breeding: typeof english.breeding = {
     newTitle: 'Nieuwe mijlpaal',
     editTitle: 'Mijlpaal bewerken',
     emptyTitle: 'Nog geen mijlpalen',
-    explanation: 'Elk plan en nest van deze soort toont de mijlpalen met datum, klaar om af te vinken.',
+    explanation: 'Elk plan en nest van deze diersoort toont de mijlpalen met datum, klaar om af te vinken.',
     label: 'Taak',
     anchorLabel: 'Geteld vanaf',
     anchor: {
@@ -144,7 +144,7 @@ export const breeding: typeof english.breeding = {
     dayOffset: 'Aantal dagen',
     day: 'Dag {{dayOffset, number}}',
     delete: 'Mijlpaal verwijderen',
-    deleteMessage: 'Hij verdwijnt uit alle plannen en nesten van deze soort.',
+    deleteMessage: 'Hij verdwijnt uit alle plannen en nesten van deze diersoort.',
     starter: {
       pregnancyCheck: 'Drachtcontrole',
       nestBox: 'Nestkast plaatsen',

@@ -5,9 +5,9 @@ import { breeding, breedingFailures } from './breeding';
 import { certificate, certificateFailures } from './certificate';
 import { common, commonFailures } from './common';
 import { customFields, customFieldsFailures } from './custom-fields';
-import { genetics, geneticsFailures } from './genetics';
+import { genetics } from './genetics';
 import { importing, importingFailures } from './importing';
-import { list, listFailures } from './list';
+import { list } from './list';
 import { litters, littersFailures } from './litters';
 import { merge, mergeFailures } from './merge';
 import { onboarding } from './onboarding';
@@ -54,9 +54,7 @@ export const nl: Catalog = {
     ...certificateFailures,
     ...commonFailures,
     ...customFieldsFailures,
-    ...geneticsFailures,
     ...importingFailures,
-    ...listFailures,
     ...littersFailures,
     ...mergeFailures,
     ...paywallFailures,

@@ -49,7 +49,7 @@ export const certificate: typeof english.certificate = {
     coiUnknown: 'Hier is daarvoor te weinig bekend',
   },
   profile: {
-    title: 'Profiel van fokker',
+    title: 'Fokkersprofiel',
     emptyHint: 'Voeg je naam en contactgegevens toe',
     hint: 'Staat boven aan elk afstammingsbewijs. Laat weg wat je liever niet deelt.',
     kennelName: 'Kennel- of stalnaam',
@@ -65,5 +65,5 @@ export const certificate: typeof english.certificate = {
 
 export const certificateFailures: typeof english.certificateFailures = {
   certificateOverflow:
-    'Het certificaat van {{name}} heeft te veel tekst voor één pagina. Exporteer het apart, met minder generaties.',
+    'Het afstammingsbewijs van {{name}} heeft te veel tekst voor één pagina. Exporteer het apart, met minder generaties.',
 };

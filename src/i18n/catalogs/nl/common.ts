@@ -1,7 +1,6 @@
 import type * as english from '../en/common';
 
 export const common: typeof english.common = {
-  add: 'Toevoegen',
   back: 'Terug',
   cancel: 'Annuleren',
   close: 'Sluiten',
@@ -69,6 +68,9 @@ export const common: typeof english.common = {
     action: 'Naar Stambomen',
   },
   next: 'Volgende',
+  showMore: 'Meer tonen',
+  openSettings: 'Instellingen openen',
+  labelledValue: '{{label}}: {{value}}',
 };
 
 export const commonFailures: typeof english.commonFailures = {
@@ -79,7 +81,7 @@ export const commonFailures: typeof english.commonFailures = {
   dateInFuture: 'Deze datum mag niet in de toekomst liggen.',
   tooLong: 'Gebruik maximaal {{maxLength, number}} tekens.',
   outOfRange: 'Vul een heel getal in van {{minimum, number}} tot en met {{maximum, number}}.',
-  recordNotFound: 'Dit item is verwijderd.',
+  recordNotFound: 'Deze gegevens zijn verwijderd.',
   storageFull: 'De opslag is vol, dus er is niets opgeslagen. Maak ruimte vrij en probeer het opnieuw.',
   printTimeout: 'Het maken van de pdf duurde te lang. Sluit andere apps en probeer het opnieuw.',
   databaseTooNew: 'Je gegevens zijn opgeslagen door een nieuwere versie van de app. Werk de app bij om ze te openen.',

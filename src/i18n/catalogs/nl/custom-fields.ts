@@ -14,7 +14,7 @@ export const customFields: typeof english.customFields = {
   add: 'Veld toevoegen',
   emptyTitle: 'Nog geen velden',
   emptyMessage: 'Een nieuw veld verschijnt bij elk dier van deze diersoort.',
-  onCertificate: 'Op certificaten',
+  onCertificate: 'Op afstammingsbewijs',
   notRecorded: 'Niet ingevuld',
   startersTitle: 'Toevoegen met één tik',
   starters: {
@@ -91,5 +91,5 @@ export const customFieldsFailures: typeof english.customFieldsFailures = {
   duplicateChoice: 'Deze keuze staat al in de lijst.',
   choiceRequired: 'Vul minstens één keuze in.',
   tooManyChoices: 'Een veld kan hoogstens {{limit, number}} keuzes hebben.',
-  tooManyCertificateFields: 'Op een certificaat passen {{limit, number}} velden. Zet eerst een ander uit.',
+  tooManyCertificateFields: 'Op een afstammingsbewijs passen {{limit, number}} velden. Zet eerst een ander uit.',
 };

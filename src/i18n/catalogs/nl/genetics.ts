@@ -17,9 +17,8 @@ export const genetics: typeof english.genetics = {
   },
   completeness:
     '{{knownCount, number}} van {{totalCount, number}} voorouders bekend in {{generationCount, number}} generaties',
-  showMore: 'Meer tonen',
   bothSides: '{{name}} staat aan beide kanten',
-  noCommonAncestor: 'Geen gedeelde voorouder bekend',
+  noCommonAncestor: 'Geen gemeenschappelijke voorouder bekend',
   trialPedigree: 'Proefafstamming',
   trialMating: 'Proefparing',
   planMating: 'Dekking plannen',
@@ -42,7 +41,7 @@ export const genetics: typeof english.genetics = {
       secondCousins: 'achterneef en achternicht',
       firstCousins: 'volle neef en nicht',
       halfSiblings: 'halfbroer en halfzus',
-      fullSiblings: 'volle broer en zus, of van ouder en kind',
+      fullSiblings: 'volle broer en zus, of van ouder en nakomeling',
     },
     scale: {
       firstCousins: 'Neef en nicht',
@@ -52,7 +51,7 @@ export const genetics: typeof english.genetics = {
     explanation:
       'De COI is de kans dat beide kopieën van een gen van dezelfde kopie bij één voorouder komen. Hoe hoger, hoe groter het risico op erfelijke aandoeningen.',
     addAncestors: 'Voorouders toevoegen',
-    commonAncestors: 'Gedeelde voorouders',
+    commonAncestors: 'Gemeenschappelijke voorouders',
     share: '{{share}} van de COI',
     clubFigures: 'Cijfers die verenigingen noemen',
     clubFigure: 'COI over {{generationCount, number}} generaties',
@@ -85,18 +84,19 @@ export const genetics: typeof english.genetics = {
     founderNotice: 'Van {{name}} zijn geen ouders vastgelegd, dus alleen afstammelingen zijn te vergelijken.',
     empty: {
       title: 'Nog geen mogelijke partners',
-      message: 'Voeg een levend dier van het andere geslacht en dezelfde soort toe. Het mag van iemand anders zijn.',
+      message:
+        'Voeg een levend dier van het andere geslacht en dezelfde diersoort toe. Het mag van iemand anders zijn.',
     },
     noMatches: {
       message: 'Geen partner past bij deze zoekopdracht en filters.',
       action: 'Alle partners tonen',
     },
     unknownSex: {
-      title: 'Mannetje of vrouwtje?',
+      title: 'Mannelijk of vrouwelijk?',
       message: 'Leg het geslacht van {{name}} vast om mogelijke partners te zien.',
     },
     anyAge: 'Elke leeftijd',
-    ageLimit: 'Onder {{yearCount, number}} jaar',
+    ageLimit: 'Jonger dan {{yearCount, number}} jaar',
   },
   relation: {
     parent: {
@@ -148,5 +148,3 @@ export const genetics: typeof english.genetics = {
     emptyMessage: 'Leg een nest vast of kies {{name}} als ouder van een ander dier.',
   },
 };
-
-export const geneticsFailures: typeof english.geneticsFailures = {};

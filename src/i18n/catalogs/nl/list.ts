@@ -56,5 +56,3 @@ export const list: typeof english.list = {
   },
   menu: 'Selecteren of exporteren',
 };
-
-export const listFailures: typeof english.listFailures = {};

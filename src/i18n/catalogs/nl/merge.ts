@@ -25,12 +25,12 @@ export const merge: typeof english.merge = {
   agreements: 'Geen verschil',
   carriedOver: 'Nakomelingen, foto’s, labels, notities, fokplannen en nesten van beide blijven bewaard.',
   confirmTitle: 'Deze twee samenvoegen?',
-  labelledValue: '{{label}}: {{value}}',
   noteHeading: 'Van een dubbel dier, samengevoegd op {{mergeDate, date}}:',
 };
 
 export const mergeFailures: typeof english.mergeFailures = {
-  mergeIncompatible: '{{firstName}} en {{secondName}} moeten twee dieren van dezelfde soort in dezelfde stamboom zijn.',
+  mergeIncompatible:
+    '{{firstName}} en {{secondName}} moeten twee dieren van dezelfde diersoort in dezelfde stamboom zijn.',
   mergeAncestor: '{{firstName}} en {{secondName}} kunnen niet hetzelfde dier zijn: de een stamt af van de ander.',
   mergeMates: '{{firstName}} en {{secondName}} kunnen niet hetzelfde dier zijn: ze zijn als fokpaar vastgelegd.',
 };

@@ -7,7 +7,6 @@ export const pedigree: typeof english.pedigree = {
   emptyHint: 'Afstamming overtypen? Tik op + en typ de namen.',
   fit: 'Passend maken',
   node: {
-    label: '{{relation}}: {{name}}',
     repeatBadge: '{{occurrenceCount, number}}×',
     repeatHint: 'Komt {{occurrenceCount, number}} keer voor in deze afstamming',
     addHint: 'Voegt deze voorouder toe',

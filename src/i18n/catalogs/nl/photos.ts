@@ -2,14 +2,13 @@ import type * as english from '../en/photos';
 
 export const photos: typeof english.photos = {
   deniedTitle: 'Toestemming nodig',
-  openSettings: 'Instellingen openen',
   add: 'Foto’s toevoegen',
   sources: {
     camera: 'Foto maken',
     library: 'Foto’s kiezen',
   },
   emptyTitle: 'Nog geen foto’s',
-  emptyMessage: 'De hoofdfoto staat in lijsten, in de afstamming en op certificaten.',
+  emptyMessage: 'De hoofdfoto staat in lijsten, in de afstamming en op afstammingsbewijzen.',
   count_one: '{{count, number}} foto',
   count_other: '{{count, number}} foto’s',
   position: 'Foto {{position, number}} van {{total, number}}',

@@ -3,7 +3,7 @@ import type * as english from '../en/report';
 export const report: typeof english.report = {
   title: 'Dierenoverzicht',
   saleList: 'Verkooplijst',
-  linkHint: 'Een lijst van al je dieren, of van die te koop zijn',
+  linkHint: 'Een lijst van al je dieren, of van de dieren die te koop zijn',
   preview: 'Voorbeeld van de eerste pagina',
   scope: {
     title: 'Dieren',
@@ -26,7 +26,6 @@ export const report: typeof english.report = {
     parents: 'Vader × moeder',
     status: 'Status',
   },
-  labelledValue: '{{label}}: {{value}}',
   pageNumber: 'Pagina {{pageNumber, number}} van {{pageCount, number}}',
   photosOmitted: 'Bij meer dan {{limit, number}} dieren worden foto’s weggelaten.',
   creating: 'Pdf wordt gemaakt',

@@ -17,7 +17,7 @@ export const sales: typeof english.sales = {
   saleDate: 'Verkocht op',
   buyerNote: 'Notitie over koper',
   buyerNotePlaceholder: 'Naam, telefoon, aanbetaling, ophaaldag',
-  privacy: 'Prijzen en notities over kopers staan nooit op certificaten.',
+  privacy: 'Prijzen en notities over kopers staan nooit op afstammingsbewijzen.',
   priceIn: 'Prijs in {{currency}}',
   title: 'Verkoop',
 };

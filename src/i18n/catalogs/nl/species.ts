@@ -3,7 +3,7 @@ import type * as english from '../en/species';
 export const species: typeof english.species = {
   title: 'Diersoorten',
   settingsHint: 'Namen en draagtijden',
-  ownTitle: 'Jouw diersoorten',
+  ownTitle: 'Je diersoorten',
   otherTitle: 'Andere diersoorten',
   newTitle: 'Nieuwe diersoort',
   editTitle: 'Diersoort bewerken',
@@ -13,13 +13,12 @@ export const species: typeof english.species = {
   gestationHint: 'Nieuwe fokplannen nemen dit aantal over. Bestaande plannen houden hun eigen aantal.',
   gestationSummary_one: 'Draagtijd {{count, number}} dag',
   gestationSummary_other: 'Draagtijd {{count, number}} dagen',
-  milestones: 'Mijlpalen',
   milestonesHint: 'Herinneringen zoals nestkast en spenen',
   createHint: 'Als nieuwe diersoort',
   deletion: {
     action: 'Diersoort verwijderen',
     title: '‘{{name}}’ verwijderen?',
-    message: 'Geen enkel dier is van deze soort. De eigen velden en mijlpalen worden ook verwijderd.',
+    message: 'Geen enkel dier is van deze diersoort. De eigen velden en mijlpalen worden ook verwijderd.',
   },
 };
 

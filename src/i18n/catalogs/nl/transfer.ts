@@ -16,7 +16,7 @@ export const transfer: typeof english.transfer = {
       hint: 'Voor andere fokprogramma’s',
     },
     contents:
-      'Bevat ouders, labels, eigen velden, prijzen, kopersnotities en privénotities. Foto’s, fokplannen en nesten staan alleen in een back-up.',
+      'Bevat ouders, labels, eigen velden, prijzen, notities over kopers en privénotities. Foto’s, fokplannen en nesten staan alleen in een back-up.',
   },
   pedigreeFile: {
     action: 'Afstamming naar koper sturen',
@@ -29,7 +29,7 @@ export const transfer: typeof english.transfer = {
     },
     private: {
       title: 'Niets privé',
-      hint: 'Alleen wat op een certificaat staat. Geen prijzen, labels of notities.',
+      hint: 'Alleen wat op een afstammingsbewijs staat. Geen prijzen, labels of notities.',
     },
     direct: {
       title: 'Geen account nodig',

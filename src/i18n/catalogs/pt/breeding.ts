@@ -12,7 +12,7 @@ export const breeding: typeof english.breeding = {
     thisWeek: 'Esta semana',
     later: 'Mais adiante',
     emptyTitle: 'Nenhum plano ativo',
-    emptyMessage: 'Planeje um acasalamento para contar os dias até o parto e ver o que fazer a cada semana.',
+    emptyMessage: 'Planeje uma cobertura para contar os dias até o parto e ver o que fazer a cada semana.',
   },
   finished: {
     emptyTitle: 'Nenhum plano encerrado',
@@ -70,7 +70,7 @@ export const breeding: typeof english.breeding = {
       'Informe os dias entre a cobertura e o parto. Eles viram o padrão da espécie ({{speciesName}}).',
   },
   action: {
-    add: 'Planejar acasalamento',
+    add: 'Planejar cobertura',
     recordMating: 'Registrar cobertura',
     confirmPregnancy: 'Confirmar prenhez',
     repeat: 'Repetir este casal',
@@ -84,7 +84,7 @@ export const breeding: typeof english.breeding = {
       action: 'Cancelar plano',
       title: 'Cancelar este plano?',
     },
-    message: 'Ele vai para Encerrados com o diário e não pode ser reaberto. Você poderá repetir o casal.',
+    message: 'Ele vai para “Encerrados” com o diário e não pode ser reaberto. Você poderá repetir o casal.',
     keep: 'Manter ativo',
   },
   deletion: {
@@ -154,7 +154,7 @@ export const breeding: typeof english.breeding = {
 };
 
 export const breedingFailures: typeof english.breedingFailures = {
-  invalidPlanTransition: 'Este passo não é possível na situação atual do plano.',
+  invalidPlanTransition: 'Este passo não é possível no status atual do plano.',
   parentsFollowLitter: 'Este plano tem uma ninhada. Altere os pais na ninhada e o plano acompanha.',
   damRequired: 'Escolha a mãe.',
   pairedInOtherTree: '{{parentName}} está em outra árvore.',

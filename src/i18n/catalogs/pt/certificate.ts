@@ -6,7 +6,7 @@ export const certificate: typeof english.certificate = {
   statement: 'Declaro que, até onde sei, este pedigree está correto.',
   plannedLitterStatement: 'Esta ninhada está planejada e ainda não nasceu.',
   issuerNote: 'Emitido pelo criador, não por uma entidade de registro.',
-  soldTo: 'Vendido a',
+  soldTo: 'Comprador',
   preparedFor: 'Preparado para',
   signature: 'Assinatura',
   date: 'Data',
@@ -43,9 +43,10 @@ export const certificate: typeof english.certificate = {
     coiHint: '{{coi}}, com todas as gerações registradas',
     incompleteTitle_one: 'Faltam dados de {{count, number}} animal',
     incompleteTitle_other: 'Faltam dados de {{count, number}} animais',
-    incompleteMessage: 'Um registro pode recusar um pedigree incompleto. Toque em um animal para completá-lo.',
+    incompleteMessage:
+      'Uma entidade de registro pode recusar um pedigree incompleto. Toque em um animal para completá-lo.',
     missingFields: 'Falta: {{labels}}',
-    showAllIncomplete: 'Mostrar todos os {{total, number}}',
+    showAllIncomplete: 'Mostrar todos ({{total, number}})',
     coiUnknown: 'Faltam dados para imprimi-la aqui',
   },
   profile: {

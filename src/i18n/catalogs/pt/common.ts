@@ -1,7 +1,6 @@
 import type * as english from '../en/common';
 
 export const common: typeof english.common = {
-  add: 'Adicionar',
   back: 'Voltar',
   cancel: 'Cancelar',
   close: 'Fechar',
@@ -68,7 +67,10 @@ export const common: typeof english.common = {
     message: 'Animais, planos e ninhadas ficam em uma árvore.',
     action: 'Ir para Árvores',
   },
-  next: 'Seguinte',
+  next: 'Próximo',
+  showMore: 'Mostrar mais',
+  openSettings: 'Abrir Ajustes',
+  labelledValue: '{{label}}: {{value}}',
 };
 
 export const commonFailures: typeof english.commonFailures = {

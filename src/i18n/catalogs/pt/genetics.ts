@@ -17,7 +17,6 @@ export const genetics: typeof english.genetics = {
   },
   completeness:
     '{{knownCount, number}} de {{totalCount, number}} ancestrais conhecidos em {{generationCount, number}} gerações',
-  showMore: 'Mostrar mais',
   bothSides: '{{name}} aparece dos dois lados',
   noCommonAncestor: 'Nenhum ancestral comum conhecido',
   trialPedigree: 'Pedigree simulado',
@@ -147,5 +146,3 @@ export const genetics: typeof english.genetics = {
     emptyMessage: 'Registre uma ninhada ou escolha {{name}} como genitor de outro animal.',
   },
 };
-
-export const geneticsFailures: typeof english.geneticsFailures = {};

@@ -75,7 +75,7 @@ export const importing: typeof english.importing = {
     sireRegistrationNo: 'Registro do pai',
     damRegistrationNo: 'Registro da mãe',
     weight: 'Peso',
-    status: 'Situação',
+    status: 'Status',
     tags: 'Etiquetas',
   },
   preview: {
@@ -95,9 +95,9 @@ export const importing: typeof english.importing = {
     skippedRows: 'Linhas ignoradas',
     limitTitle: 'Esta importação requer o Premium',
     limit: {
-      animals: 'A versão gratuita comporta {{limit, number}} animais. Nada é salvo sem o Premium.',
+      animals: 'A versão gratuita permite {{limit, number}} animais. Nada é salvo sem o Premium.',
       trees:
-        'A versão gratuita comporta {{limit, number}} árvore. Você também pode voltar e importar para a que já tem.',
+        'A versão gratuita permite {{limit, number}} árvore. Você também pode voltar e importar para a que já tem.',
     },
     import_one: 'Importar {{count, number}} animal',
     import_other: 'Importar {{count, number}} animais',
@@ -118,22 +118,22 @@ export const importing: typeof english.importing = {
   },
   warning: {
     ownParent: 'Consta como seu próprio genitor. O campo {{field}} fica vazio.',
-    cycle: 'Seria seu próprio ancestral, em um ciclo com {{others}}. O campo {{field}} fica vazio.',
+    cycle: 'Seria seu próprio ancestral, por meio de {{others}}. O campo {{field}} fica vazio.',
     sameParents: 'Tem {{others}} como pai e mãe. O campo {{field}} fica vazio.',
     speciesMismatch: 'É de espécie diferente do genitor {{others}}. O campo {{field}} fica vazio.',
     ambiguousParent: '“{{value}}” corresponde a vários animais: {{others}}. O campo {{field}} fica vazio.',
     storedConflict:
       'O sexo ou a data de nascimento salvos descartam {{others}} como genitor. O campo {{field}} fica vazio.',
-    femaleSire: 'É fêmea, mas também pai de {{others}}. O sexo fica desconhecido.',
-    maleDam: 'É macho, mas também mãe de {{others}}. O sexo fica desconhecido.',
-    parentNotOlder: 'Não é mais velho que a prole {{others}}. A data de nascimento ({{value}}) fica vazia.',
-    offspringNotYounger: 'Não é mais novo que o genitor {{others}}. A data de nascimento ({{value}}) fica vazia.',
+    femaleSire: 'É fêmea, mas também pai de {{others}}. O sexo fica indefinido.',
+    maleDam: 'É macho, mas também mãe de {{others}}. O sexo fica indefinido.',
+    parentNotOlder: 'Não nasceu antes da prole {{others}}. A data de nascimento ({{value}}) fica vazia.',
+    offspringNotYounger: 'Não nasceu depois do genitor {{others}}. A data de nascimento ({{value}}) fica vazia.',
     pairingConflict: '“{{value}}” contradiz um plano de acasalamento ou uma ninhada. O campo {{field}} fica vazio.',
     futureDate: 'A data em “{{field}}” ({{value}}) está no futuro e fica vazia.',
     deathBeforeBirth: 'Morreu antes de nascer. A data em “{{field}}” ({{value}}) fica vazia.',
     unreadableValue: 'Não é possível ler “{{value}}” em “{{field}}”.',
     valueTooLong: 'O texto em “{{field}}” é longo demais para esse campo.',
-    duplicateRow: 'Pode ser uma duplicata de {{others}}. Ambos são importados.',
+    duplicateRow: 'Pode ser um duplicado de {{others}}. Ambos são importados.',
     ambiguousMatch: 'Talvez já esteja nesta árvore, mas não é certo. É adicionado como novo animal.',
     missingName: 'Não tem nome, ID nem número de registro.',
     roundedNumber:
@@ -152,7 +152,7 @@ export const importing: typeof english.importing = {
 
 export const importingFailures: typeof english.importingFailures = {
   importNotUtf8:
-    'Este arquivo não é texto UTF-8 nem uma pasta xlsx. No programa de planilhas, salve como “CSV UTF-8” ou xlsx.',
+    'Este arquivo não é texto UTF-8 nem uma pasta de trabalho xlsx. No programa de planilhas, salve como “CSV UTF-8” ou xlsx.',
   importUnreadableWorkbook:
     'Este arquivo está danificado ou não é uma planilha. Salve de novo como xlsx ou “CSV UTF-8”.',
   importNoRows:
@@ -161,10 +161,10 @@ export const importingFailures: typeof english.importingFailures = {
   importFileTooLarge:
     'Este arquivo tem mais de {{maxMegabytes, number}} MB. Remova as imagens ou divida em arquivos menores.',
   importWorkbookTooLarge:
-    'Esta pasta passa de {{maxMegabytes, number}} MB descompactada. Salve a aba dos animais como “CSV UTF-8”.',
+    'Esta pasta de trabalho passa de {{maxMegabytes, number}} MB descompactada. Salve a aba dos animais como “CSV UTF-8”.',
   importTooManyRows: 'Este arquivo tem mais de {{maxRowCount, number}} linhas. Divida em arquivos menores.',
   importTooManyWorkbookRows:
-    'Uma aba desta pasta tem mais de {{maxRowCount, number}} linhas. Salve como “CSV UTF-8”, que aceita mais.',
+    'Uma aba desta pasta de trabalho tem mais de {{maxRowCount, number}} linhas. Salve como “CSV UTF-8”, que aceita mais.',
   importTooManyColumns:
     'Este arquivo tem mais de {{maxColumnCount, number}} colunas. Ele precisa de uma linha por animal.',
   importTooManyNames:

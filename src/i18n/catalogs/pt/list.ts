@@ -56,5 +56,3 @@ export const list: typeof english.list = {
   },
   menu: 'Selecionar ou exportar',
 };
-
-export const listFailures: typeof english.listFailures = {};

@@ -25,7 +25,6 @@ export const merge: typeof english.merge = {
   agreements: 'Sem conflito',
   carriedOver: 'Filhotes, fotos, etiquetas, notas, planos e ninhadas dos dois são mantidos.',
   confirmTitle: 'Mesclar estes dois registros?',
-  labelledValue: '{{label}}: {{value}}',
   noteHeading: 'De um duplicado mesclado em {{mergeDate, date}}:',
 };
 

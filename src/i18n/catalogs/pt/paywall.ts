@@ -68,7 +68,7 @@ export const paywall: typeof english.paywall = {
     enter: 'Digitar o código',
     title: 'Que bom ter você de volta',
     instructions:
-      'Digite o código que você recebeu ao comprar o Premium. Ele também está nas configurações do app no outro celular.',
+      'Digite o código que você recebeu ao comprar o Premium. Ele também está nos ajustes do app no outro celular.',
     restore: 'Restaurar Premium',
   },
   aboveAnimalLimit: 'Você mantém seus {{animalCount, number}} animais. Para adicionar mais, é preciso o Premium.',

@@ -7,7 +7,6 @@ export const pedigree: typeof english.pedigree = {
   emptyHint: 'Vai copiar um pedigree? Toque em + e digite os nomes.',
   fit: 'Ajustar à tela',
   node: {
-    label: '{{relation}}: {{name}}',
     repeatBadge: '{{occurrenceCount, number}}×',
     repeatHint: 'Aparece {{occurrenceCount, number}} vezes neste pedigree',
     addHint: 'Adiciona este ancestral',

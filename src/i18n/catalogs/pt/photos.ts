@@ -2,7 +2,6 @@ import type * as english from '../en/photos';
 
 export const photos: typeof english.photos = {
   deniedTitle: 'Permissão necessária',
-  openSettings: 'Abrir ajustes',
   add: 'Adicionar fotos',
   sources: {
     camera: 'Tirar foto',

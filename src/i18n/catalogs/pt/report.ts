@@ -16,7 +16,7 @@ export const report: typeof english.report = {
       'Só são impressos se você os ativar para este PDF. As notas são cortadas após {{maxLength, number}} caracteres.',
     price: 'Preços',
     tags: 'Etiquetas',
-    buyerNote: 'Notas do comprador',
+    buyerNote: 'Notas sobre o comprador',
     notes: 'Notas privadas',
   },
   column: {
@@ -26,7 +26,6 @@ export const report: typeof english.report = {
     parents: 'Pai × mãe',
     status: 'Status',
   },
-  labelledValue: '{{label}}: {{value}}',
   pageNumber: 'Página {{pageNumber, number}} de {{pageCount, number}}',
   photosOmitted: 'As fotos são omitidas em listas com mais de {{limit, number}} animais.',
   creating: 'Criando o PDF',

@@ -15,9 +15,9 @@ export const sales: typeof english.sales = {
   price: 'Preço',
   currency: 'Moeda',
   saleDate: 'Data da venda',
-  buyerNote: 'Nota do comprador',
+  buyerNote: 'Nota sobre o comprador',
   buyerNotePlaceholder: 'Nome, telefone, sinal, dia da retirada',
-  privacy: 'Preços e notas do comprador nunca aparecem nos certificados.',
+  privacy: 'Preços e notas sobre o comprador nunca aparecem nos certificados.',
   priceIn: 'Preço em {{currency}}',
   title: 'Venda',
 };

@@ -13,7 +13,6 @@ export const species: typeof english.species = {
   gestationHint: 'Novos planos de acasalamento usam este número. Os existentes mantêm o seu.',
   gestationSummary_one: 'Gestação de {{count, number}} dia',
   gestationSummary_other: 'Gestação de {{count, number}} dias',
-  milestones: 'Marcos',
   milestonesHint: 'Lembretes como ninho e desmame',
   createHint: 'Como nova espécie',
   deletion: {

@@ -13,10 +13,10 @@ export const transfer: typeof english.transfer = {
     },
     csv: {
       title: 'CSV (.csv)',
-      hint: 'Para outros programas de pedigree',
+      hint: 'Para outros programas de criação',
     },
     contents:
-      'Inclui pais, etiquetas, campos personalizados, preços, notas do comprador e notas privadas. Fotos, planos e ninhadas ficam só no backup.',
+      'Inclui pais, etiquetas, campos personalizados, preços, notas sobre o comprador e notas privadas. Fotos, planos e ninhadas ficam só no backup.',
   },
   pedigreeFile: {
     action: 'Enviar pedigree a um comprador',
