@@ -42,11 +42,9 @@ export function selectAncestry(
       WITH RECURSIVE ancestry(animal_rowid) AS (
         SELECT value FROM json_each(${JSON.stringify(rowids)})
         UNION
-        SELECT (SELECT rowid FROM animals WHERE id = child.sire_id)
-        FROM ancestry JOIN animals AS child ON child.rowid = animal_rowid
-        UNION
-        SELECT (SELECT rowid FROM animals WHERE id = child.dam_id)
-        FROM ancestry JOIN animals AS child ON child.rowid = animal_rowid
+        SELECT parent.rowid FROM ancestry
+        CROSS JOIN animals AS child ON child.rowid = animal_rowid
+        CROSS JOIN animals AS parent ON parent.id IN (child.sire_id, child.dam_id)
       )
       SELECT json_group_array(json_object(
         'id', animal_rowid,
@@ -65,9 +63,9 @@ export function selectOffspringRowids(session: DatabaseSession, parentRowids: re
     sql`
       WITH parents AS MATERIALIZED (SELECT id FROM animals WHERE rowid IN ${toRowidSubquery(parentRowids)})
       SELECT json_group_array(animal_rowid) FROM (
-        SELECT rowid AS animal_rowid FROM animals WHERE sire_id IN parents
+        SELECT animals.rowid AS animal_rowid FROM parents CROSS JOIN animals ON sire_id = parents.id
         UNION ALL
-        SELECT rowid FROM animals WHERE dam_id IN parents
+        SELECT animals.rowid FROM parents CROSS JOIN animals ON dam_id = parents.id
       )
     `,
   );

@@ -27,8 +27,11 @@ export function traceAncestry(
   fractions[animalIndex] = 1;
 
   const ancestry: number[] = [];
-  for (let index = youngestIndex; index > 0; index = isMember.lastIndexOf(1, index - 1)) {
-    ancestry.push(index);
+  let memberCount = 0;
+  for (let index = youngestIndex; index > 0; index--) {
+    if (!isMember[index]) index = isMember.lastIndexOf(1, index);
+    if (index <= 0) break;
+    ancestry[memberCount++] = index;
     const sireIndex = sireIndexes[index] as number;
     const damIndex = damIndexes[index] as number;
     if (!sireIndex && !damIndex) continue;
