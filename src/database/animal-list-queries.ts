@@ -76,7 +76,8 @@ export function toFilterCondition(filter: AnimalFilter): SQL | undefined {
   return and(
     eq(animals.treeId, treeId),
     ...toSearchTerms(searchText).map(matchesSearchTerm),
-    speciesId ? eq(animals.speciesId, speciesId) : undefined,
+    // Most trees hold one species. The unary plus stops SQLite from preferring the species index to a selective one.
+    speciesId ? sql`+${animals.speciesId} = ${speciesId}` : undefined,
     sexes?.length ? inArray(animals.sex, sexes) : undefined,
     isDeceased === undefined ? undefined : eq(animals.isDeceased, isDeceased),
     isExternal === undefined ? undefined : eq(animals.isExternal, isExternal),
