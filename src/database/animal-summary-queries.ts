@@ -2,28 +2,37 @@ import { asc, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { AnimalSummary } from '../domain/animals/animal';
 import type { DatabaseSession } from '../services/database';
-import { animals, photos, sales, species } from './schema';
+import { animals } from './schema';
 import { NO_LIMIT, toIdSubquery } from './sql-fragments';
 
-const summaryColumns = {
-  id: animals.id,
-  treeId: animals.treeId,
-  speciesId: animals.speciesId,
-  name: animals.name,
-  sex: animals.sex,
-  breed: animals.breed,
-  color: animals.color,
-  birthDate: animals.birthDate,
-  deathDate: animals.deathDate,
-  isDeceased: animals.isDeceased,
-  isExternal: animals.isExternal,
-  registrationNo: animals.registrationNo,
-  sireId: animals.sireId,
-  damId: animals.damId,
-  speciesKey: species.builtInKey,
-  photoFileName: photos.fileName,
-  saleStatus: sales.status,
-};
+/**
+ * Selects each `AnimalSummary` as JSON. Nearly every operation runs this query, and without a JIT the query builder
+ * takes longer to compose it and to map its rows than SQLite takes to run it.
+ */
+const summarySelection = sql`
+  SELECT json_object(
+    'id', animals.id,
+    'treeId', animals.tree_id,
+    'speciesId', animals.species_id,
+    'name', animals.name,
+    'sex', animals.sex,
+    'breed', animals.breed,
+    'color', animals.color,
+    'birthDate', animals.birth_date,
+    'deathDate', animals.death_date,
+    'isDeceased', json(iif(animals.is_deceased, 'true', 'false')),
+    'isExternal', json(iif(animals.is_external, 'true', 'false')),
+    'registrationNo', animals.registration_no,
+    'sireId', animals.sire_id,
+    'damId', animals.dam_id,
+    'speciesKey', species.built_in_key,
+    'photoFileName', photos.file_name,
+    'saleStatus', sales.status
+  )
+  FROM animals
+  LEFT JOIN species ON species.id = animals.species_id
+  LEFT JOIN photos ON photos.id = animals.primary_photo_id
+  LEFT JOIN sales ON sales.animal_id = animals.id`;
 
 interface SummaryQuery {
   readonly condition: SQL | undefined;
@@ -32,21 +41,15 @@ interface SummaryQuery {
   readonly offset?: number;
 }
 
-export function selectAnimalSummaries(
+export async function selectAnimalSummaries(
   session: DatabaseSession,
   { condition, order = [], limit = NO_LIMIT, offset = 0 }: SummaryQuery,
 ): Promise<AnimalSummary[]> {
-  return session
-    .select(summaryColumns)
-    .from(animals)
-    .leftJoin(species, eq(species.id, animals.speciesId))
-    .leftJoin(photos, eq(photos.id, animals.primaryPhotoId))
-    .leftJoin(sales, eq(sales.animalId, animals.id))
-    .where(condition)
-    .orderBy(...order)
-    .limit(limit)
-    .offset(offset)
-    .all();
+  const orderClause = sql`ORDER BY ${sql.join([...order], sql`, `)}`.if(order.length > 0);
+  const rows = await session.values<[string]>(
+    sql`${summarySelection} WHERE ${condition ?? sql`TRUE`} ${orderClause} LIMIT ${limit} OFFSET ${offset}`,
+  );
+  return rows.map(([json]) => JSON.parse(json) as AnimalSummary);
 }
 
 /** Null entries of `animalIds` are ignored, and looking one up in the result gives undefined. */

@@ -81,16 +81,14 @@ export async function countFieldValues(session: DatabaseSession, fieldId: string
   return row?.valueCount ?? 0;
 }
 
-export function selectDistinctFieldValues(
+export async function selectDistinctFieldValues(
   session: DatabaseSession,
   fieldId: string,
 ): Promise<{ value: string; animalCount: number }[]> {
-  return session
-    .select({ value: customFieldValues.value, animalCount: count() })
-    .from(customFieldValues)
-    .where(eq(customFieldValues.fieldId, fieldId))
-    .groupBy(customFieldValues.value)
-    .all();
+  const rows = await session.values<[string, number]>(
+    sql`SELECT value, count(*) FROM ${customFieldValues} WHERE field_id = ${fieldId} GROUP BY value`,
+  );
+  return rows.map(([value, animalCount]) => ({ value, animalCount }));
 }
 
 /** Stops reading after `limit` distinct values. */

@@ -6,6 +6,9 @@ import { migrateDatabase, type Migration, MIGRATIONS, readSchemaVersion } from '
 /** Holds the numbered data directories. The highest number is active. */
 export const DATA_ROOT: StoragePath = 'documents/data';
 
+/** expo-sqlite's default of 2,000 is smaller than the indexes of a collection of 10,000 animals. */
+const PAGE_CACHE_KIBIBYTES = 16_000;
+
 export function getDataDirectoryPath(directoryNumber: number): StoragePath {
   return `${DATA_ROOT}/${directoryNumber}`;
 }
@@ -60,6 +63,7 @@ export async function openDataDirectory(
   try {
     // With synchronous = FULL, a committed transaction survives a power loss.
     await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+    await connection.executeScript(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`);
     const schemaVersion = await readSchemaVersion(connection);
     if (schemaVersion > 0 && schemaVersion < migrations.length) await writeMigrationSnapshot(services, path);
     await migrateDatabase(connection, migrations);
