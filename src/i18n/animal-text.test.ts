@@ -1,7 +1,11 @@
 import { US_LOCALE } from '../../test/builders';
 import { getDefaultPreferences } from '../domain/settings/settings';
-import { describeAge } from './animal-text';
+import { describeAge, joinDetails } from './animal-text';
 import { createLocalizer } from './localizer';
+
+test('joinDetails allows no line break before a separator', () => {
+  expect(joinDetails(['HL-2041', 'Black'])).toBe('HL-2041\u00a0· Black');
+});
 
 test('describeAge calls an animal that was born today a newborn', () => {
   const localizer = createLocalizer(getDefaultPreferences(US_LOCALE), US_LOCALE);

@@ -3,9 +3,9 @@ import { getAge } from '../domain/dates/age';
 import type { IsoDate } from '../domain/dates/iso-date';
 import type { Localizer } from './localizer';
 
-/** Joins the parts that have text with a middle dot. */
+/** Joins the parts that have text with a middle dot. A no-break space keeps the dot from starting a line. */
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00a0· ');
 }
 
 /** Replaces each space with a no-break space, for a date or an age that must stay on one line. */

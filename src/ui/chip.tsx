@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.touchTarget - 2 * spacing.xs,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
   dot: { width: 10, height: 10, margin: 3, borderRadius: radii.pill },

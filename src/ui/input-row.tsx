@@ -48,7 +48,7 @@ export function InputRow({ label, errorMessage, trailing, ...inputProps }: Input
           />
           {hasOverlay ? <View testID="input-overlay" collapsable={false} style={StyleSheet.absoluteFill} /> : null}
         </View>
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        {trailing ? <View style={[styles.trailing, isStacked && styles.stackedTrailing]}>{trailing}</View> : null}
       </View>
       <FieldError message={errorMessage} />
     </Pressable>
@@ -66,4 +66,5 @@ const styles = StyleSheet.create({
   inlineInput: { flex: 1, textAlign: 'right' },
   stackedInput: { marginBottom: spacing.sm },
   trailing: { minWidth: sizes.touchTarget, alignItems: 'center', marginEnd: -spacing.md },
+  stackedTrailing: { alignSelf: 'flex-end', justifyContent: 'center', minHeight: sizes.row, marginBottom: spacing.sm },
 });

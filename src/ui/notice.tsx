@@ -6,6 +6,7 @@ import { Text } from './text';
 import { radii, spacing, type Tone, toneColorNames } from './tokens';
 import { useAnnouncement } from './use-announcement';
 import { useColors } from './use-colors';
+import { useIsLargeText } from './use-is-large-text';
 
 interface NoticeProps {
   tone?: Tone;
@@ -27,12 +28,13 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = toneColorNames[tone];
   useAnnouncement(isAnnounced && title, isAnnounced && message);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <View accessible role={tone === 'danger' ? 'alert' : undefined} style={styles.summary}>
-        {icon ? <Icon icon={icon} color={foreground} /> : null}
+        {icon && !isLargeText ? <Icon icon={icon} color={foreground} /> : null}
         <View style={styles.texts}>
           {title ? (
             <Text variant="bodyStrong" color={foreground}>

@@ -89,6 +89,11 @@
         padding-bottom: var(--snap-point-height, 0);
       }
 
+      /* The height of a page sheet on a tablet. */
+      :root {
+        --expo-router-modal-height: 88dvh;
+      }
+
       /* A modal without detents fills the screen, so it has no rounded corners. */
       [data-vaul-snap-points='false']:not([style*='height: auto']) > [data-presentation='formSheet'] {
         border-radius: 0 !important;

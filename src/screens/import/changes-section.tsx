@@ -6,6 +6,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { summarizeColumns } from '../../domain/import/column-mapping';
 import { useLocalizer } from '../../hooks/use-localizer';
+import { joinDetails } from '../../i18n/animal-text';
 import { describeSkippedRow } from '../../i18n/import-text';
 import type { ImportPreview } from '../../operations/import/preview-import';
 import { Icon } from '../../ui/icon';
@@ -24,9 +25,9 @@ export function ChangesSection({ preview: { request, plan } }: { preview: Import
   const skippedRows = plan.skippedRows.slice(0, MAX_LISTED_ROW_COUNT).map((row) => describeSkippedRow(localizer, row));
   if (plan.skippedRows.length > MAX_LISTED_ROW_COUNT) skippedRows.push('…');
   const changes = [
-    { key: 'newSpecies', icon: PawPrint, text: plan.newSpecies.map(({ name }) => name).join(' · ') },
-    { key: 'newFields', icon: ListPlus, text: [...new Set(plan.newFields.map(({ label }) => label))].join(' · ') },
-    { key: 'omittedColumns', icon: Columns3, text: omittedColumns.map(({ label }) => label).join(' · ') },
+    { key: 'newSpecies', icon: PawPrint, text: joinDetails(plan.newSpecies.map(({ name }) => name)) },
+    { key: 'newFields', icon: ListPlus, text: joinDetails([...new Set(plan.newFields.map(({ label }) => label))]) },
+    { key: 'omittedColumns', icon: Columns3, text: joinDetails(omittedColumns.map(({ label }) => label)) },
     { key: 'skippedRows', icon: Rows3, text: skippedRows.join('\n') },
   ] as const;
   const listedChanges = changes.filter(({ text }) => text !== '');

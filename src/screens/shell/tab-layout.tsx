@@ -5,15 +5,18 @@ import Network from 'lucide-react-native/icons/network';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSettings } from '../../hooks/use-app-state';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { Icon, type IconComponent } from '../../ui/icon';
-import { fontFamilies } from '../../ui/tokens';
+import { typography } from '../../ui/tokens';
 import { useColors } from '../../ui/use-colors';
 
 const TAB_BAR_HEIGHT = 56;
+/** From this window width each label is beside its icon, where it can be larger. */
+const MIN_TABLET_WIDTH = 768;
 
 function createTabOptions(title: string, icon: IconComponent): BottomTabNavigationOptions {
   return {
@@ -28,6 +31,7 @@ export function TabLayout(): ReactElement {
   const { t } = useLocalizer();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isTablet = useWindowDimensions().width >= MIN_TABLET_WIDTH;
   const { hasCompletedOnboarding } = useSettings();
   if (!hasCompletedOnboarding) return <Redirect href="/onboarding" />;
 
@@ -36,7 +40,8 @@ export function TabLayout(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: { fontFamily: fontFamilies.medium, fontWeight: 'normal', fontSize: 10, lineHeight: 16 },
+        tabBarLabelPosition: isTablet ? 'beside-icon' : 'below-icon',
+        tabBarLabelStyle: [styles.label, !isTablet && styles.compactLabel],
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
@@ -48,3 +53,8 @@ export function TabLayout(): ReactElement {
     </Tabs>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { ...typography.control, fontWeight: 'normal' },
+  compactLabel: { fontSize: 10, lineHeight: 16 },
+});
