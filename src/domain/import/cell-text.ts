@@ -20,14 +20,20 @@ export function indexWords<Meaning extends string>(wordLists: Record<Meaning, st
   return new Map(entries.flatMap(([meaning, words]) => words.split(/\s+/).map((word) => [toWordKey(word), meaning])));
 }
 
-const PLACEHOLDER_WORDS = `
-  n[./]?a #n/a #nv null nil none wild unk unkn unknown not.known not.recorded unnamed
-  unbekannt unbek keine? k\\.a n\\.n wildfang inconnue? aucune? sauvage desconocid[oa] ningun[oa] salvaje
-  sconosciut[oa] ignot[oa] nessun[oa] n[./]d desconhecid[oa] nenhuma? onbekend geen n\\.?v\\.?t`;
-const PLACEHOLDER_PATTERN = new RegExp(
-  `^([-–—?.,*_/:0\\s]*|0[.,]?0*e\\+0+|[(<[]?(${PLACEHOLDER_WORDS.trim().replace(/\s+/g, '|')})[.)>\\]]?)$`,
-  'i',
-);
+/** Returns a regular expression group that matches any of the space-separated `patterns`. */
+function toAlternatives(patterns: string): string {
+  return `(${patterns.trim().replace(/\s+/g, '|')})`;
+}
+
+const PLACEHOLDER_WORD = toAlternatives(`
+  n[./]?a #n/a #nv null nil none wild unk unkn unknown not.(known|recorded|listed|available) unnamed no.name tb[ad] xxx+
+  unbekannt unbek nicht.bekannt keine? keine.angaben? k\\.\\s?a n\\.\\s?n wildfang inconnu(e|\\(e)? n\\.?c aucune? sauvage
+  desconocid[oa] ningun[oa] salvaje sconosciut[oa] ignot[oa] nessun[oa] n[./]d desconhecid[oa] nenhuma?
+  onbekend niet.bekend geen n\\.?v\\.?t`);
+const PARENT_WORD = toAlternatives('sire dam father mother vater mutter père mère padre madre pai mãe vader moeder');
+const PLACEHOLDER_PHRASE = `[(<[]?(${PARENT_WORD} )?${PLACEHOLDER_WORD}( ${PARENT_WORD})?[.)>\\]]?`;
+const PUNCTUATION_OR_ZERO = '[-–—?.,*_/:0\\s]*|0[.,]?0*e\\+0+';
+const PLACEHOLDER_PATTERN = new RegExp(`^(${PUNCTUATION_OR_ZERO}|${PLACEHOLDER_PHRASE})$`, 'i');
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e]/;
 
 /** Returns whether `cell` stands for no value: blank, `0`, `NA`, `?`, `0000-00-00`, "unknown" and the like. */

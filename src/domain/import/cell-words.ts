@@ -31,8 +31,12 @@ const SALE_STATUS_BY_WORD = indexWords<SaleStatus>({
   sold: 'sold verkauft vendu vendue vendido vendida venduto venduta verkocht',
 });
 
+/** The words that follow or precede a sex, as in "Male (neutered)". */
+export const NEUTER_STATUS_PATTERN =
+  /neutered|spayed|desexed|castr(ated|ée?|ad[oa]|at[oa])|intact|entire|kastriert|stérilisée?|gecastreerd/i;
+
 export function parseSexWord(cell: string): Sex | null {
-  return SEX_BY_WORD.get(toWordKey(cell)) ?? null;
+  return SEX_BY_WORD.get(toWordKey(cell.replace(NEUTER_STATUS_PATTERN, ''))) ?? null;
 }
 
 /** Returns true for a word such as "dead", and false for one such as "alive". */

@@ -42,7 +42,7 @@ const MARKINGS = indexWords({ marking: MARKING_WORDS });
 const TARGET_BY_HEADER = indexWords({
   name: `registered-name full-name ${NAME_WORDS} animal-name dog-name horse-name rabbit-name pedigree-name tiername
     cat-name hundename pferdename name-des-hundes name-des-tieres nom-de-l'animal nom-du-chien
-    call-name pet-name rufname roepnaam`,
+    call-name pet-name rufname roepnaam horse rabbit hund pferd`,
   id: `pedigree-tracker-id stud-id studbook-id animal-id tier-id tiernummer ${ID_WORDS} animal individual indiv tier`,
   registrationNo: REGISTRATION_WORDS,
   sex: 'sex gender m/f geschlecht geschl sexe sexo género sesso geslacht',
@@ -51,12 +51,13 @@ const TARGET_BY_HEADER = indexWords({
   color: `colour color coat-colour coat-color variety farbe farbschlag farbenschlag fellfarbe couleur robe capa colore
     mantello cor pelagem kleur kleurslag`,
   birthDate: `date-of-birth birth-date dob born birth birthday bdate date-born whelped whelp-date foaled hatched
-    hatch-date geburtsdatum geb-datum geboren geboren-am geb geburtstag wurftag wurfdatum date-de-naissance naissance né
+    hatch-date geburtsdatum geb-datum geboren geboren-am geb-am geb
+    geburtstag wurftag wurfdatum date-de-naissance naissance né
     né-le née-le fecha-de-nacimiento fecha-nacimiento nacimiento nacido data-di-nascita data-nascita nascita nato nato-il
     data-de-nascimento data-nascimento nascimento geboortedatum birth-year year-of-birth yob geburtsjahr
     année-de-naissance año-de-nacimiento anno-di-nascita ano-de-nascimento geboortejaar`,
   deathDate: `date-of-death death-date died-date date-died dod died death sterbedatum todesdatum todestag gestorben
-    gestorben-am verstorben-am
+    gestorben-am gest gest-am verstorben-am
     date-de-décès décès décédé-le fecha-de-muerte fecha-de-fallecimiento fecha-de-defunción fallecimiento muerte
     data-di-morte data-del-decesso decesso morte data-de-óbito data-de-morte data-de-falecimento óbito falecimento
     overlijdensdatum sterfdatum death-year`,

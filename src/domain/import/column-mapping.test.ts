@@ -9,6 +9,8 @@ function mapLines(...lines) {
 test.each([
   'NAME,Gender,date_of_birth,Sire’s name,Dam,Reg #',
   'Name,Geschlecht,Geb.-Datum,Vater,Name der Mutter,Zuchtbuchnummer',
+  'Name des Hundes,Geschl.,geb. am,Vater,Mutter,ZB-Nr.',
+  'Horse,Sex,Foaled,Sire,Dam,Reg. No.',
   'Nom,Sexe,Né(e) le,Nom du père,Mère,N° d’inscription',
   'Nombre,Sexo,Fecha de nacimiento,Padre,Madre,Nº de registro',
   'Nome,Sesso,Data di nascita,Padre,Nome della madre,Numero di registrazione',

@@ -28,6 +28,8 @@ const FILLER_WORDS = new Set(['st', 'nd', 'rd', 'th', 'er', 'o', 'of', 'de', 'de
 const WEEKDAY_PATTERN = /^[a-z-]+\.?, (?=.*\d+\D+\d{4}$)/;
 const TIME_PATTERN = /,?[ t]\d{1,2}:\d\d.*$/;
 const SERIAL_NUMBER_PATTERN = /^\d{5}([.,]\d+)?$/;
+/** Registries write an unknown day or month as zeros: `00.00.2019` or `2019-05-00`. */
+const UNKNOWN_PARTS_PATTERN = /^(?:00[./-]){1,2}(?=(?:\d\d[./-])?\d{4}$)|^(\d{4}(?:-\d\d)??)(?:-00){1,2}$/;
 /** The date of serial number 0 in spreadsheet programs. */
 export const SERIAL_EPOCH = '1899-12-30';
 
@@ -54,7 +56,10 @@ function parseUnambiguousDate(text: string, today: IsoDate): PartialDate | null 
 
 export function getDateReadings(cell: string, today: IsoDate): DateReadings {
   if (isPartialDate(cell)) return { dayMonthYear: cell, monthDayYear: cell };
-  const text = toSearchKey(cell).replace(TIME_PATTERN, '').replace(WEEKDAY_PATTERN, '');
+  const text = toSearchKey(cell)
+    .replace(TIME_PATTERN, '')
+    .replace(WEEKDAY_PATTERN, '')
+    .replace(UNKNOWN_PARTS_PATTERN, '$1');
   const date = parseUnambiguousDate(text, today);
   return {
     dayMonthYear: date ?? parseNumericDate(text, 'dayMonthYear', today),

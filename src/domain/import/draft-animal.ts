@@ -16,7 +16,7 @@ export interface Identifiers {
   readonly name: string | null;
 }
 
-export const NO_IDENTIFIERS: Identifiers = { id: null, registrationNo: null, name: null };
+const NO_IDENTIFIERS: Identifiers = { id: null, registrationNo: null, name: null };
 
 export type DraftSale = Omit<Sale, 'animalId' | 'statusChangedAt'>;
 

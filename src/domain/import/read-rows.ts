@@ -7,7 +7,7 @@ import type { Species } from '../species/species';
 import { MAX_TAG_NAME_LENGTH } from '../tags/tag-input';
 import { parseBooleanText } from '../text/boolean-text';
 import { isPlaceholder, memoizeParser, toMatchKey, truncateText } from './cell-text';
-import { parseDeceasedWord, parseSexWord } from './cell-words';
+import { NEUTER_STATUS_PATTERN, parseDeceasedWord, parseSexWord } from './cell-words';
 import { parseDateCell } from './date-cell';
 import { createBlankDraft, type DraftAnimal, type Identifiers } from './draft-animal';
 import type { ImportContext } from './import-context';
@@ -86,6 +86,14 @@ function parseTagNames(text: string): string[] | null {
   return tagNames.every((tagName) => tagName.length <= MAX_TAG_NAME_LENGTH) ? tagNames : null;
 }
 
+/** No field holds the neuter status, so a sex cell that states it is added to the notes. */
+function readNotes(reader: RowReader): string | null {
+  const notes = readText(reader, 'notes');
+  const sexCell = getCell(reader, 'sex');
+  if (reader.draft.sex === 'unknown' || !NEUTER_STATUS_PATTERN.test(sexCell)) return notes;
+  return notes ? `${notes}\n${sexCell}` : sexCell;
+}
+
 function readAnimalFields(reader: RowReader): void {
   const { draft, parseSex } = reader;
   readIdentity(reader);
@@ -95,7 +103,7 @@ function readAnimalFields(reader: RowReader): void {
   draft.breed = readValue(reader, 'breed', (text) => fitText(reader, 'breed', text));
   draft.color = readValue(reader, 'color', (text) => fitText(reader, 'color', text));
   draft.isExternal = readValue(reader, 'isExternal', parseBooleanText) ?? false;
-  draft.notes = readText(reader, 'notes');
+  draft.notes = readNotes(reader);
   draft.tagNames = readValue(reader, 'tags', parseTagNames) ?? [];
   draft.parentReferences = { sire: readParentReference(reader, 'sire'), dam: readParentReference(reader, 'dam') };
   draft.importKey = createImportKey(reader);

@@ -11,6 +11,8 @@ import { getCell, readValue, rejectCell, type RowReader } from './row-reader';
 export const SALE_TARGETS = ['saleStatus', 'status', 'price', 'saleDate', 'buyerNote'] as const;
 
 const CURRENCY_PATTERN = /R\$|[$€£]|\b[A-Z]{3}\b/;
+/** The dash in `1.200,-`, which stands for `00`. */
+const NO_CENTS_PATTERN = /([.,])[-–]+/;
 const CURRENCY_BY_SYMBOL: Readonly<Record<string, string>> = { $: 'USD', '€': 'EUR', '£': 'GBP', R$: 'BRL' };
 const DOLLAR_SIGN_CURRENCIES = ['ARS', 'AUD', 'CAD', 'CLP', 'COP', 'HKD', 'MXN', 'NZD', 'SGD'];
 
@@ -21,8 +23,8 @@ function parseCurrency(text: string, defaultCurrency: string): string | null {
 }
 
 function parsePrice(text: string, currency: string, decimalSeparator: string): number | null {
-  const amountText = removeGroupSeparator(text.toUpperCase().replace(CURRENCY_PATTERN, ''), decimalSeparator);
-  const price = parseDecimalText(amountText, decimalSeparator);
+  const amountText = text.toUpperCase().replace(CURRENCY_PATTERN, '').replace(NO_CENTS_PATTERN, '$1');
+  const price = parseDecimalText(removeGroupSeparator(amountText, decimalSeparator), decimalSeparator);
   return price === null ? null : toPriceMinor(price, currency);
 }
 

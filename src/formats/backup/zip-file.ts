@@ -1,12 +1,5 @@
-import type * as ZipLibrary from '@zip.js/zip.js/index-native.js';
-
 import type { RandomAccessReader, SequentialWriter } from '../../services/file-store';
-
-/**
- * Hermes has neither workers nor compression streams. Expo supplies the other streams that zip.js needs. React Native's
- * `Blob` cannot hold bytes, which rules out `TextReader`, `TextWriter` and `entry.arrayBuffer`.
- */
-const RUNTIME_OPTIONS = { useWebWorkers: false, useCompressionStream: false };
+import { loadZipLibrary, ZIP_RUNTIME_OPTIONS } from '../zip-library';
 
 export interface ZipEntry {
   readonly name: string;
@@ -25,11 +18,6 @@ export interface ZipFileWriter {
 /** The file was read, but its contents are not a valid zip archive. */
 export class ZipFormatError extends Error {}
 
-/** The "native" build inflates in JavaScript, while the default one needs WebAssembly. */
-function loadZipLibrary(): Promise<typeof ZipLibrary> {
-  return import('@zip.js/zip.js/index-native.js');
-}
-
 /** Entries are stored uncompressed: JPEG files do not shrink, and deflating in JavaScript is slow. */
 export async function createZipWriter(file: SequentialWriter, modifiedTime: Date): Promise<ZipFileWriter> {
   const { Uint8ArrayReader, Writer, ZipWriter } = await loadZipLibrary();
@@ -39,7 +27,7 @@ export async function createZipWriter(file: SequentialWriter, modifiedTime: Date
     }
   }
   const zipWriter = new ZipWriter(new FileWriter(), {
-    ...RUNTIME_OPTIONS,
+    ...ZIP_RUNTIME_OPTIONS,
     level: 0,
     // With sizes in the local header, a streaming tool does not mistake a signature inside a photo for its end.
     dataDescriptor: false,
@@ -81,7 +69,7 @@ export async function listZipEntries(file: RandomAccessReader, maxEntryCount: nu
   }
 
   let declaredEntryCount = 0;
-  const zipReader = new ZipReader(new FileReader(file), { ...RUNTIME_OPTIONS, strictness: 'strict' });
+  const zipReader = new ZipReader(new FileReader(file), { ...ZIP_RUNTIME_OPTIONS, strictness: 'strict' });
   const directoryEntries = zipReader.getEntriesGenerator({
     onprogress: (_entryNumber, entryCount) => {
       declaredEntryCount = entryCount;

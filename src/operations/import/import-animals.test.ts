@@ -46,6 +46,8 @@ test.each([
     '2031-01-01',
     { sale: null, notes: 'Not imported – Sale date: 2031-01-01' },
   ],
+  ['a price with a dash for its cents', 'Preis', '1.200,- €', { sale: { priceMinor: 120_000 } }],
+  ['a sex with a neuter status', 'Sex', 'Male (neutered)', { sex: 'male', notes: 'Male (neutered)' }],
   ['tags', 'Tags', 'Show team, Carrier', { tagNames: ['Carrier', 'Show team'] }],
   ['a wrapped cell on one line', 'Colour', '"Black\ntortoise"', { color: 'Black tortoise' }],
   ['SQL', 'Notes', "') DROP TABLE animals --", { notes: "') DROP TABLE animals --" }],

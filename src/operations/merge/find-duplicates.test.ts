@@ -46,3 +46,10 @@ test('does not suggest an animal that is named after its sire', async () => {
 
   expect(await findReasons()).toEqual([]);
 });
+
+test('lists the more complete record of a pair first', async () => {
+  await addAnimal('Ch. Oakley');
+  await addAnimal('Oakley', { birthDate: '2021' });
+
+  expect(await findDuplicates(services, tree.id)).toMatchObject([{ first: { name: 'Oakley' } }]);
+});

@@ -13,6 +13,15 @@ export interface DuplicatePair extends MergePair<AnimalSummary> {
   readonly reason: DuplicateReason;
 }
 
+function countKnownDetails({ sireId, damId, birthDate, registrationNo }: AnimalSummary): number {
+  return [sireId, damId, birthDate, registrationNo].filter((value) => value !== null).length;
+}
+
+/** Puts the more complete record first, because a merge keeps the first animal's id and preselects its values. */
+function orderPair(first: AnimalSummary, second: AnimalSummary): MergePair<AnimalSummary> {
+  return countKnownDetails(second) > countKnownDetails(first) ? { first: second, second: first } : { first, second };
+}
+
 /** Returns the pairs of `treeId` that are probably one animal, the most certain first. */
 export function findDuplicates(services: Services, treeId: string): Promise<DuplicatePair[]> {
   return services.database.runQuery(async (session) => {
@@ -24,7 +33,7 @@ export function findDuplicates(services: Services, treeId: string): Promise<Dupl
         const id = [firstId, secondId].sort().join(' ');
         const first = requireRecord(animalsById.get(firstId));
         const second = requireRecord(animalsById.get(secondId));
-        if (!pairsById.has(id)) pairsById.set(id, { id, reason, first, second });
+        if (!pairsById.has(id)) pairsById.set(id, { id, reason, ...orderPair(first, second) });
       }
     }
     return [...pairsById.values()];
