@@ -37,7 +37,7 @@ export function Notice({
         {icon && !isLargeText ? <Icon icon={icon} color={foreground} /> : null}
         <View style={styles.texts}>
           {title ? (
-            <Text variant="bodyStrong" color={foreground}>
+            <Text variant="bodyStrong" color={tone === 'neutral' ? 'text' : foreground}>
               {title}
             </Text>
           ) : null}

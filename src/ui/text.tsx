@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { type ColorName, type TextVariant, typography } from './tokens';
 import { useColors } from './use-colors';
 
-/** Font scale limit for navigation bars, which cannot wrap onto more rows. */
+/** Font scale limit for navigation bars and other text that does not scroll, which takes its height from the content. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
 
 /** Large variants scale less than body text, as the system's own do, so that a long word still fits one line. */

@@ -9,7 +9,7 @@ import type { Localizer } from '../../i18n/localizer';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
-import { Text } from '../../ui/text';
+import { MAX_HEADER_FONT_SCALE, Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { ColumnsSection } from './columns-section';
@@ -42,7 +42,12 @@ export function MappingStep({ form, isBusy, onPreview, children }: MappingStepPr
   const footer = (
     <>
       {missingInput ? (
-        <Text variant="captionMedium" color="warning" style={styles.missingInput}>
+        <Text
+          variant="captionMedium"
+          color="warning"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.missingInput}
+        >
           {missingInput}
         </Text>
       ) : null}

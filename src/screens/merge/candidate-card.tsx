@@ -29,6 +29,6 @@ export function CandidateCard({ candidate }: { candidate: MergeCandidate }): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
+  card: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
   text: { textAlign: 'center' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Comparison, MERGE_SIDES, type MergePair, type MergeSide } from '../../domain/merge/merge-values';
+import { type Comparison, type MergePair, type MergeSide } from '../../domain/merge/merge-values';
 import { useLocalizer } from '../../hooks/use-localizer';
 import { describeAttribute, formatAttributeValue, getAttributeLabel } from '../../i18n/merge-text';
 import type { MergeCandidate } from '../../operations/merge/compare-animals';
@@ -11,6 +11,7 @@ import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useColors } from '../../ui/use-colors';
 import { useSurfaceStyle } from '../../ui/use-surface-style';
+import { MergeColumns } from './merge-columns';
 
 interface ConflictChoiceProps {
   conflict: Comparison;
@@ -27,8 +28,8 @@ export function ConflictChoice({ conflict, candidates, onChange }: ConflictChoic
   const selectedStyle = { backgroundColor: colors.primaryMuted, borderColor: colors.primary };
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.options}>
-      {MERGE_SIDES.map((side) => {
+    <MergeColumns role="radiogroup" aria-label={label}>
+      {(side) => {
         const isSelected = side === conflict.keptSide;
         return (
           <Touchable
@@ -48,14 +49,13 @@ export function ConflictChoice({ conflict, candidates, onChange }: ConflictChoic
             <Text variant="bodyMedium">{formatAttributeValue(localizer, conflict, candidates[side])}</Text>
           </Touchable>
         );
-      })}
-    </View>
+      }}
+    </MergeColumns>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: spacing.sm },
-  option: { flex: 1, padding: spacing.md },
+  option: { flexGrow: 1, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flex: 1 },
 });

@@ -2,7 +2,6 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Merge from 'lucide-react-native/icons/merge';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { CloseHeader } from '../../components/close-header';
 import { QueryContent } from '../../components/query-content';
@@ -18,8 +17,8 @@ import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
-import { spacing } from '../../ui/tokens';
 import { CandidateCard } from './candidate-card';
+import { MergeColumns } from './merge-columns';
 import { MergeComparison } from './merge-comparison';
 
 /** Compares the animals whose ids are the `first` and `second` parameters, and merges the second into the first. */
@@ -56,10 +55,7 @@ export function MergeScreen(): ReactElement {
       <QueryContent query={query}>
         {({ candidates, comparisons, failure }) => (
           <ScrollContent>
-            <View style={styles.candidates}>
-              <CandidateCard candidate={candidates.first} />
-              <CandidateCard candidate={candidates.second} />
-            </View>
+            <MergeColumns>{(side) => <CandidateCard candidate={candidates[side]} />}</MergeColumns>
             {failure ? (
               <Notice tone="danger" icon={CircleAlert} message={describeFailure(localizer, failure)} />
             ) : (
@@ -76,7 +72,3 @@ export function MergeScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  candidates: { flexDirection: 'row', gap: spacing.sm },
-});

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useLocalizer } from '../../hooks/use-localizer';
 import { Button } from '../../ui/button';
-import { Text } from '../../ui/text';
+import { MAX_HEADER_FONT_SCALE, Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import type { PurchaseControls } from './use-purchase';
 
@@ -12,7 +12,7 @@ export function PurchaseButtons({ purchase }: { purchase: PurchaseControls }): R
   const { startPurchase, startRestore, isBuying, isRestoring } = purchase;
   return (
     <>
-      <Text variant="caption" color="textMuted" style={styles.terms}>
+      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={styles.terms}>
         {t('paywall.terms')}
       </Text>
       <Button label={t('paywall.buy')} isBusy={isBuying} isDisabled={isRestoring} onPress={startPurchase} />

@@ -12,6 +12,8 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
 
+/** Keeps the whole code visible in the input. */
+const MAX_CODE_FONT_SCALE = 1.5;
 const PLACEHOLDER = formatRecoveryCode('X'.repeat(RECOVERY_CODE_LENGTH));
 
 /** Opens above the paywall, which shows the success state once this screen closes. */
@@ -34,6 +36,7 @@ export function RecoveryCodeScreen(): ReactElement {
           name="recoveryCode"
           label={t('paywall.recoveryCode.label')}
           placeholder={PLACEHOLDER}
+          maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
           autoFocus
           autoCapitalize="characters"
           autoComplete="off"
