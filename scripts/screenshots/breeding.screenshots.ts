@@ -98,7 +98,7 @@ test('locked states', async ({ app, page, t, captureScreen }) => {
     route: '/plan/sample-plan-pregnant',
     beforeStart: ({ reminderScheduler }) => Object.assign(reminderScheduler, { getPermission: async () => 'denied' }),
   });
-  await page.getByRole('button', { name: t('breeding.reminders.openSettings') }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: t('common.openSettings') }).scrollIntoViewIfNeeded();
   await captureScreen('plan-locked-and-denied');
   await page.getByRole('button', { name: t('litters.action.record') }).click();
   await page.getByLabel(t('litters.field.bornCount'), { exact: true }).fill('5');

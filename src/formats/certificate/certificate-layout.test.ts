@@ -102,7 +102,7 @@ test.each([
   ['de', 'AHNENTAFEL'],
   ['fr', 'CERTIFICAT DE GÉNÉALOGIE'],
   ['es', 'CERTIFICADO DE PEDIGRÍ'],
-  ['it', 'CERTIFICATO DI PEDIGREE'],
+  ['it', 'CERTIFICATO GENEALOGICO'],
   ['pt', 'CERTIFICADO DE PEDIGREE'],
   ['nl', 'AFSTAMMINGSBEWIJS'],
 ])('the heading in %s is %s', (language, expectedHeading) => {

@@ -103,7 +103,7 @@ export function AnimalHistoryTab({ animal }: { animal: AnimalSummary }): ReactEl
           {history.isTruncated ? (
             <Button
               variant="plain"
-              label={t('litters.history.showMore')}
+              label={t('common.showMore')}
               onPress={() => setRowLimit(rowLimit + ROWS_PER_STEP)}
             />
           ) : null}

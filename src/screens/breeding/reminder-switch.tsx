@@ -54,10 +54,7 @@ export function ReminderSwitch({ value, onValueChange }: ReminderSwitchProps): R
           message={t('breeding.reminders.blockedMessage')}
         >
           {permission === 'denied' ? (
-            <Button
-              label={t('breeding.reminders.openSettings')}
-              onPress={() => void appEnvironment.openSystemSettings()}
-            />
+            <Button label={t('common.openSettings')} onPress={() => void appEnvironment.openSystemSettings()} />
           ) : (
             <Button label={t('breeding.reminders.allow')} onPress={() => permissionRequest.run(localizer)} />
           )}

@@ -33,6 +33,14 @@ describe('chart', () => {
     expect(screen.getAllByText('Unknown')).toHaveLength(14);
   });
 
+  test('gives a screen reader the details that a node shows', async () => {
+    const { services, addAnimal } = await createTestCollection();
+    const kit = await addAnimal('Kit', { sex: 'female', birthDate: '2025-03-14' });
+    await renderPedigree(services, kit.id);
+
+    expect(screen.getByRole('button', { name: 'Kit' })).toHaveAccessibilityValue({ text: 'Female · 2025' });
+  });
+
   test('draws the chosen number of generations', async () => {
     const { user } = await renderFullSiblingLine(0);
 

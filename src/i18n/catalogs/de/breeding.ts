@@ -116,7 +116,6 @@ export const breeding: typeof english.breeding = {
     channelName: 'Zuchterinnerungen',
     blockedTitle: 'Mitteilungen sind aus',
     blockedMessage: 'Erinnerungen erreichen dich erst, wenn du Mitteilungen für diese App erlaubst.',
-    openSettings: 'Einstellungen öffnen',
     allow: 'Mitteilungen erlauben',
     body: {
       mating: 'Die Verpaarung ist für heute geplant.',

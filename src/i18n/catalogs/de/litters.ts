@@ -40,7 +40,7 @@ export const litters: typeof english.litters = {
     lockedCount_one: '{{count, number}} weiteres mit Premium anlegen',
     lockedCount_other: '{{count, number}} weitere mit Premium anlegen',
     lockedHint:
-      'Die Gratisversion fasst {{limit, number}} Tiere. Du kannst jetzt speichern und den Rest später anlegen.',
+      'Die Gratisversion erlaubt {{limit, number}} Tiere. Du kannst jetzt speichern und den Rest später anlegen.',
   },
   correction: {
     title_one: 'Auch {{count, number}} Tier ändern?',
@@ -60,7 +60,6 @@ export const litters: typeof english.litters = {
     parentLitters: 'Eigene Würfe',
     plans: 'Zuchtpläne',
     meanBorn: 'Ø geboren',
-    showMore: 'Mehr anzeigen',
     emptyTitle: 'Noch keine Würfe oder Pläne',
     emptyMessage: 'Hier erscheinen der Wurf, aus dem dieses Tier stammt, und seine eigenen Würfe und Pläne.',
   },

@@ -19,7 +19,7 @@ export const transfer: typeof english.transfer = {
       'Enthält Eltern, Tags, eigene Felder, Preise, Käufernotizen und private Notizen. Fotos, Zuchtpläne und Würfe sind nur im Backup.',
   },
   pedigreeFile: {
-    action: 'Ahnen an Käufer senden',
+    action: 'Ahnendatei an Käufer senden',
     title: 'Ahnendatei',
     ancestorCount_one: 'Mit {{count, number}} Ahnen',
     ancestorCount_other: 'Mit {{count, number}} Ahnen',

@@ -112,7 +112,6 @@ export const breeding = {
     channelName: 'Breeding reminders',
     blockedTitle: 'Notifications are off',
     blockedMessage: 'Reminders cannot reach you until you allow notifications for this app.',
-    openSettings: 'Open Settings',
     allow: 'Allow notifications',
     body: {
       mating: 'The mating is planned for today.',

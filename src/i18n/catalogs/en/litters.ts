@@ -56,7 +56,6 @@ export const litters = {
     parentLitters: 'Litters as a parent',
     plans: 'Breeding plans',
     meanBorn: 'Average born',
-    showMore: 'Show more',
     emptyTitle: 'No litters or plans yet',
     emptyMessage: 'The litter this animal was born in, and its own litters and plans, appear here.',
   },

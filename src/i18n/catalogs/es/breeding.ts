@@ -115,7 +115,6 @@ export const breeding: typeof english.breeding = {
     channelName: 'Recordatorios de cría',
     blockedTitle: 'Notificaciones desactivadas',
     blockedMessage: 'No recibirás recordatorios hasta que permitas las notificaciones de esta app.',
-    openSettings: 'Abrir Ajustes',
     allow: 'Permitir notificaciones',
     body: {
       mating: 'La monta está prevista para hoy.',

@@ -58,7 +58,6 @@ export const litters: typeof english.litters = {
     parentLitters: 'Camadas como progenitor',
     plans: 'Planes de cría',
     meanBorn: 'Media de nacidos',
-    showMore: 'Mostrar más',
     emptyTitle: 'Aún no hay camadas ni planes',
     emptyMessage: 'Aquí aparecen la camada en que nació este animal y sus propias camadas y planes.',
   },

@@ -116,7 +116,6 @@ export const breeding: typeof english.breeding = {
     channelName: 'Rappels d’élevage',
     blockedTitle: 'Notifications désactivées',
     blockedMessage: 'Vous ne recevrez les rappels qu’après avoir autorisé les notifications de cette application.',
-    openSettings: 'Ouvrir les réglages',
     allow: 'Autoriser les notifications',
     body: {
       mating: 'La saillie est prévue aujourd’hui.',

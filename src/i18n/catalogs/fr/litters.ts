@@ -39,7 +39,7 @@ export const litters: typeof english.litters = {
     lockedCount_one: 'En ajouter {{count, number}} de plus avec Premium',
     lockedCount_other: 'En ajouter {{count, number}} de plus avec Premium',
     lockedHint:
-      'La version gratuite contient {{limit, number}} animaux. Vous pouvez enregistrer et ajouter les autres plus tard.',
+      'La version gratuite est limitée à {{limit, number}} animaux. Vous pouvez enregistrer et ajouter les autres plus tard.',
   },
   correction: {
     title_one: 'Modifier aussi {{count, number}} animal ?',
@@ -59,7 +59,6 @@ export const litters: typeof english.litters = {
     parentLitters: 'Portées comme parent',
     plans: 'Projets d’élevage',
     meanBorn: 'Nés en moyenne',
-    showMore: 'Afficher plus',
     emptyTitle: 'Aucune portée ni aucun projet',
     emptyMessage: 'La portée d’origine de cet animal, ses propres portées et ses projets s’affichent ici.',
   },
@@ -76,5 +75,6 @@ export const littersFailures: typeof english.littersFailures = {
   planHasLitter: 'Ce projet a déjà une portée.',
   birthBeforeMating: 'Ne peut pas précéder la saillie ({{matingDate, date}}).',
   aliveExceedsBorn: 'Ne peut pas dépasser le nombre de nés ({{bornCount, number}}).',
-  animalsExceedBorn: 'Le nombre de nés ne peut pas être inférieur aux animaux de la portée ({{animalCount, number}}).',
+  animalsExceedBorn:
+    'Le nombre de nés ne peut pas être inférieur à celui des animaux de la portée ({{animalCount, number}}).',
 };

@@ -115,7 +115,6 @@ export const breeding: typeof english.breeding = {
     channelName: 'Promemoria di allevamento',
     blockedTitle: 'Notifiche disattivate',
     blockedMessage: 'Non riceverai promemoria finché non consenti le notifiche di questa app.',
-    openSettings: 'Apri Impostazioni',
     allow: 'Consenti notifiche',
     body: {
       mating: 'La monta è prevista per oggi.',

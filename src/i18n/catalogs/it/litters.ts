@@ -39,7 +39,7 @@ export const litters: typeof english.litters = {
     lockedCount_one: 'Aggiungine ancora {{count, number}} con Premium',
     lockedCount_other: 'Aggiungine altri {{count, number}} con Premium',
     lockedHint:
-      'La versione gratuita contiene {{limit, number}} animali. Puoi salvare ora e aggiungere gli altri dopo.',
+      'La versione gratuita consente {{limit, number}} animali. Puoi salvare ora e aggiungere gli altri dopo.',
   },
   correction: {
     title_one: 'Aggiornare anche {{count, number}} animale?',
@@ -59,7 +59,6 @@ export const litters: typeof english.litters = {
     parentLitters: 'Cucciolate come genitore',
     plans: 'Piani di accoppiamento',
     meanBorn: 'Media dei nati',
-    showMore: 'Mostra altro',
     emptyTitle: 'Ancora nessuna cucciolata o piano',
     emptyMessage: 'Qui compaiono la cucciolata d’origine di questo animale, le sue cucciolate e i suoi piani.',
   },

@@ -114,7 +114,6 @@ export const breeding: typeof english.breeding = {
     channelName: 'Fokherinneringen',
     blockedTitle: 'Meldingen staan uit',
     blockedMessage: 'Je krijgt pas herinneringen als je meldingen voor deze app toestaat.',
-    openSettings: 'Open Instellingen',
     allow: 'Meldingen toestaan',
     body: {
       mating: 'De dekking staat voor vandaag gepland.',

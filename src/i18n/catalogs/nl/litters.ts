@@ -12,7 +12,7 @@ export const litters: typeof english.litters = {
   unrecordedCount_one: '{{count, number}} nog niet vastgelegd',
   unrecordedCount_other: '{{count, number}} nog niet vastgelegd',
   recorded: 'Vastgelegd',
-  exporting: 'Certificaten worden gemaakt',
+  exporting: 'Afstammingsbewijzen worden gemaakt',
   field: {
     birthDate: 'Geboortedatum',
     bornCount: 'Geboren',
@@ -23,7 +23,7 @@ export const litters: typeof english.litters = {
     edit: 'Nest bewerken',
     addOffspring: 'Jongen toevoegen',
     openPlan: 'Fokplan openen',
-    export: 'Certificaten exporteren',
+    export: 'Afstammingsbewijzen exporteren',
   },
   form: {
     increase: '{{label}}: één meer',
@@ -31,12 +31,14 @@ export const litters: typeof english.litters = {
     createsOffspring: 'Als dieren toevoegen',
     offspringCount: 'Aantal',
     offspringLabel: 'Jong {{position, number}}: {{label}}',
-    offspringHint: 'Houd de voorgestelde namen of typ je eigen. Ouders, soort, ras en geboortedatum worden ingevuld.',
+    offspringHint:
+      'Houd de voorgestelde namen of typ zelf een naam. Ouders, diersoort, ras en geboortedatum worden ingevuld.',
     existingCount_one: '{{count, number}} dier met deze moeder en geboortedatum bestaat al en komt bij het nest.',
     existingCount_other: '{{count, number}} dieren met deze moeder en geboortedatum bestaan al en komen bij het nest.',
     lockedCount_one: 'Voeg er nog {{count, number}} toe met Premium',
     lockedCount_other: 'Voeg er nog {{count, number}} toe met Premium',
-    lockedHint: 'De gratis versie bevat {{limit, number}} dieren. Je kunt nu opslaan en de rest later toevoegen.',
+    lockedHint:
+      'De gratis versie heeft plaats voor {{limit, number}} dieren. Je kunt nu opslaan en de rest later toevoegen.',
   },
   correction: {
     title_one: 'Ook {{count, number}} dier bijwerken?',
@@ -56,7 +58,6 @@ export const litters: typeof english.litters = {
     parentLitters: 'Nesten als ouder',
     plans: 'Fokplannen',
     meanBorn: 'Gem. geboren',
-    showMore: 'Meer tonen',
     emptyTitle: 'Nog geen nesten of plannen',
     emptyMessage: 'Hier staan het nest waarin dit dier is geboren en zijn eigen nesten en plannen.',
   },
@@ -73,5 +74,6 @@ export const littersFailures: typeof english.littersFailures = {
   planHasLitter: 'Dit plan heeft al een nest.',
   birthBeforeMating: 'Kan niet vóór de dekking zijn ({{matingDate, date}}).',
   aliveExceedsBorn: 'Kan niet meer zijn dan het aantal geboren ({{bornCount, number}}).',
-  animalsExceedBorn: 'Het aantal geboren kan niet lager zijn dan de dieren in het nest ({{animalCount, number}}).',
+  animalsExceedBorn:
+    'Het aantal geboren kan niet lager zijn dan het aantal dieren in het nest ({{animalCount, number}}).',
 };

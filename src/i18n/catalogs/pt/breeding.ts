@@ -114,7 +114,6 @@ export const breeding: typeof english.breeding = {
     channelName: 'Lembretes de criação',
     blockedTitle: 'Notificações desativadas',
     blockedMessage: 'Você só receberá lembretes depois de permitir as notificações deste app.',
-    openSettings: 'Abrir Ajustes',
     allow: 'Permitir notificações',
     body: {
       mating: 'A cobertura está planejada para hoje.',

@@ -37,7 +37,7 @@ export const litters: typeof english.litters = {
     lockedCount_one: 'Adicione mais {{count, number}} com o Premium',
     lockedCount_other: 'Adicione mais {{count, number}} com o Premium',
     lockedHint:
-      'A versão gratuita comporta {{limit, number}} animais. Você pode salvar agora e adicionar o resto depois.',
+      'A versão gratuita permite {{limit, number}} animais. Você pode salvar agora e adicionar o resto depois.',
   },
   correction: {
     title_one: 'Atualizar também {{count, number}} animal?',
@@ -57,7 +57,6 @@ export const litters: typeof english.litters = {
     parentLitters: 'Ninhadas como genitor',
     plans: 'Planos de acasalamento',
     meanBorn: 'Média de nascidos',
-    showMore: 'Mostrar mais',
     emptyTitle: 'Nenhuma ninhada ou plano ainda',
     emptyMessage: 'Aqui aparecem a ninhada em que este animal nasceu e suas próprias ninhadas e planos.',
   },
