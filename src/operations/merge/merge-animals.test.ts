@@ -67,7 +67,8 @@ describe('related records', () => {
     expect(await getDeletionImpact(services, blankAnimal.id)).toMatchObject({
       photoCount: 3,
       offspringCount: 5,
-      planCount: 3,
+      cancelledPlanCount: 1,
+      planCount: 2,
       litterCount: 2,
     });
   });
