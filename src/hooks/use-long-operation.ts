@@ -6,6 +6,11 @@ import type { Services } from '../services/services';
 import { useDialogs } from './use-dialogs';
 import { type OperationHandle, type OperationOptions, useOperation } from './use-operation';
 
+interface LongOperationOptions<Result> extends OperationOptions<Result> {
+  /** By default, closing the calling screen cancels the operation. */
+  readonly continuesAfterClose?: boolean;
+}
+
 export interface LongOperationHandle<Arguments extends unknown[]> extends OperationHandle<Arguments> {
   /** The completed fraction, in whole percent steps so that rendering stays cheap. */
   readonly progress: number;
@@ -15,12 +20,15 @@ export interface LongOperationHandle<Arguments extends unknown[]> extends Operat
 /** `useOperation` for an operation that reports progress. Cancelling it, or closing the screen, shows no error. */
 export function useLongOperation<Arguments extends unknown[], Result>(
   operation: (services: Services, monitor: ProgressMonitor, ...operationArguments: Arguments) => Promise<Result>,
-  options: OperationOptions<Result> = {},
+  { continuesAfterClose = false, ...options }: LongOperationOptions<Result> = {},
 ): LongOperationHandle<Arguments> {
   const { showError } = useDialogs();
   const [progress, setProgress] = useState(0);
   const controllerRef = useRef<AbortController>(null);
-  useEffect(() => () => controllerRef.current?.abort(), []);
+  useEffect(() => {
+    if (continuesAfterClose) return undefined;
+    return (): void => controllerRef.current?.abort();
+  }, [continuesAfterClose]);
 
   function startOperation(services: Services, ...operationArguments: Arguments): Promise<Result> {
     controllerRef.current = new AbortController();

@@ -16,6 +16,7 @@ interface PhotoImportOptions<Result> {
     photos: readonly PickedPhoto[],
   ) => Promise<Result>;
   readonly onSuccess: (result: Result) => void;
+  readonly continuesAfterClose?: boolean;
 }
 
 export interface PhotoImport {
@@ -32,9 +33,11 @@ export function usePhotoImport<Result extends { readonly unreadableCount: number
   animalId,
   processPhotos,
   onSuccess,
+  continuesAfterClose,
 }: PhotoImportOptions<Result>): PhotoImport {
   const { showPickerError, reportUnreadableImages } = usePhotoDialogs();
   const processing = useLongOperation(processPhotos, {
+    continuesAfterClose,
     // A closed form must still receive its staged photos, to delete their files.
     reportsAfterClose: true,
     onSuccess: (result) => {

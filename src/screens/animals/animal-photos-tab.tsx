@@ -82,13 +82,15 @@ function PhotosSection({ animalId }: { animalId: string }): ReactElement {
   );
 }
 
-/** Stays mounted while another tab is active, so that switching tabs does not cancel a running import. */
+/** Stays mounted while another tab is active, so that a running import keeps its progress and Cancel button. */
 export function AnimalPhotosTab({ animalId, isActive }: { animalId: string; isActive: boolean }): ReactElement | null {
   const { haptics } = useServices();
   const photoImport = usePhotoImport({
     animalId,
     processPhotos: (services, monitor, pickedPhotos) => addPhotos(services, monitor, animalId, pickedPhotos),
     onSuccess: () => haptics.playFeedback('success'),
+    // A photo from the camera has no other copy.
+    continuesAfterClose: true,
   });
   if (!isActive) return null;
   return (

@@ -9,15 +9,31 @@ import {
   UNREADABLE_PHOTO,
 } from '../../../test/photo-builders';
 import { renderApp } from '../../../test/render-app';
+import { listPhotos } from '../../operations/photos/list-photos';
+
+/** Suspends the encoding of the photo that `takePhoto` takes. Returns the function that resumes it. */
+async function suspendEncoding({ imageProcessor, photoPicker }, takePhoto) {
+  const { encodeImage } = imageProcessor;
+  let resumeEncoding;
+  jest.spyOn(imageProcessor, 'encodeImage').mockImplementationOnce(async (request) => {
+    await new Promise((resolve) => (resumeEncoding = resolve));
+    return encodeImage(request);
+  });
+  photoPicker.setNextPhotos([await createPhotoFixture()]);
+  await takePhoto();
+  await waitFor(() => expect(resumeEncoding).toBeDefined());
+  return resumeEncoding;
+}
 
 describe('the Photos tab', () => {
   async function renderPhotosTab() {
     const { services, addAnimal } = await createTestCollection();
     services.photoPicker.setNextPhotos([await createPhotoFixture(), await createPhotoFixture(), UNREADABLE_PHOTO]);
-    const app = await renderApp(services, `/animal/${(await addAnimal('Clover')).id}`);
+    const animal = await addAnimal('Clover');
+    const app = await renderApp(services, `/animal/${animal.id}`);
     await app.user.press(await screen.findByRole('radio', { name: 'Photos' }));
     await screen.findByText('No photos yet');
-    return { ...app, services };
+    return { ...app, services, animal };
   }
 
   test('shows the chosen photos', async () => {
@@ -26,6 +42,17 @@ describe('the Photos tab', () => {
     await user.press(screen.getByRole('button', { name: 'Choose photos' }));
 
     expect(await screen.findByRole('heading', { name: '2 photos' })).toBeOnTheScreen();
+  });
+
+  test('adds a photo that is being encoded when the screen closes', async () => {
+    const { user, services, animal } = await renderPhotosTab();
+    const cameraButton = screen.getByRole('button', { name: 'Take photo' });
+    const resumeEncoding = await suspendEncoding(services, () => user.press(cameraButton));
+
+    act(() => router.replace('/'));
+    resumeEncoding();
+
+    await waitFor(async () => expect(await listPhotos(services, animal.id)).toHaveLength(1));
   });
 
   test('reports an unreadable image', async () => {
@@ -79,20 +106,12 @@ describe('the form of a new animal', () => {
 
   test('leaves no file when it closes while a photo is being encoded', async () => {
     const { user, pressDialogButton, services } = await renderFormWithPhoto();
-    const { encodeImage } = services.imageProcessor;
-    let finishEncoding;
-    jest.spyOn(services.imageProcessor, 'encodeImage').mockImplementationOnce(async (request) => {
-      await new Promise((resolve) => (finishEncoding = resolve));
-      return encodeImage(request);
-    });
-    services.photoPicker.setNextPhotos([await createPhotoFixture()]);
     await user.press(screen.getByRole('button', { name: 'Add photos' }));
-    await pressDialogButton('Take photo');
-    await waitFor(() => expect(finishEncoding).toBeDefined());
+    const resumeEncoding = await suspendEncoding(services, () => pressDialogButton('Take photo'));
 
     act(() => router.back());
     await pressDialogButton('Discard');
-    finishEncoding();
+    resumeEncoding();
 
     await waitFor(() => expect(listImageFileDirectories(services)).toEqual([]));
   });
