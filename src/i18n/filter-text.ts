@@ -25,6 +25,8 @@ export interface FilterChoice {
   /** Unique across all criteria. */
   readonly key: string;
   readonly label: string;
+  /** The colour of a tag. */
+  readonly dotColor?: string;
   readonly isSelected: boolean;
   /** The change to the filter that selects or deselects this choice. */
   readonly toggledCriteria: AnimalCriteria;
@@ -42,7 +44,13 @@ export function listFilterChoices(
   function createSingleChoice(name: CriterionName, value: string | boolean, label: string): FilterChoice {
     const isSelected = criteria[name] === value;
     const toggledCriteria = { [name]: isSelected ? undefined : value };
-    return { key: `${name}.${String(value)}`, label, isSelected, toggledCriteria, exclusiveCriteria: { [name]: value } };
+    return {
+      key: `${name}.${String(value)}`,
+      label,
+      isSelected,
+      toggledCriteria,
+      exclusiveCriteria: { [name]: value },
+    };
   }
 
   function createListChoice(name: 'sexes' | 'saleStatuses' | 'tagIds', value: string, label: string): FilterChoice {
@@ -67,7 +75,7 @@ export function listFilterChoices(
       createSingleChoice('isExternal', false, t('list.mine')),
       createSingleChoice('isExternal', true, t('list.notMine')),
     ],
-    tagIds: tags.map((tag) => createListChoice('tagIds', tag.id, tag.name)),
+    tagIds: tags.map((tag) => ({ ...createListChoice('tagIds', tag.id, tag.name), dotColor: tag.color })),
   };
 }
 

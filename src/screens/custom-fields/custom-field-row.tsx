@@ -11,12 +11,12 @@ import { Touchable } from '../../ui/touchable';
 import { FIELD_TYPE_ICONS } from './field-type-icons';
 
 export function CustomFieldRow({ field }: { field: CustomField }): ReactElement {
-  const { t } = useLocalizer();
+  const { t, weightUnit } = useLocalizer();
   const router = useRouter();
   const params = { speciesId: field.speciesId, fieldId: field.id };
   const details = [
     t(`customFields.types.${field.type}`),
-    field.unit,
+    field.type === 'weight' ? weightUnit : field.unit,
     field.showOnCertificate ? t('customFields.onCertificate') : null,
   ];
   return (

@@ -79,3 +79,17 @@ test('shows the app version', async () => {
 
   expect(screen.getByText('1.0.0')).toBeOnTheScreen();
 });
+
+test('shows every section in order', async () => {
+  await renderSettings({ animalCount: 1 });
+
+  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
+    'Settings',
+    'Your data',
+    'Tree “Holland Lops”',
+    'Animal records',
+    'Pedigrees and certificates',
+    'Language and formats',
+    'About',
+  ]);
+});

@@ -18,7 +18,7 @@ export function TreeSection(): ReactElement | null {
   if (!tree?.animalCount) return null;
 
   return (
-    <Section title={tree.name}>
+    <Section title={t('settings.treeTitle', { name: tree.name })}>
       <RowGroup>
         <SettingsRow icon={FileText} title={t('report.title')} onPress={() => router.navigate('/report')} />
         <SettingsRow

@@ -30,4 +30,5 @@ export const settings: typeof english.settings = {
     version: 'Version',
     privacy: 'Kein Konto, keine Werbung, kein Tracking.',
   },
+  treeTitle: 'Stammbaum „{{name}}“',
 };

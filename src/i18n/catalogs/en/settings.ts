@@ -28,4 +28,5 @@ export const settings = {
     version: 'Version',
     privacy: 'No account, no ads and no tracking.',
   },
+  treeTitle: 'Tree “{{name}}”',
 };

@@ -30,4 +30,5 @@ export const settings: typeof english.settings = {
     version: 'Versión',
     privacy: 'Sin cuenta, sin anuncios y sin seguimiento.',
   },
+  treeTitle: 'Árbol «{{name}}»',
 };

@@ -30,4 +30,5 @@ export const settings: typeof english.settings = {
     version: 'Version',
     privacy: 'Sans compte, sans publicité et sans suivi.',
   },
+  treeTitle: 'Arbre « {{name}} »',
 };

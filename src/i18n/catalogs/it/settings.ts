@@ -30,4 +30,5 @@ export const settings: typeof english.settings = {
     version: 'Versione',
     privacy: 'Nessun account, nessuna pubblicità, nessun tracciamento.',
   },
+  treeTitle: 'Albero «{{name}}»',
 };

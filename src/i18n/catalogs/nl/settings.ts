@@ -30,4 +30,5 @@ export const settings: typeof english.settings = {
     version: 'Versie',
     privacy: 'Geen account, geen advertenties en geen tracking.',
   },
+  treeTitle: 'Stamboom ‘{{name}}’',
 };

@@ -30,4 +30,5 @@ export const settings: typeof english.settings = {
     version: 'Versão',
     privacy: 'Sem conta, sem anúncios e sem rastreamento.',
   },
+  treeTitle: 'Árvore “{{name}}”',
 };
