@@ -2,7 +2,7 @@ import type { BuiltInSpeciesKey } from '../species/species';
 import { canHaveEarNumber } from '../species/species-traits';
 
 /** The fields that one tap adds. `key` selects the translated label. */
-export const STARTER_FIELDS = [
+const STARTER_FIELDS = [
   { key: 'chipId', type: 'text' },
   { key: 'earNumber', type: 'text' },
   { key: 'weight', type: 'weight' },

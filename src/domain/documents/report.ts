@@ -2,7 +2,7 @@ import type { TaggedAnimalSummary } from '../animals/animal';
 import type { AnimalFilter } from '../animals/animal-filter';
 import type { CustomValues } from '../custom-fields/custom-field';
 
-export const MAX_REPORT_ANIMAL_COUNT = 5000;
+const MAX_REPORT_ANIMAL_COUNT = 5000;
 /** A longer report has no thumbnails, whose data the print WebView must hold in memory. */
 export const MAX_THUMBNAIL_COUNT = 300;
 /** Longer text is truncated, so that every row fits one page. */

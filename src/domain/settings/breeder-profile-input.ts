@@ -7,7 +7,7 @@ import type { BreederProfile } from './settings';
 export type BreederProfileFields = Omit<BreederProfile, 'logoFileName'>;
 
 /** The certificate's header has room for all four fields at these lengths. */
-export const MAX_BREEDER_TEXT_LENGTHS = {
+const MAX_BREEDER_TEXT_LENGTHS = {
   kennelName: 60,
   breederName: 60,
   breederAddress: 120,

@@ -1,5 +1,6 @@
 import type { SourceFile } from '../../formats/backup/write-archive';
 import type { FileStore, StoragePath } from '../../services/file-store';
+import { getPhotoDirectory, getThumbnailDirectory } from '../photos/photo-paths';
 
 /** An entry's name is the path of its file relative to the data directory. */
 export async function describeSourceFile(
@@ -17,8 +18,7 @@ export async function listImageFiles(
   isIncluded: (fileName: string) => boolean,
 ): Promise<SourceFile[]> {
   const files: SourceFile[] = [];
-  for (const directoryName of ['photos', 'thumbnails']) {
-    const directory: StoragePath = `${dataDirectory}/${directoryName}`;
+  for (const directory of [getPhotoDirectory(dataDirectory), getThumbnailDirectory(dataDirectory)]) {
     const fileNames = await fileStore.listDirectory(directory);
     for (const fileName of fileNames.filter(isIncluded)) {
       files.push(await describeSourceFile(fileStore, dataDirectory, `${directory}/${fileName}`));
@@ -33,6 +33,6 @@ export async function countMissingPhotos(
   dataDirectory: StoragePath,
   fileNames: readonly string[],
 ): Promise<number> {
-  const storedNames = new Set(await fileStore.listDirectory(`${dataDirectory}/photos`));
+  const storedNames = new Set(await fileStore.listDirectory(getPhotoDirectory(dataDirectory)));
   return fileNames.filter((fileName) => !storedNames.has(fileName)).length;
 }

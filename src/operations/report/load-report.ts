@@ -7,6 +7,7 @@ import type { AnimalFilter } from '../../domain/animals/animal-filter';
 import { LANDSCAPE_PAGE_SIZES } from '../../domain/documents/page-layout';
 import { isSaleList, MAX_THUMBNAIL_COUNT, type ReportAnimal, type ReportRequest } from '../../domain/documents/report';
 import { requireRecord } from '../../domain/failures/failure';
+import type { PageRange } from '../../domain/page-range';
 import type { ReportContext } from '../../formats/report/report-context';
 import type { ReportBlock } from '../../formats/report/report-style';
 import { measureRow } from '../../formats/report/report-table';
@@ -21,11 +22,6 @@ import { getFilterOptions } from '../animals/get-filter-options';
 import { getToday } from '../current-time';
 import { readLogoDataUri, readThumbnailDataUri } from '../photos/read-image-data-uri';
 import { getSettings } from '../settings/get-settings';
-
-interface RowRange {
-  readonly offset: number;
-  readonly limit: number;
-}
 
 export async function loadReportContext(
   services: Services,
@@ -59,7 +55,7 @@ export async function loadReportContext(
   };
 }
 
-async function readAnimals(session: DatabaseSession, filter: AnimalFilter, range: RowRange): Promise<ReportAnimal[]> {
+async function readAnimals(session: DatabaseSession, filter: AnimalFilter, range: PageRange): Promise<ReportAnimal[]> {
   const summaries = await selectAnimalPage(session, filter, range);
   const animalIds = summaries.map(({ id }) => id);
   const detailsById = await selectReportDetailsById(session, animalIds);
@@ -78,7 +74,7 @@ export async function loadReportRows(
   services: Services,
   context: ReportContext,
   filter: AnimalFilter,
-  range: RowRange,
+  range: PageRange,
 ): Promise<ReportBlock[]> {
   const rows: ReportBlock[] = [];
   for (const animal of await services.database.runQuery((session) => readAnimals(session, filter, range))) {
