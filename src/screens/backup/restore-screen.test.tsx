@@ -71,6 +71,16 @@ test('restores from Onboarding', async () => {
   expect(await screen.findByRole('button', { name: /^Clover/ })).toBeOnTheScreen();
 });
 
+test('restores from Onboarding without asking to discard a typed tree name', async () => {
+  const { user, pressDialogButton } = await renderWithBackupFile(createTestServices());
+  await user.paste(screen.getByLabelText('Tree name'), 'Morphs');
+
+  await pressButtons(user, ['Restore from a backup', 'Choose backup file', 'Restore this backup']);
+  await pressDialogButton('OK');
+
+  expect(await screen.findByRole('button', { name: /^Clover/ })).toBeOnTheScreen();
+});
+
 test('restores from the start-up failure screen', async () => {
   const services = await corruptDatabase((await createTestCollection()).services);
   const { user } = await renderWithBackupFile(services);

@@ -32,18 +32,18 @@ export function OnboardingScreen(): ReactElement {
   const speciesId = useWatch({ control: form.control, name: 'defaultSpeciesId' });
   if (settings.hasCompletedOnboarding && !isSaving) return <Redirect href="/" />;
 
-  function openImport(): void {
-    // The import creates the first tree, so leaving this form afterwards discards nothing.
+  function openDataSource(route: '/import' | '/restore'): void {
+    // Either route creates the first tree, so leaving this form afterwards discards nothing.
     form.reset(form.getValues());
-    router.navigate('/import');
+    router.navigate(route);
   }
 
   const footer = (
     <>
       <Button label={t('onboarding.createTree')} isBusy={isSaving} onPress={submitForm} />
       <View style={styles.alternatives}>
-        <Button variant="plain" label={t('importing.title')} onPress={openImport} />
-        <Button variant="plain" label={t('backup.restore.fromBackup')} onPress={() => router.navigate('/restore')} />
+        <Button variant="plain" label={t('importing.title')} onPress={() => openDataSource('/import')} />
+        <Button variant="plain" label={t('backup.restore.fromBackup')} onPress={() => openDataSource('/restore')} />
       </View>
     </>
   );
