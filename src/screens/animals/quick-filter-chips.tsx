@@ -39,12 +39,11 @@ export const QuickFilterChips = memo(function QuickFilterChips({
         isSelected={countCriteria(filter) === 0}
         onPress={() => onChange(clearCriteria(filter))}
       />
-      {[...quickChoices, ...choices.tagIds].map(({ key, label, isSelected, toggledCriteria, exclusiveCriteria }) => (
+      {[...quickChoices, ...choices.tagIds].map(({ key, toggledCriteria, exclusiveCriteria, ...chipProps }) => (
         <Chip
           key={key}
-          label={label}
-          isSelected={isSelected}
-          onPress={() => onChange({ ...filter, ...(isSelected ? toggledCriteria : exclusiveCriteria) })}
+          {...chipProps}
+          onPress={() => onChange({ ...filter, ...(chipProps.isSelected ? toggledCriteria : exclusiveCriteria) })}
         />
       ))}
     </ChipRow>
