@@ -2,6 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { StarterSection } from '../../components/custom-fields/starter-section';
 import { FormScreen } from '../../components/forms/form-screen';
 import { FormTextField } from '../../components/forms/form-text-input';
 import { BLANK_CUSTOM_FIELD, toCustomFieldInput } from '../../domain/custom-fields/custom-field-input';
@@ -14,7 +15,6 @@ import { changeCustomField, countDiscardedValues } from '../../operations/custom
 import { createCustomField } from '../../operations/custom-fields/create-custom-field';
 import { CertificateField } from './certificate-field';
 import { DeleteFieldButton } from './delete-field-button';
-import { StarterSection } from './starter-section';
 import { TypeFields } from './type-fields';
 
 /** Edits the field `fieldId` of `speciesId`, or without `fieldId` creates one. */

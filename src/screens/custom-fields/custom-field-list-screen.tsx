@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getSpeciesIcon } from '../../components/animal-appearance';
 import { BackHeader } from '../../components/back-header';
+import { StarterSection } from '../../components/custom-fields/starter-section';
 import { NoTreeScreen } from '../../components/no-tree-screen';
 import { ReorderableList } from '../../components/reorderable-list';
 import { SpeciesPicker } from '../../components/species-picker';
@@ -23,7 +24,6 @@ import { RowGroup } from '../../ui/row-group';
 import { Screen } from '../../ui/screen';
 import { spacing } from '../../ui/tokens';
 import { CustomFieldRow } from './custom-field-row';
-import { StarterSection } from './starter-section';
 
 /** Starts with the fields of `speciesId`, or without that parameter those of the active tree's species. */
 export function CustomFieldListScreen(): ReactElement {

@@ -249,6 +249,24 @@ describe('custom fields', () => {
     expect(screen.getByLabelText('Ear number')).toHaveDisplayValue('');
   });
 
+  test('saves the value of a field that was added in the sheet for that ancestor only', async () => {
+    const collection = await createTestCollection();
+    const { pressButton, typeText, readAncestors } = await renderClover(collection);
+
+    await pressButton('Sire: Unknown');
+    await typeText('Name', 'Barley');
+    await pressButton('Ear number');
+    await typeText('Ear number', 'WB02');
+    await pressButton('Save and next');
+    await screen.findByText(/· 1 of 30 known$/);
+    await typeText('Name', 'Hazel');
+    await pressButton('Save and next');
+    await screen.findByText(/· 2 of 30 known$/);
+
+    const values = await Promise.all((await readAncestors()).map(({ id }) => readCustomValues(collection, id)));
+    expect(values).toEqual([['WB02'], []]);
+  });
+
   test('omits a field that certificates do not print', async () => {
     await saveSireWithEarNumber();
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { StarterSection } from '../../components/custom-fields/starter-section';
 import { FormTextField, nextFieldProps } from '../../components/forms/form-text-input';
 import { Sheet } from '../../components/sheet';
 import { countAncestorPositions } from '../../domain/pedigree/pedigree';
@@ -51,6 +52,7 @@ export function AncestorSheet({ initialStep }: { initialStep: AncestorStep }): R
           onSelect={(existingId) => saveAncestor({ existingId, shouldAdvance: true })}
         />
         <AncestorDetailFields form={form} slot={slot} />
+        <StarterSection speciesId={slot.child.speciesId} isCertificateOnly />
       </ScrollContent>
     </Sheet>
   );

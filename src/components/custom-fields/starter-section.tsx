@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { listStarterFields } from '../../domain/custom-fields/starter-fields';
+import { isPrintedByDefault, listStarterFields } from '../../domain/custom-fields/starter-fields';
 import { toNameKey } from '../../domain/text/name-key';
 import { useAppState } from '../../hooks/use-app-state';
 import { useCustomFields } from '../../hooks/use-custom-fields';
@@ -16,19 +16,25 @@ import { spacing } from '../../ui/tokens';
 
 interface StarterSectionProps {
   speciesId: string;
+  /** Omits the fields that certificates would not print. */
+  isCertificateOnly?: boolean;
   onCreated?: () => void;
 }
 
 /** Offers the starter fields that the species does not have yet. */
-export function StarterSection({ speciesId, onCreated }: StarterSectionProps): ReactElement | null {
+export function StarterSection({
+  speciesId,
+  isCertificateOnly = false,
+  onCreated,
+}: StarterSectionProps): ReactElement | null {
   const localizer = useLocalizer();
   const { t } = localizer;
   const { haptics } = useServices();
   const speciesKey = useAppState().allSpecies.find(({ id }) => id === speciesId)?.builtInKey ?? null;
   const labelKeys = useCustomFields(speciesId).map(({ label }) => toNameKey(label));
-  const starters = listStarterFields(speciesKey).filter(
-    ({ key }) => !labelKeys.includes(toNameKey(t(`customFields.starters.${key}`))),
-  );
+  const starters = listStarterFields(speciesKey)
+    .filter((starter) => !isCertificateOnly || isPrintedByDefault(starter, speciesKey))
+    .filter(({ key }) => !labelKeys.includes(toNameKey(t(`customFields.starters.${key}`))));
   const creation = useOperation(createStarterField, {
     onSuccess: () => {
       haptics.playFeedback('success');
