@@ -12,7 +12,7 @@ import { useServices } from './use-services';
 export interface OperationOptions<Result> {
   /** Called after the mounted queries have reloaded, unless the calling screen has been closed by then. */
   readonly onSuccess?: (result: Result) => void;
-  /** Calls `onSuccess` for a closed screen too. That callback must not navigate: it would close another screen. */
+  /** Calls `onSuccess` for a closed screen too. That callback must not go back, which would close another screen. */
   readonly reportsAfterClose?: boolean;
   /** Replaces the default alert. It is not called for `limitReached`. */
   readonly onError?: (error: Error) => void;

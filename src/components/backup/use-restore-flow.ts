@@ -48,6 +48,7 @@ export function useRestoreFlow(onRestored: () => void): RestoreFlowState {
     onError: setError,
   });
   const restoring = useLongOperation(restoreBackup, {
+    reportsAfterClose: true,
     onSuccess: ({ recordCounts }) => {
       services.haptics.playFeedback('success');
       onRestored();
