@@ -1,5 +1,5 @@
 import { findActiveDirectory, getDatabasePath, getMigrationSnapshotPath } from '../../database/data-directory';
-import { FailureError } from '../../domain/failures/failure';
+import { hasFailureCode } from '../../domain/failures/failure';
 import type { ProgressMonitor } from '../../domain/progress';
 import { sumByteCounts } from '../../formats/backup/entry-progress';
 import { type SourceFile, writeRawArchive } from '../../formats/backup/write-archive';
@@ -36,7 +36,7 @@ export async function preserveCurrentData(services: Services, monitor: ProgressM
   try {
     await archiveActiveData(services, monitor, 'beforeRestore');
   } catch (error) {
-    if (!(error instanceof FailureError && error.failure.code === 'recordsUnreadable')) throw error;
+    if (!hasFailureCode(error, 'recordsUnreadable')) throw error;
     await archiveRawFiles(services, monitor);
   }
 }

@@ -1,4 +1,4 @@
-import { FailureError } from '../../domain/failures/failure';
+import { FailureError, hasFailureCode } from '../../domain/failures/failure';
 import type { ProgressMonitor } from '../../domain/progress';
 import { readBackupArchive } from '../../formats/backup/read-archive';
 import type { StoragePath } from '../../services/file-store';
@@ -14,7 +14,7 @@ export async function verifyBackup(
     await readBackupArchive(services, archivePath, (archive) => archive.verifyEntries(monitor));
   } catch (cause) {
     // The app wrote this file, so an unrecognizable one is damaged.
-    const isUnrecognizable = cause instanceof FailureError && cause.failure.code === 'notABackup';
+    const isUnrecognizable = hasFailureCode(cause, 'notABackup');
     throw isUnrecognizable ? new FailureError({ code: 'backupDamaged' }, { cause }) : cause;
   }
 }

@@ -1,4 +1,4 @@
-import { FailureError } from '../../domain/failures/failure';
+import { FailureError, hasFailureCode } from '../../domain/failures/failure';
 import {
   MAX_LOGO_EDGE_PIXELS,
   MAX_PHOTO_EDGE_PIXELS,
@@ -68,7 +68,7 @@ async function stageImage(
     return { ...(await encoder.writeFiles(services.imageProcessor, path, fileName)), fileName, takenAt };
   } catch (error) {
     await deleteStagedFiles(services, [{ fileName }]);
-    if (error instanceof FailureError && error.failure.code === 'invalidValue') return null;
+    if (hasFailureCode(error, 'invalidValue')) return null;
     throw error;
   }
 }
