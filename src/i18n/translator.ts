@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
-import { createInstance, type i18n as I18n } from 'i18next';
+import { createInstance } from 'i18next';
 
 import type { PartialDate } from '../domain/dates/partial-date';
 import type { Language } from '../domain/settings/settings';

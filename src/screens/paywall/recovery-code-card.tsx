@@ -18,9 +18,8 @@ export function RecoveryCodeCard(): ReactElement | null {
   const { showError } = useDialogs();
   const [isCopied, setIsCopied] = useState(false);
   const recoveryCode = useRecoveryCode();
-  if (!recoveryCode) return null;
-
   useAnnouncement(isCopied && t('paywall.recoveryCode.copied'));
+  if (!recoveryCode) return null;
 
   return (
     <Card>

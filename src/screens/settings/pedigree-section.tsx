@@ -31,7 +31,7 @@ export function PedigreeSection(): ReactElement {
         />
         <SettingsRow
           icon={IdCard}
-          title={t('settings.breederProfile')}
+          title={t('certificate.profile.title')}
           subtitle={joinDetails([kennelName, breederName]) || t('settings.breederProfileHint')}
           onPress={() => router.navigate('/breeder-profile')}
         />

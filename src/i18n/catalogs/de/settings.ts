@@ -23,7 +23,6 @@ export const settings: typeof english.settings = {
   weightUnit: 'Gewichtseinheit',
   pedigreesTitle: 'Ahnentafeln',
   defaultGenerations: 'Generationen (Standard)',
-  breederProfile: 'Züchterprofil',
   breederProfileHint: 'Name und Adresse auf der Ahnentafel',
   about: {
     title: 'Über die App',

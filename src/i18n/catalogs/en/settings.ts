@@ -21,7 +21,6 @@ export const settings = {
   weightUnit: 'Weight unit',
   pedigreesTitle: 'Pedigrees and certificates',
   defaultGenerations: 'Default generations',
-  breederProfile: 'Breeder profile',
   breederProfileHint: 'Your name and address on certificates',
   about: {
     title: 'About',

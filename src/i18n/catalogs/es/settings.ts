@@ -23,7 +23,6 @@ export const settings: typeof english.settings = {
   weightUnit: 'Unidad de peso',
   pedigreesTitle: 'Pedigríes y certificados',
   defaultGenerations: 'Generaciones por defecto',
-  breederProfile: 'Perfil del criador',
   breederProfileHint: 'Tu nombre y dirección en los certificados',
   about: {
     title: 'Acerca de',

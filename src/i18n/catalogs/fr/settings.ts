@@ -23,7 +23,6 @@ export const settings: typeof english.settings = {
   weightUnit: 'Unité de poids',
   pedigreesTitle: 'Pedigrees et certificats',
   defaultGenerations: 'Générations par défaut',
-  breederProfile: 'Profil d’éleveur',
   breederProfileHint: 'Vos nom et adresse sur les certificats',
   about: {
     title: 'À propos',

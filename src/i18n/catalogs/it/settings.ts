@@ -23,7 +23,6 @@ export const settings: typeof english.settings = {
   weightUnit: 'Unità di peso',
   pedigreesTitle: 'Pedigree e certificati',
   defaultGenerations: 'Generazioni predefinite',
-  breederProfile: 'Profilo allevatore',
   breederProfileHint: 'Il tuo nome e indirizzo sui certificati',
   about: {
     title: 'Informazioni',

@@ -23,7 +23,6 @@ export const settings: typeof english.settings = {
   weightUnit: 'Gewichtseenheid',
   pedigreesTitle: 'Afstamming',
   defaultGenerations: 'Standaard aantal generaties',
-  breederProfile: 'Fokkersprofiel',
   breederProfileHint: 'Je naam en adres op het afstammingsbewijs',
   about: {
     title: 'Over de app',

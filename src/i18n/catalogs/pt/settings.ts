@@ -23,7 +23,6 @@ export const settings: typeof english.settings = {
   weightUnit: 'Unidade de peso',
   pedigreesTitle: 'Pedigrees e certificados',
   defaultGenerations: 'Gerações padrão',
-  breederProfile: 'Perfil do criador',
   breederProfileHint: 'Seu nome e endereço nos certificados',
   about: {
     title: 'Sobre',
