@@ -87,7 +87,6 @@ export const animals: typeof english.animals = {
   picker: {
     searchPlaceholder: 'Suchen oder neuer Name',
     create: '„{{name}}“ anlegen',
-    createHint: 'Als neues Tier, markiert als „Nicht meins“',
     emptyTitle: 'Noch keine Auswahl',
     emptyMessage: 'Gib oben einen Namen ein, um das Elterntier anzulegen.',
   },

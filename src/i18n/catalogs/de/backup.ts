@@ -14,10 +14,6 @@ export const backup: typeof english.backup = {
   },
   megabytes: '{{size, number}} MB',
   gigabytes: '{{size, number}} GB',
-  animalCount_one: '{{count, number}} Tier',
-  animalCount_other: '{{count, number}} Tiere',
-  photoCount_one: '{{count, number}} Foto',
-  photoCount_other: '{{count, number}} Fotos',
   tables: {
     trees: 'Stammbäume',
     animals: 'Tiere',

@@ -85,7 +85,6 @@ export const animals = {
   picker: {
     searchPlaceholder: 'Search, or type a new name',
     create: 'Add “{{name}}”',
-    createHint: 'As a new animal, marked Not mine',
     emptyTitle: 'No one to choose yet',
     emptyMessage: 'Type a name above to add this parent.',
   },

@@ -12,10 +12,6 @@ export const backup = {
   },
   megabytes: '{{size, number}} MB',
   gigabytes: '{{size, number}} GB',
-  animalCount_one: '{{count, number}} animal',
-  animalCount_other: '{{count, number}} animals',
-  photoCount_one: '{{count, number}} photo',
-  photoCount_other: '{{count, number}} photos',
   tables: {
     trees: 'Trees',
     animals: 'Animals',

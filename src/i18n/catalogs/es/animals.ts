@@ -87,7 +87,6 @@ export const animals: typeof english.animals = {
   picker: {
     searchPlaceholder: 'Busca o escribe un nombre',
     create: 'Añadir «{{name}}»',
-    createHint: 'Como animal nuevo, marcado «No es mío»',
     emptyTitle: 'Aún no hay animales para elegir',
     emptyMessage: 'Escribe un nombre arriba para añadirlo.',
   },

@@ -87,7 +87,6 @@ export const animals: typeof english.animals = {
   picker: {
     searchPlaceholder: 'Rechercher ou nouveau nom',
     create: 'Ajouter « {{name}} »',
-    createHint: 'Nouvel animal, marqué « Pas à moi »',
     emptyTitle: 'Aucun animal à choisir',
     emptyMessage: 'Saisissez un nom ci-dessus pour ajouter ce parent.',
   },

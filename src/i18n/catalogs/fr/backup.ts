@@ -14,10 +14,6 @@ export const backup: typeof english.backup = {
   },
   megabytes: '{{size, number}} Mo',
   gigabytes: '{{size, number}} Go',
-  animalCount_one: '{{count, number}} animal',
-  animalCount_other: '{{count, number}} animaux',
-  photoCount_one: '{{count, number}} photo',
-  photoCount_other: '{{count, number}} photos',
   tables: {
     trees: 'Arbres',
     animals: 'Animaux',

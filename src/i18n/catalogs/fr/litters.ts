@@ -63,7 +63,7 @@ export const litters: typeof english.litters = {
     emptyMessage: 'La portée d’origine de cet animal, ses propres portées et ses projets s’affichent ici.',
   },
   planChoice: {
-    title: 'Est-ce la portée de {{pair}} ?',
+    title: 'Est-ce la portée {{pair, withDe}} ?',
     message: 'Le projet d’élevage de ce couple attend encore sa portée.',
     accept: 'Rattacher à ce projet',
     decline: 'Enregistrer à part',

@@ -87,7 +87,6 @@ export const animals: typeof english.animals = {
   picker: {
     searchPlaceholder: 'Cerca o scrivi un nome',
     create: 'Aggiungi «{{name}}»',
-    createHint: 'Come nuovo animale, segnato «Non mio»',
     emptyTitle: 'Ancora nessuno da scegliere',
     emptyMessage: 'Scrivi un nome qui sopra per aggiungere il genitore.',
   },

@@ -14,10 +14,6 @@ export const backup: typeof english.backup = {
   },
   megabytes: '{{size, number}} MB',
   gigabytes: '{{size, number}} GB',
-  animalCount_one: '{{count, number}} animale',
-  animalCount_other: '{{count, number}} animali',
-  photoCount_one: '{{count, number}} foto',
-  photoCount_other: '{{count, number}} foto',
   tables: {
     trees: 'Alberi',
     animals: 'Animali',

@@ -87,7 +87,6 @@ export const animals: typeof english.animals = {
   picker: {
     searchPlaceholder: 'Zoek of typ een nieuwe naam',
     create: '‘{{name}}’ toevoegen',
-    createHint: 'Als nieuw dier, gemarkeerd ‘Niet van mij’',
     emptyTitle: 'Nog niets te kiezen',
     emptyMessage: 'Typ hierboven een naam om deze ouder toe te voegen.',
   },

@@ -63,7 +63,7 @@ export const litters: typeof english.litters = {
   },
   planChoice: {
     title: 'Is dit het nest van {{pair}}?',
-    message: 'Het fokplan van dit koppel wacht nog op zijn nest.',
+    message: 'Het fokplan van dit paar wacht nog op zijn nest.',
     accept: 'Aan dit fokplan toevoegen',
     decline: 'Apart opslaan',
   },

@@ -87,7 +87,6 @@ export const animals: typeof english.animals = {
   picker: {
     searchPlaceholder: 'Busque ou digite um nome',
     create: 'Adicionar “{{name}}”',
-    createHint: 'Como novo animal, marcado “Não é meu”',
     emptyTitle: 'Ainda não há quem escolher',
     emptyMessage: 'Digite um nome acima para adicioná-lo.',
   },

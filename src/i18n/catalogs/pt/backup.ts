@@ -14,10 +14,6 @@ export const backup: typeof english.backup = {
   },
   megabytes: '{{size, number}} MB',
   gigabytes: '{{size, number}} GB',
-  animalCount_one: '{{count, number}} animal',
-  animalCount_other: '{{count, number}} animais',
-  photoCount_one: '{{count, number}} foto',
-  photoCount_other: '{{count, number}} fotos',
   tables: {
     trees: 'Árvores',
     animals: 'Animais',
