@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileInput from 'lucide-react-native/icons/file-input';
 import type { ReactElement } from 'react';
 
 import { useLocalizer } from '../hooks/use-localizer';
@@ -9,11 +9,6 @@ export function ImportButton(): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
   return (
-    <Button
-      variant="plain"
-      icon={FileSpreadsheet}
-      label={t('importing.action')}
-      onPress={() => router.navigate('/import')}
-    />
+    <Button variant="plain" icon={FileInput} label={t('importing.action')} onPress={() => router.navigate('/import')} />
   );
 }

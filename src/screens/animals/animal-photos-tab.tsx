@@ -12,10 +12,8 @@ import { usePhotos } from '../../hooks/use-photos';
 import { useServices } from '../../hooks/use-services';
 import { addPhotos } from '../../operations/photos/add-photos';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { IconTile } from '../../ui/icon-tile';
+import { EmptyCard } from '../../ui/empty-card';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { PhotoGrid } from './photo-grid';
 import { PhotoImportProgress } from './photo-import-progress';
@@ -42,21 +40,6 @@ function PhotoSourceButtons({ photoImport }: { photoImport: PhotoImport }): Reac
   );
 }
 
-function NoPhotosCard(): ReactElement {
-  const { t } = useLocalizer();
-  return (
-    <Card style={styles.emptyCard}>
-      <IconTile icon={Images} tone="neutral" size={64} />
-      <Text role="heading" variant="title" style={styles.emptyText}>
-        {t('photos.emptyTitle')}
-      </Text>
-      <Text color="textMuted" style={styles.emptyText}>
-        {t('photos.emptyMessage')}
-      </Text>
-    </Card>
-  );
-}
-
 function PhotosSection({ animalId }: { animalId: string }): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
@@ -68,7 +51,7 @@ function PhotosSection({ animalId }: { animalId: string }): ReactElement {
     <QueryContent query={usePhotos(animalId)}>
       {(photos) =>
         photos.length === 0 ? (
-          <NoPhotosCard />
+          <EmptyCard icon={Images} title={t('photos.emptyTitle')} message={t('photos.emptyMessage')} />
         ) : (
           <Section
             title={t('photos.count', { count: photos.length })}
@@ -104,6 +87,4 @@ export function AnimalPhotosTab({ animalId, isActive }: { animalId: string; isAc
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
-  emptyCard: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xl },
-  emptyText: { maxWidth: 288, textAlign: 'center' },
 });

@@ -1,7 +1,7 @@
 import { Redirect, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TreeNameField, TreeSpeciesField } from '../../components/forms/tree-fields';
 import { HeroHeading } from '../../components/hero-heading';
@@ -17,10 +17,15 @@ import { spacing } from '../../ui/tokens';
 import { LanguageButton } from './language-button';
 import { PedigreeIllustration } from './pedigree-illustration';
 
+/** At a font scale of 1. In a narrower window Import and Restore need two rows, so they scroll with the form. */
+const MIN_WIDTH_FOR_FIXED_ALTERNATIVES = 360;
+
 export function OnboardingScreen(): ReactElement {
   const { t } = useLocalizer();
   const router = useRouter();
   const { allSpecies, settings } = useAppState();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FIXED_ALTERNATIVES;
   const { form, submitForm, isSaving } = useEditForm({
     defaultValues: { name: '', defaultSpeciesId: getFirstGridSpeciesId(allSpecies) },
     save: createTree,
@@ -38,13 +43,16 @@ export function OnboardingScreen(): ReactElement {
     router.navigate(route);
   }
 
+  const alternatives = (
+    <View style={styles.alternatives}>
+      <Button variant="plain" label={t('importing.title')} onPress={() => openDataSource('/import')} />
+      <Button variant="plain" label={t('backup.restore.fromBackup')} onPress={() => openDataSource('/restore')} />
+    </View>
+  );
   const footer = (
     <>
       <Button label={t('onboarding.createTree')} isBusy={isSaving} onPress={submitForm} />
-      <View style={styles.alternatives}>
-        <Button variant="plain" label={t('importing.title')} onPress={() => openDataSource('/import')} />
-        <Button variant="plain" label={t('backup.restore.fromBackup')} onPress={() => openDataSource('/restore')} />
-      </View>
+      {isNarrow ? null : alternatives}
     </>
   );
   return (
@@ -54,6 +62,7 @@ export function OnboardingScreen(): ReactElement {
         <HeroHeading title={t('onboarding.title')} message={t('onboarding.subtitle')} />
         <TreeNameField form={form} />
         <TreeSpeciesField form={form} />
+        {isNarrow ? alternatives : null}
       </ScrollContent>
     </Screen>
   );

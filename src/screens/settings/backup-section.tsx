@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileInput from 'lucide-react-native/icons/file-input';
 import type { ReactElement } from 'react';
 
 import { useBackupState } from '../../hooks/use-backups';
@@ -28,7 +28,7 @@ export function BackupSection(): ReactElement {
           onPress={() => router.navigate('/backups')}
         />
         <SettingsRow
-          icon={FileSpreadsheet}
+          icon={FileInput}
           title={t('importing.action')}
           subtitle={t('importing.actionHint')}
           onPress={() => router.navigate('/import')}

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
-import Copy from 'lucide-react-native/icons/copy';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
+import Merge from 'lucide-react-native/icons/merge';
 import type { ReactElement } from 'react';
 
 import { useActiveTree } from '../../hooks/use-app-state';
@@ -27,7 +27,7 @@ export function TreeSection(): ReactElement | null {
           onPress={() => router.navigate('/spreadsheet-export')}
         />
         <SettingsRow
-          icon={Copy}
+          icon={Merge}
           title={t('merge.duplicates.action')}
           onPress={() => router.navigate({ pathname: '/duplicates', params: { treeId: tree.id } })}
         />
