@@ -3,17 +3,10 @@ import { screen, waitFor } from 'expo-router/testing-library';
 import { setUpChartMocks } from '../pedigree-chart';
 import { renderApp } from '../render-app';
 import { createTestServices } from '../services/create-test-services';
+import { createActions } from '../user-actions';
 
 /** The doe's paper pedigree, column by column. */
 const ANCESTOR_NAMES = 'Barley Hazel Oakley Juniper Moss Fern Alder Ivy Birch Poppy Cedar Daisy Elm Tansy'.split(' ');
-
-function createActions(user) {
-  return {
-    pressButton: async (name) => user.press(await screen.findByRole('button', { name })),
-    selectOption: async (name) => user.press(await screen.findByRole('radio', { name })),
-    typeText: async (label, text) => user.paste(await screen.findByLabelText(label), text),
-  };
-}
 
 async function recordDoe({ pressButton, selectOption, typeText }) {
   await typeText('Tree name', 'Holland Lops');
