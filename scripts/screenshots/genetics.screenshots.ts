@@ -64,8 +64,8 @@ test('inbreeding', async ({ app, page, t, captureScreen }) => {
   await captureScreen('inbreeding-litter-figures');
 
   await app.pushRoute('/inbreeding/deleted-id');
-  await getButton(page, t('common.retry')).waitFor();
-  await captureScreen('inbreeding-error');
+  await getText(page, t('failures.recordNotFound')).waitFor();
+  await captureScreen('inbreeding-deleted');
 });
 
 test('mates', async ({ app, page, t, captureScreen }) => {

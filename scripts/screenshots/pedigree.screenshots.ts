@@ -97,6 +97,6 @@ test('last empty position', async ({ app, page, t, captureScreen }) => {
 
 test('deleted animal', async ({ app, page, t, captureScreen }) => {
   await app.pushRoute('/pedigree/deleted-id');
-  await getButton(page, t('common.retry')).waitFor();
-  await captureScreen('error');
+  await page.getByText(t('failures.recordNotFound')).waitFor();
+  await captureScreen('deleted');
 });

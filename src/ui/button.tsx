@@ -5,8 +5,8 @@ import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { type ColorName, radii, sizes, spacing, toneColorNames } from './tokens';
 import { Touchable } from './touchable';
-import { useIsLargeText } from './use-is-large-text';
 import { useColors } from './use-colors';
+import { useIsLargeText } from './use-is-large-text';
 
 type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
 
