@@ -24,7 +24,7 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
       <EmptyState
         icon={SearchX}
         tone="neutral"
-        title={t('common.error.loadTitle')}
+        title={t('common.error.deletedTitle')}
         message={t('failures.recordNotFound')}
       />
     );

@@ -32,6 +32,7 @@ export const common: typeof english.common = {
     actionTitle: 'Das hat nicht geklappt',
     loadTitle: 'Laden fehlgeschlagen',
     details: 'Technische Details',
+    deletedTitle: 'Nicht mehr vorhanden',
   },
   startupFailure: {
     title: 'Deine Daten konnten nicht geöffnet werden',

@@ -30,6 +30,7 @@ export const common = {
     actionTitle: 'That did not work',
     loadTitle: 'This could not be loaded',
     details: 'Technical details',
+    deletedTitle: 'No longer here',
   },
   startupFailure: {
     title: 'Your records could not be opened',

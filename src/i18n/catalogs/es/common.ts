@@ -32,6 +32,7 @@ export const common: typeof english.common = {
     actionTitle: 'No se ha podido completar',
     loadTitle: 'No se ha podido cargar',
     details: 'Detalles técnicos',
+    deletedTitle: 'Ya no existe',
   },
   startupFailure: {
     title: 'No se han podido abrir tus datos',

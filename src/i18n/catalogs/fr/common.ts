@@ -32,6 +32,7 @@ export const common: typeof english.common = {
     actionTitle: 'Cela n’a pas fonctionné',
     loadTitle: 'Chargement impossible',
     details: 'Détails techniques',
+    deletedTitle: 'Fiche introuvable',
   },
   startupFailure: {
     title: 'Impossible d’ouvrir vos données',

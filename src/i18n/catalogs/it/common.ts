@@ -32,6 +32,7 @@ export const common: typeof english.common = {
     actionTitle: 'Operazione non riuscita',
     loadTitle: 'Caricamento non riuscito',
     details: 'Dettagli tecnici',
+    deletedTitle: 'Non esiste più',
   },
   startupFailure: {
     title: 'Impossibile aprire i tuoi dati',

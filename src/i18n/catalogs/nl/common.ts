@@ -32,6 +32,7 @@ export const common: typeof english.common = {
     actionTitle: 'Dat is niet gelukt',
     loadTitle: 'Laden is niet gelukt',
     details: 'Technische details',
+    deletedTitle: 'Bestaat niet meer',
   },
   startupFailure: {
     title: 'Je gegevens konden niet worden geopend',

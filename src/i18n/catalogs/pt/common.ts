@@ -32,6 +32,7 @@ export const common: typeof english.common = {
     actionTitle: 'Não foi possível concluir',
     loadTitle: 'Não foi possível carregar',
     details: 'Detalhes técnicos',
+    deletedTitle: 'Não existe mais',
   },
   startupFailure: {
     title: 'Não foi possível abrir seus registros',
