@@ -8,10 +8,9 @@ import { createBlankParentFields } from '../domain/animals/animal-input';
 import { useAnimalList } from '../hooks/use-animal-list';
 import { useLocalizer } from '../hooks/use-localizer';
 import { useOperation } from '../hooks/use-operation';
-import { useOperationQuery } from '../hooks/use-operation-query';
+import { useParentSuggestions } from '../hooks/use-parent-suggestions';
 import { useSheet } from '../hooks/use-sheet';
 import { describeIdentity } from '../i18n/animal-text';
-import { listNamesakes } from '../operations/animals/list-namesakes';
 import { saveAnimal } from '../operations/animals/save-animal';
 import { EmptyState } from '../ui/empty-state';
 import { RowGroup } from '../ui/row-group';
@@ -48,13 +47,10 @@ export function ParentPicker({
   const { closeSheet } = useSheet();
   const [searchText, setSearchText] = useState('');
   const [isExternal, setIsExternal] = useState(!createsOwnAnimal);
-  const speciesId = includesAllSpecies ? undefined : child.speciesId;
-  const filter = getParentFilter({ ...child, speciesId }, role);
+  const searchScope = { ...child, speciesId: includesAllSpecies ? undefined : child.speciesId };
   const name = searchText.trim();
-  const { data: namesakes = [] } = useOperationQuery(['namesakes', filter, name], (services) =>
-    listNamesakes(services, filter, name),
-  );
-  const { query, loadNextPage } = useAnimalList({ ...filter, searchText });
+  const suggestions = useParentSuggestions(searchScope, role, name);
+  const { query, loadNextPage } = useAnimalList({ ...getParentFilter(searchScope, role), searchText });
   const creation = useOperation(saveAnimal, { onSuccess: selectParent });
 
   function selectParent(parent: { id: string }): void {
@@ -77,13 +73,13 @@ export function ParentPicker({
     );
   }
 
-  /** Animals with exactly the typed name precede the row that would record them a second time. */
+  /** Animals whose names match precede the row that would record them a second time. */
   function renderNameChoices(): ReactElement {
     return (
       <>
-        {namesakes.length > 0 ? (
-          <RowGroup style={styles.namesakes}>
-            {namesakes.map((animal) => (
+        {suggestions.length > 0 ? (
+          <RowGroup style={styles.suggestions}>
+            {suggestions.map((animal) => (
               <Fragment key={animal.id}>{renderCandidate(animal)}</Fragment>
             ))}
           </RowGroup>
@@ -114,7 +110,7 @@ export function ParentPicker({
             />
           ) : (
             <GroupedList
-              items={animals.filter((animal) => !namesakes.some(({ id }) => id === animal.id))}
+              items={animals.filter((animal) => !suggestions.some(({ id }) => id === animal.id))}
               scrollResetKey={searchText}
               onEndReached={loadNextPage}
               ListHeaderComponent={name === '' ? null : renderNameChoices()}
@@ -128,5 +124,5 @@ export function ParentPicker({
 }
 
 const styles = StyleSheet.create({
-  namesakes: { marginBottom: spacing.md },
+  suggestions: { marginBottom: spacing.md },
 });

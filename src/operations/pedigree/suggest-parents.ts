@@ -6,10 +6,12 @@ import type { Services } from '../../services/services';
 
 const MAX_SUGGESTION_COUNT = 4;
 
+export type ChildReference = Parameters<typeof getParentFilter>[0];
+
 /** Returns existing animals that match the typed `name` and whose tree, species and sex fit the `role` of `child`. */
 export async function suggestParents(
   services: Services,
-  child: Pick<AnimalSummary, 'id' | 'treeId' | 'speciesId'>,
+  child: ChildReference,
   role: ParentRole,
   name: string,
 ): Promise<AnimalSummary[]> {

@@ -97,18 +97,18 @@ test('creates a parent as the keeper’s own animal when Not mine is switched of
   expect((await readSavedAnimals())[0]).toMatchObject({ name: 'Rowan', isExternal: false });
 });
 
-test('offers a parent with exactly the typed name before the row that adds one', async () => {
+test.each(['rex', 're'])('offers a parent whose name matches %s before the row that adds one', async (typedText) => {
   const collection = await createTestCollection();
   await collection.addAnimal('Ash', { breed: 'Mini Rex' });
   await collection.addAnimal('Rex');
   const { user } = await openNewAnimalForm(collection);
 
   await user.press(screen.getByRole('button', { name: 'Choose or add sire' }));
-  await user.paste(await screen.findByLabelText('Search'), 'rex');
+  await user.paste(await screen.findByLabelText('Search'), typedText);
 
   await waitFor(() => {
-    const rowTitles = screen.getAllByText(/^(Ash|Rex|Add “rex”)$/).map(({ props }) => props.children);
-    expect(rowTitles).toEqual(['Rex', 'Add “rex”', 'Ash']);
+    const rowTitles = screen.getAllByText(/^(Ash|Rex|Add “.+”)$/).map(({ props }) => props.children);
+    expect(rowTitles).toEqual(['Rex', `Add “${typedText}”`, 'Ash']);
   });
 });
 

@@ -6,10 +6,9 @@ import { AnimalRow } from '../../components/animal-row';
 import type { EmptySlot } from '../../domain/pedigree/pedigree';
 import { getParentRole } from '../../domain/pedigree/pedigree-positions';
 import { useLocalizer } from '../../hooks/use-localizer';
-import { useOperationQuery } from '../../hooks/use-operation-query';
+import { useParentSuggestions } from '../../hooks/use-parent-suggestions';
 import { describeIdentity } from '../../i18n/animal-text';
 import type { AnimalInput } from '../../operations/animals/save-animal';
-import { suggestParents } from '../../operations/pedigree/suggest-parents';
 import { Icon } from '../../ui/icon';
 import { RowGroup } from '../../ui/row-group';
 import { Section } from '../../ui/section';
@@ -24,12 +23,7 @@ interface AncestorSuggestionsProps {
 export function AncestorSuggestions({ form, slot, onSelect }: AncestorSuggestionsProps): ReactElement | null {
   const localizer = useLocalizer();
   const name = useWatch({ control: form.control, name: 'name' });
-  const role = getParentRole(slot.position);
-  const { data: animals = [] } = useOperationQuery(
-    ['parentSuggestions', slot.child.id, role, name],
-    (services) => suggestParents(services, slot.child, role, name),
-    { keepsPreviousData: name !== '' },
-  );
+  const animals = useParentSuggestions(slot.child, getParentRole(slot.position), name);
 
   if (animals.length === 0) return null;
   return (
