@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type TextInputProps,View } from 'react-native';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
 
 import { useLocalizer } from '../hooks/use-localizer';
 import { SearchField } from '../ui/search-field';

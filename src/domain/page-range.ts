@@ -3,3 +3,5 @@ export interface PageRange {
   readonly offset: number;
   readonly limit: number;
 }
+
+export const FIRST_PAGE: PageRange = { offset: 0, limit: 30 };

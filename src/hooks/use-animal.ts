@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { AnimalSummary } from '../domain/animals/animal';
-import { type AnimalDetail,getAnimalDetail } from '../operations/animals/get-animal-detail';
+import { type AnimalDetail, getAnimalDetail } from '../operations/animals/get-animal-detail';
 import { getAnimalSummary } from '../operations/animals/get-animal-summary';
 import { useOperationQuery } from './use-operation-query';
 

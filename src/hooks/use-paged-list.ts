@@ -1,12 +1,16 @@
-import { type InfiniteData, type QueryKey, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
-import type { PageRange } from '../domain/page-range';
+import { FIRST_PAGE, type PageRange } from '../domain/page-range';
 import type { Services } from '../services/services';
 import { useServices } from './use-services';
 
-const PAGE_SIZE = 20;
-
-interface PagedList<Item> {
+export interface PagedList<Item> {
   readonly query: UseInfiniteQueryResult<Item[]>;
   readonly loadNextPage: () => void;
 }
@@ -23,10 +27,12 @@ export function usePagedList<Item>(
   const services = useServices();
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => loadPage(services, { offset: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) => (page.length === PAGE_SIZE ? offset + PAGE_SIZE : null),
+    queryFn: ({ pageParam }) => loadPage(services, pageParam),
+    initialPageParam: FIRST_PAGE,
+    getNextPageParam: (page, _pages, { offset, limit }) =>
+      page.length === limit ? { offset: offset + limit, limit } : null,
     select: flattenPages<Item>,
+    placeholderData: keepPreviousData,
   });
 
   function loadNextPage(): void {

@@ -1,4 +1,4 @@
-import { type Context,use } from 'react';
+import { type Context, use } from 'react';
 
 export function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
   const value = use(context);

@@ -1,4 +1,4 @@
-import { type Failure,FailureError } from '../domain/failures/failure';
+import { type Failure, FailureError } from '../domain/failures/failure';
 import type { Localizer } from './localizer';
 
 export function describeFailure({ t, dateHint }: Localizer, failure: Failure): string {

@@ -123,7 +123,7 @@ describe.each([
   });
 
   test.each(['zoe', '0042', '00985'])('has a search key that matches "%s"', async (searchText) => {
-    expect((await listAnimals(services, { treeId: 'tree', searchText })).animals).toMatchObject([{ name: 'Zoë' }]);
+    expect(await listAnimals(services, { treeId: 'tree', searchText })).toMatchObject([{ name: 'Zoë' }]);
   });
 
   test('keeps the custom fields', async () => {

@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, type Ref,use, useImperativeHandle, useRef } from 'react';
+import { createContext, type ReactElement, type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '../../ui/field-error';

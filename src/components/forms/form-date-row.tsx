@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactElement,useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Keyboard, Platform, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { IconButton } from '../../ui/icon-button';
 import { InputRow } from '../../ui/input-row';
 import { useColors } from '../../ui/use-colors';
 import { nextFieldProps } from './form-text-input';
-import { type FormFieldProps,useFormField } from './use-form-field';
+import { type FormFieldProps, useFormField } from './use-form-field';
 
 interface FormDateRowProps<Values extends FieldValues> extends FormFieldProps<Values> {
   label: string;

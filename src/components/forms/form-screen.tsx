@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { type ReactElement, type ReactNode,useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 

@@ -8,7 +8,7 @@ import { getSpeciesName } from '../../i18n/species-name';
 import { ListRow } from '../../ui/list-row';
 import { SpeciesPicker } from '../species-picker';
 import { FieldFrame } from './field-frame';
-import { type FormFieldProps,useFormField } from './use-form-field';
+import { type FormFieldProps, useFormField } from './use-form-field';
 
 /** A field that holds a species id. */
 export function FormSpeciesRow<Values extends FieldValues>(fieldProps: FormFieldProps<Values>): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { SwitchRow } from '../../ui/switch-row';
-import { type FormFieldProps,useFormField } from './use-form-field';
+import { type FormFieldProps, useFormField } from './use-form-field';
 
 interface FormSwitchRowProps<Values extends FieldValues> extends FormFieldProps<Values> {
   title: string;

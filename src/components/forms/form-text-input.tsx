@@ -5,7 +5,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import type { InputProps } from '../../ui/base-input';
 import { InputRow, type InputRowProps } from '../../ui/input-row';
 import { TextField, type TextFieldProps } from '../../ui/text-field';
-import { type FormFieldProps,useFormField } from './use-form-field';
+import { type FormFieldProps, useFormField } from './use-form-field';
 
 /** Makes the return key focus the following input. */
 export const nextFieldProps: InputProps = {

@@ -10,7 +10,7 @@ import {
   optionalPartialDateSchema,
 } from '../validation/field-schemas';
 import { parseInput } from '../validation/parse-input';
-import { type AnimalFields, type ParentRole,SEX_BY_PARENT_ROLE, SEXES } from './animal';
+import { type AnimalFields, type ParentRole, SEX_BY_PARENT_ROLE, SEXES } from './animal';
 
 export const MAX_ANIMAL_TEXT_LENGTHS = {
   name: 80,

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../dates/iso-date';
 import { canBeBefore } from '../dates/partial-date';
 import type { FieldIssue } from '../failures/failure';
-import { type Animal, ID_FIELD_BY_PARENT_ROLE, type ParentRole, type Sex,SEX_BY_PARENT_ROLE } from './animal';
+import { type Animal, ID_FIELD_BY_PARENT_ROLE, type ParentRole, type Sex, SEX_BY_PARENT_ROLE } from './animal';
 
 /** The properties of an animal that the parentage rules read. */
 export type Relative = Pick<Animal, 'treeId' | 'speciesId' | 'name' | 'sex' | 'birthDate'>;

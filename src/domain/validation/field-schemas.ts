@@ -1,4 +1,4 @@
-import { type Out, type Traversal, type Type,type } from 'arktype';
+import { type Out, type Traversal, type Type, type } from 'arktype';
 
 import { isIsoDate, isPartialDate } from '../dates/partial-date';
 import { rejectValue } from './parse-input';

@@ -1,4 +1,4 @@
-import { type ArkErrors, type Traversal,type } from 'arktype';
+import { type ArkErrors, type Traversal, type } from 'arktype';
 
 import { assertNoIssues, type Failure } from '../failures/failure';
 

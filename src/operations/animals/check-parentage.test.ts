@@ -153,7 +153,7 @@ describe('cycles', () => {
         await linkParent(services, animals[childIndex].id, role, animals[parentIndex].id).catch((error) =>
           expect(error).toBeInstanceOf(ValidationError),
         );
-        expect(findAnimalsBehindCycles((await listAnimals(services, { treeId })).animals)).toEqual([]);
+        expect(findAnimalsBehindCycles(await listAnimals(services, { treeId }))).toEqual([]);
       }
     });
 

@@ -9,7 +9,7 @@ import {
   type ParentRole,
 } from '../../domain/animals/animal';
 import { findLinkIssues, findPairingIssues } from '../../domain/animals/parentage';
-import { assertNoIssues, type FieldIssue,requireRecord } from '../../domain/failures/failure';
+import { assertNoIssues, type FieldIssue, requireRecord } from '../../domain/failures/failure';
 import type { DatabaseSession } from '../../services/database';
 
 interface KnownParent {

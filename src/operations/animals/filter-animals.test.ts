@@ -24,7 +24,7 @@ async function createAnimals() {
   await addAnimal('Duke', { treeId: otherTree.id, speciesId: otherTree.defaultSpeciesId });
 
   async function listNames(filter) {
-    const { animals } = await listAnimals(services, { ...filter, treeId: tree.id });
+    const animals = await listAnimals(services, { ...filter, treeId: tree.id });
     return animals.map(({ name }) => name);
   }
 
@@ -118,7 +118,7 @@ describe('with more than 1,000 matches', () => {
   ])('the last page by %s is %j', async (sortOrder, expectedNames) => {
     const { services, filter } = await createLargeTree();
 
-    const { animals } = await listAnimals(services, { ...filter, sortOrder }, 1000);
+    const animals = await listAnimals(services, { ...filter, sortOrder }, { offset: 1000, limit: 40 });
 
     expect(animals.map(({ name }) => name)).toEqual(expectedNames);
   });

@@ -5,9 +5,9 @@ test('returns each animal once across pages, in natural order', async () => {
   const { services, tree } = await createTestCollection({ animalCount: 45 });
 
   const firstPage = await listAnimals(services, { treeId: tree.id });
-  const secondPage = await listAnimals(services, { treeId: tree.id }, firstPage.nextOffset);
+  const secondPage = await listAnimals(services, { treeId: tree.id }, { offset: firstPage.length, limit: 40 });
 
-  expect([...firstPage.animals, ...secondPage.animals].map(({ name }) => name)).toEqual(
+  expect([...firstPage, ...secondPage].map(({ name }) => name)).toEqual(
     Array.from({ length: 45 }, (_, index) => `Kit ${index + 1}`),
   );
 });
@@ -23,7 +23,7 @@ test.each([
   const { services, tree, addAnimal } = await createTestCollection();
   for (const name of ['Zoë’s Weiße Rose', 'Ёлка', '100% Lop']) await addAnimal(name);
 
-  const { animals } = await listAnimals(services, { treeId: tree.id, searchText });
+  const animals = await listAnimals(services, { treeId: tree.id, searchText });
 
   expect(animals.map(({ name }) => name)).toEqual(expectedNames);
 });

@@ -2,27 +2,21 @@ import { countMatchingAnimals, selectAnimalPage, selectUnorderedIds } from '../.
 import { selectTagsByAnimalId } from '../../database/tag-queries';
 import type { TaggedAnimalSummary } from '../../domain/animals/animal';
 import type { AnimalFilter } from '../../domain/animals/animal-filter';
+import { FIRST_PAGE } from '../../domain/page-range';
 import type { Services } from '../../services/services';
 
-const PAGE_SIZE = 40;
-
-export interface AnimalPage {
-  readonly animals: readonly TaggedAnimalSummary[];
-  /** The `offset` of the following page, or null if this is the last. */
-  readonly nextOffset: number | null;
-}
-
-export function listAnimals(services: Services, filter: AnimalFilter, offset = 0): Promise<AnimalPage> {
+export function listAnimals(
+  services: Services,
+  filter: AnimalFilter,
+  range = FIRST_PAGE,
+): Promise<TaggedAnimalSummary[]> {
   return services.database.runQuery(async (session) => {
-    const summaries = await selectAnimalPage(session, filter, { offset, limit: PAGE_SIZE });
+    const summaries = await selectAnimalPage(session, filter, range);
     const tagsByAnimalId = await selectTagsByAnimalId(
       session,
       summaries.map(({ id }) => id),
     );
-    return {
-      animals: summaries.map((summary) => ({ ...summary, tags: tagsByAnimalId.get(summary.id) ?? [] })),
-      nextOffset: summaries.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
-    };
+    return summaries.map((summary) => ({ ...summary, tags: tagsByAnimalId.get(summary.id) ?? [] }));
   });
 }
 

@@ -8,11 +8,11 @@ async function createTaggedAnimals() {
   const { services, tree } = await createTestCollection({ animalCount: 3 });
   const show = await saveTag(services, null, { name: 'Show', color: '#1F5740' });
   const pet = await saveTag(services, null, { name: 'Pet', color: '#AB3024' });
-  const ids = (await listAnimals(services, { treeId: tree.id })).animals.map(({ id }) => id);
+  const ids = (await listAnimals(services, { treeId: tree.id })).map(({ id }) => id);
   await tagAnimals(services, [ids[0], ids[2]], { [show.id]: true });
 
   async function listTagNames() {
-    const { animals } = await listAnimals(services, { treeId: tree.id });
+    const animals = await listAnimals(services, { treeId: tree.id });
     return animals.map(({ tags }) => tags.map(({ name }) => name));
   }
 

@@ -40,7 +40,7 @@ describe('createParent', () => {
 
     await expect(createSire({ name: 'Barley', birthDate: '2025-06' })).rejects.toThrow('bornAfterOffspring');
 
-    expect((await listAnimals(services, { treeId: tree.id })).animals.map(({ name }) => name)).toEqual(['Clover']);
+    expect((await listAnimals(services, { treeId: tree.id })).map(({ name }) => name)).toEqual(['Clover']);
   });
 
   test('enforces the free limit', async () => {

@@ -24,7 +24,7 @@ async function buyHalfSiblings() {
       treeId: buyer.tree.id,
     });
   }
-  return (await listAnimals(buyer.services, { treeId: buyer.tree.id })).animals;
+  return await listAnimals(buyer.services, { treeId: buyer.tree.id });
 }
 
 test('marks only the ancestors as not mine', async () => {

@@ -15,7 +15,7 @@ async function openNewAnimalForm({ services, tree }) {
 
   async function readSavedAnimals() {
     await waitFor(() => expect(screen).toHavePathname('/'));
-    return (await listAnimals(services, { treeId: tree.id })).animals;
+    return await listAnimals(services, { treeId: tree.id });
   }
 
   return { ...app, pressSave, readSavedAnimals };

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode,useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 
 import { getDefaultPreferences, type Preferences } from '../../domain/settings/settings';
 import { LocalizerContext } from '../../hooks/use-localizer';

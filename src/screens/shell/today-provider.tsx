@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode,useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { useServices } from '../../hooks/use-services';
 import { TodayContext } from '../../hooks/use-today';
