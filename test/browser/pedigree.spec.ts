@@ -34,7 +34,7 @@ test('a pinch zooms in to at most 3x', async ({ page }) => {
 });
 
 test('a pinch zooms out to at least 0.3x', async ({ page }) => {
-  await dispatchPinch(page, { x: 195, y: 420 }, 280, 20);
+  await dispatchPinch(page, { x: 195, y: 390 }, 260, 20);
 
   await expect.poll(() => readChartTransform(page)).toMatchObject({ scale: expect.closeTo(0.3) });
 });
@@ -44,7 +44,7 @@ test('the node between the fingers keeps its x during a pinch', async ({ page })
   const sireNode = page.getByRole('button', { name: 'Sire: Barley', exact: true });
   const focalPoint = await getCenter(sireNode);
 
-  await dispatchPinch(page, focalPoint, 40, 110);
+  await dispatchPinch(page, focalPoint, 40, 130);
 
   await expect.poll(async () => (await readChartTransform(page)).scale).toBeGreaterThan(1.5);
   const center = await getCenter(sireNode);
