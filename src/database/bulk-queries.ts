@@ -21,9 +21,11 @@ export async function insertRows<Table extends SQLiteTable>(
     ignore: 'ON CONFLICT DO NOTHING',
     update: `ON CONFLICT DO UPDATE SET ${assignments.join()}`,
   };
+  // `jsonb` parses each row once rather than once for each column.
   // Without a WHERE clause, SQLite would parse ON as the start of a join condition.
   await transaction.run(sql`
-    INSERT INTO ${table} (${columnNames}) SELECT ${columnValues} FROM json_each(${JSON.stringify(rows)})
+    WITH parsed_rows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(rows)}))
+    INSERT INTO ${table} (${columnNames}) SELECT ${columnValues} FROM parsed_rows
     WHERE true ${sql.raw(conflictClauses[onConflict])}`);
 }
 

@@ -45,7 +45,7 @@ function createCandidateFinder(
   const findLoosely = createRowLookup(drafts, toMatchKey);
   const mappedKinds = IDENTITY_TARGETS.filter((kind) => mapping.includes(kind));
 
-  return (reference) => {
+  function searchRows(reference: Identifiers): readonly DraftAnimal[] {
     const unmatchedKinds: IdentifierKind[] = [];
     for (const kind of IDENTITY_TARGETS) {
       const text = reference[kind];
@@ -61,6 +61,15 @@ function createCandidateFinder(
       unmatchedKinds.push(kind);
     }
     return [];
+  }
+
+  // Siblings repeat the same reference, so each is searched once.
+  const candidatesByReference = new Map<string, readonly DraftAnimal[]>();
+  return (reference) => {
+    const key = JSON.stringify(reference);
+    const candidates = candidatesByReference.get(key) ?? searchRows(reference);
+    candidatesByReference.set(key, candidates);
+    return candidates;
   };
 }
 
