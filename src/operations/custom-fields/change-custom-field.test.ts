@@ -93,7 +93,7 @@ test('values follow two choices whose names are swapped', async () => {
   expect(await readValues()).toEqual(['Carrier', 'Clear']);
 });
 
-test('a choice that is removed, then typed again, keeps its values', async () => {
+test('a retyped choice keeps its values', async () => {
   const { countDiscarded } = await createFilledField(CHOICE_DEFINITION, ['Clear']);
 
   expect(await countDiscarded({ choices: [{ text: 'Clear', storedText: null }] })).toBe(0);
