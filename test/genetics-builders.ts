@@ -27,3 +27,17 @@ export const pedigreeArbitrary = fc
   .array(fc.tuple(fc.nat(5), fc.nat(5)), { minLength: 6, maxLength: 14 })
   .map((distances) => distances.map(toRow))
   .chain((rows) => fc.shuffledSubarray(rows, { minLength: rows.length }));
+
+/** A parent is one of the `parentRange` animals before its offspring, so a small range makes a deep pedigree. */
+export const LARGE_PEDIGREE_SHAPES = [
+  { name: 'with more sires than one batch holds', animalCount: 1800, parentRange: 320 },
+  { name: 'too deep for exact fixed-point values', animalCount: 600, parentRange: 20 },
+];
+
+/** Returns a seeded pedigree, parents first, with overlapping generations and every twentieth dam unknown. */
+export function generateRows({ animalCount, parentRange }) {
+  const distanceArbitrary = fc.noBias(fc.integer({ min: 1, max: parentRange }));
+  return fc
+    .sample(fc.tuple(distanceArbitrary, distanceArbitrary), { seed: 1, numRuns: animalCount })
+    .map(([sireDistance, damDistance], index) => toRow([sireDistance, index % 20 === 0 ? 0 : damDistance], index));
+}

@@ -13,12 +13,19 @@ export interface Completeness {
   readonly distinctCount: number;
 }
 
+/** Returns the known parents of each of `indexes`. A parent of several of them is repeated. */
+function listParentsOfAll({ sireIndexes, damIndexes }: ParentIndexes, indexes: readonly number[]): number[] {
+  const sires = indexes.map((index) => sireIndexes[index] ?? UNKNOWN_INDEX);
+  const dams = indexes.map((index) => damIndexes[index] ?? UNKNOWN_INDEX);
+  return sires.concat(dams).filter((index) => index !== UNKNOWN_INDEX);
+}
+
 /** Returns the animal at each filled position, by generation. `parents` are the first generation. */
 function listGenerations(graph: ParentIndexes, parents: ParentPair, generationCount: number): number[][] {
   let ancestors = listKnownParents(parents);
   const generations = [ancestors];
   while (generations.length < generationCount) {
-    ancestors = ancestors.flatMap((index) => listKnownParents(getParents(graph, index)));
+    ancestors = listParentsOfAll(graph, ancestors);
     generations.push(ancestors);
   }
   return generations;

@@ -1,14 +1,15 @@
 import fc from 'fast-check';
 
-import { createRows, pedigreeArbitrary } from '../../../test/genetics-builders';
+import { createRows, generateRows, LARGE_PEDIGREE_SHAPES, pedigreeArbitrary } from '../../../test/genetics-builders';
 import { countPathContributions } from '../../../test/path-counting';
+import { computeTabularCoefficients } from '../../../test/tabular-method';
 import { computeContributions } from './contributions';
-import { analyzePairing } from './pairing';
+import { findCommonAncestry } from './pairing';
 import { buildPedigreeGraph, getId, getIndex, getParents } from './pedigree-graph';
 
 function listContributions(rows, id) {
   const graph = buildPedigreeGraph(rows);
-  const contributions = computeContributions(graph, analyzePairing(graph, getParents(graph, getIndex(graph, id))));
+  const contributions = computeContributions(graph, findCommonAncestry(graph, getParents(graph, getIndex(graph, id))));
   return contributions.map(({ ancestorIndex, coefficient }) => [getId(graph, ancestorIndex), coefficient]);
 }
 
@@ -31,6 +32,12 @@ test('counts a sire who is also the sire of the dam', () => {
   expect(listContributions(createRows({ kit: ['sire', 'dam'], dam: ['sire'] }), 'kit')).toEqual([['sire', 0.25]]);
 });
 
+test('counts an animal that is both parents', () => {
+  expect(listContributions(createRows({ kit: ['snail', 'snail'], snail: ['a', 'b'] }), 'kit')).toEqual([
+    ['snail', 0.5],
+  ]);
+});
+
 test('agrees with path counting for each ancestor', () => {
   fc.assert(
     fc.property(pedigreeArbitrary, (rows) => {
@@ -38,4 +45,13 @@ test('agrees with path counting for each ancestor', () => {
     }),
     { seed: 1 },
   );
+});
+
+test.each(LARGE_PEDIGREE_SHAPES)('the contributions sum to the COI in a pedigree $name', (shape) => {
+  const rows = generateRows(shape);
+  const { id } = rows.at(-1);
+
+  const sum = listContributions(rows, id).reduce((total, [, coefficient]) => total + coefficient, 0);
+
+  expect(sum / computeTabularCoefficients(rows).get(id)).toBeCloseTo(1, 12);
 });

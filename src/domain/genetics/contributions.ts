@@ -4,9 +4,11 @@
  *
  * Wright, S. (1922). Coefficients of inbreeding and relationship. The American Naturalist 56, 330–338.
  */
-import { traceAncestry } from './gene-flow';
-import type { PairingAnalysis } from './pairing';
-import type { ParentIndexes } from './pedigree-graph';
+import { type ColumnBatch, createColumnBatch, type RowTable } from './column-batch';
+import { computeAncestryCoefficients } from './inbreeding';
+import { countColumns, type PackedRow } from './packed-row';
+import type { CommonAncestry } from './pairing';
+import { groupByDepth, listIndexes, type ParentIndexes, type ParentPair, UNKNOWN_INDEX } from './pedigree-graph';
 
 export interface Contribution {
   readonly ancestorIndex: number;
@@ -14,36 +16,93 @@ export interface Contribution {
   readonly coefficient: number;
 }
 
-/** A path weight below this fraction of its initial value is the rounding error of an exact 0. */
-const RELATIVE_TOLERANCE = 1e-12;
+/**
+ * Returns, youngest first, the ancestors at which a path from the sire and a path from the dam can first meet.
+ * An animal's dominator is the youngest animal that lies on every path to it, and a contributor is an animal that is
+ * reached from two different dominators.
+ */
+function findContributors({ sireIndexes, damIndexes }: ParentIndexes, { sireIndex, damIndex }: ParentPair): number[] {
+  const dominators = new Int32Array(sireIndexes.length);
+  dominators[sireIndex] = sireIndex;
+  dominators[damIndex] = damIndex;
+  const isContributor = new Uint8Array(sireIndexes.length);
+  if (sireIndex === damIndex) isContributor[sireIndex] = 1;
+
+  function visitParent(index: number, dominator: number): void {
+    if (dominators[index] === UNKNOWN_INDEX) dominators[index] = dominator;
+    if (dominators[index] === dominator) return;
+    dominators[index] = index;
+    isContributor[index] = 1;
+  }
+
+  const contributors: number[] = [];
+  for (let index = sireIndexes.length - 1; index > UNKNOWN_INDEX; index--) {
+    const dominator = dominators[index];
+    if (!dominator) continue;
+    if (isContributor[index]) contributors.push(index);
+    visitParent(sireIndexes[index] ?? 0, dominator);
+    visitParent(damIndexes[index] ?? 0, dominator);
+  }
+  return contributors;
+}
+
+/** A forward pass. Returns, for each of `ancestors`, the fraction of its genes that came through each of the batch. */
+function traceInheritedFractions(batch: ColumnBatch, ancestors: readonly number[]): RowTable {
+  const rows = batch.createUnitTable();
+  ancestors.forEach((index) => {
+    rows[index] = (rows[index] ?? 0n) + batch.getParentMean(rows, index);
+  });
+  return rows;
+}
+
+/**
+ * A backward pass. Writes the path weight of each of the batch to `pathWeights`, which must hold those of all younger
+ * contributors. It is the weight of all pairs of paths to the ancestor, minus the overlap: for each younger
+ * contributor, that one's path weight times the square of this ancestor's gene fraction in it.
+ */
+function writePathWeights(
+  { sireGeneFractions, damGeneFractions }: CommonAncestry,
+  batch: ColumnBatch,
+  ancestors: readonly number[],
+  pathWeights: Float64Array,
+): void {
+  const { columns, getValue, passToParents, scaleRow } = batch;
+  const inheritedFractions = traceInheritedFractions(batch, ancestors);
+  const overlaps = new Array<PackedRow>(pathWeights.length).fill(0n);
+  [...ancestors].reverse().forEach((index) => {
+    const overlap = overlaps[index] ?? 0n;
+    const column = columns[index];
+    if (column !== undefined) {
+      const totalWeight = (sireGeneFractions[index] ?? 0) * (damGeneFractions[index] ?? 0);
+      pathWeights[index] = Math.max(totalWeight - getValue(overlap, column), 0);
+    }
+    // The way back to an ancestor multiplies by its gene fraction a second time.
+    passToParents(overlaps, index, overlap + scaleRow(inheritedFractions[index] ?? 0n, pathWeights[index] ?? 0));
+  });
+}
 
 /**
  * Returns the contributions in descending order. They sum to the COI. An ancestor that is on both sides only through
  * one younger common ancestor contributes nothing and is omitted.
  */
-export function computeContributions(graph: ParentIndexes, analysis: PairingAnalysis): Contribution[] {
-  const { commonAncestors, variances, sireGeneFractions, damGeneFractions } = analysis;
-  const contributions: Contribution[] = [];
-  /** For each ancestor, the weight of the pairs of paths that meet at a younger ancestor before they reach it. */
-  const overlapWeights = new Float64Array(graph.sireIndexes.length);
-  const geneFractions = new Float64Array(graph.sireIndexes.length);
-
-  for (const ancestorIndex of [...commonAncestors].reverse()) {
-    const totalWeight = (sireGeneFractions[ancestorIndex] ?? 0) * (damGeneFractions[ancestorIndex] ?? 0);
-    const pathWeight = totalWeight - (overlapWeights[ancestorIndex] ?? 0);
-    if (pathWeight <= totalWeight * RELATIVE_TOLERANCE) continue;
-
-    const ancestry = traceAncestry(graph, ancestorIndex, [], geneFractions);
-    /** The relationship of the ancestor to itself, which is 1 + F_A. */
-    let selfRelationship = 0;
-    for (let position = 0; position < ancestry.length; position++) {
-      const index = ancestry[position] ?? 0;
-      const fraction = geneFractions[index] ?? 0;
-      const squaredFraction = fraction * fraction;
-      selfRelationship += squaredFraction * (variances[index] ?? 0);
-      overlapWeights[index] = (overlapWeights[index] ?? 0) + pathWeight * squaredFraction;
-    }
-    contributions.push({ ancestorIndex, coefficient: (pathWeight * selfRelationship) / 2 });
+export function computeContributions(graph: ParentIndexes, commonAncestry: CommonAncestry): Contribution[] {
+  const { commonAncestors } = commonAncestry;
+  const contributors = findContributors(graph, commonAncestry);
+  const depth = groupByDepth(graph, listIndexes(graph)).length - 1;
+  const columnCount = countColumns(depth);
+  const pathWeights = new Float64Array(graph.sireIndexes.length);
+  for (let start = 0; start < contributors.length; start += columnCount) {
+    const batchIndexes = contributors.slice(start, start + columnCount).reverse();
+    const [oldestIndex = UNKNOWN_INDEX] = batchIndexes;
+    const ancestors = commonAncestors.filter((index) => index >= oldestIndex);
+    writePathWeights(commonAncestry, createColumnBatch(graph, batchIndexes, depth), ancestors, pathWeights);
   }
-  return contributions.sort((first, second) => second.coefficient - first.coefficient);
+
+  const coefficients = computeAncestryCoefficients(graph, commonAncestors);
+  return contributors
+    .map((ancestorIndex) => ({
+      ancestorIndex,
+      coefficient: ((pathWeights[ancestorIndex] ?? 0) * (1 + (coefficients[ancestorIndex] ?? 0))) / 2,
+    }))
+    .sort((first, second) => second.coefficient - first.coefficient);
 }

@@ -1,83 +1,56 @@
 /**
- * The passes that give one column of the additive relationship matrix A = T·D·Tᵀ without building the matrix. T holds
- * gene fractions and D holds Mendelian sampling variances.
- *
- * Nearly all computing time is spent in these loops, and the phone runs them on an interpreter. They therefore avoid
- * iterators, and assert `as number` where an index is in range by construction.
+ * The two passes that give one column of the additive relationship matrix A = T·D·Tᵀ without building the matrix.
+ * T holds gene fractions and D holds Mendelian sampling variances.
  *
  * Colleau, J.-J. (2002). An indirect approach to the extensive calculation of relationship coefficients.
  * Genetics Selection Evolution 34, 409–421.
  */
 import { type ParentIndexes, UNKNOWN_INDEX } from './pedigree-graph';
 
+/** With this COI for an unknown parent, `getVariance` also holds for one unknown parent (¾ − F/4) and for two (1). */
+export const UNKNOWN_PARENT_COEFFICIENT = -1;
+
+/** Returns the Mendelian sampling variance of `index`. `coefficients` must hold the COI of its parents. */
+export function getVariance(graph: ParentIndexes, coefficients: Float64Array, index: number): number {
+  const sireCoefficient = coefficients[graph.sireIndexes[index] ?? 0] ?? 0;
+  const damCoefficient = coefficients[graph.damIndexes[index] ?? 0] ?? 0;
+  return 0.5 - (sireCoefficient + damCoefficient) / 4;
+}
+
 /**
- * The backward pass. Overwrites `fractions` with the gene fractions of `animalIndex`, and returns that animal,
- * `mateIndexes` and all their ancestors, with parents before their offspring.
+ * The backward pass. Returns, by index, the expected fraction of the genes of `animalIndex` that came through each
+ * animal: 1 for itself, ½ for a parent and 0 for a non-ancestor.
  */
-export function traceAncestry(
-  { sireIndexes, damIndexes }: ParentIndexes,
-  animalIndex: number,
-  mateIndexes: readonly number[],
-  fractions: Float64Array,
-): number[] {
-  const youngestIndex = mateIndexes.reduce((first, second) => Math.max(first, second), animalIndex);
-  const isMember = new Uint8Array(youngestIndex + 1);
-  for (const index of [animalIndex, ...mateIndexes]) isMember[index] = 1;
-  fractions.fill(0);
+export function computeGeneFractions({ sireIndexes, damIndexes }: ParentIndexes, animalIndex: number): Float64Array {
+  const fractions = new Float64Array(sireIndexes.length);
   fractions[animalIndex] = 1;
-
-  const ancestry: number[] = [];
-  let memberCount = 0;
-  for (let index = youngestIndex; index > 0; index--) {
-    if (!isMember[index]) index = isMember.lastIndexOf(1, index);
-    if (index <= 0) break;
-    ancestry[memberCount++] = index;
-    const sireIndex = sireIndexes[index] as number;
-    const damIndex = damIndexes[index] as number;
-    if (!sireIndex && !damIndex) continue;
-    isMember[sireIndex] = 1;
-    isMember[damIndex] = 1;
-
+  for (let index = animalIndex; index > UNKNOWN_INDEX; index--) {
     const fraction = fractions[index];
     if (!fraction) continue;
-    const parentFraction = fraction / 2;
-    (fractions[sireIndex] as number) += parentFraction;
-    (fractions[damIndex] as number) += parentFraction;
+    const sireIndex = sireIndexes[index] ?? 0;
+    const damIndex = damIndexes[index] ?? 0;
+    fractions[sireIndex] = (fractions[sireIndex] ?? 0) + fraction / 2;
+    fractions[damIndex] = (fractions[damIndex] ?? 0) + fraction / 2;
   }
   fractions[UNKNOWN_INDEX] = 0;
-  return ancestry.reverse();
-}
-
-/**
- * The forward pass. Replaces the gene fractions of one animal in `column` by its additive relationship to each member
- * of `ancestry`. The relationship of two animals is twice the inbreeding coefficient of their offspring. Only the
- * `variances` of that animal and its ancestors affect the result.
- */
-export function convertToRelationships(
-  { sireIndexes, damIndexes }: ParentIndexes,
-  variances: Float64Array,
-  ancestry: readonly number[],
-  column: Float64Array,
-): void {
-  const memberCount = ancestry.length;
-  for (let position = 0; position < memberCount; position++) {
-    const index = ancestry[position] as number;
-    const sireIndex = sireIndexes[index] as number;
-    const damIndex = damIndexes[index] as number;
-    // A founder's variance is 1, so its relationship equals its gene fraction.
-    if (!sireIndex && !damIndex) continue;
-    const parentMean = ((column[sireIndex] as number) + (column[damIndex] as number)) / 2;
-    const fraction = column[index];
-    column[index] = fraction ? parentMean + fraction * (variances[index] as number) : parentMean;
-  }
-}
-
-/**
- * Returns, by index, the expected fraction of the genes of `animalIndex` that came through each animal: 1 for itself,
- * ½ for a parent and 0 for a non-ancestor.
- */
-export function computeGeneFractions(graph: ParentIndexes, animalIndex: number): Float64Array {
-  const fractions = new Float64Array(graph.sireIndexes.length);
-  traceAncestry(graph, animalIndex, [], fractions);
   return fractions;
+}
+
+/**
+ * The forward pass. Returns, by index, the additive relationship of each animal to the animal of `geneFractions`, which
+ * is twice the COI of their offspring. `coefficients` must hold the COI of that animal's ancestors.
+ */
+export function computeRelationships(
+  graph: ParentIndexes,
+  coefficients: Float64Array,
+  geneFractions: Float64Array,
+): Float64Array {
+  const { sireIndexes, damIndexes } = graph;
+  const column = new Float64Array(sireIndexes.length);
+  for (let index = 1; index < column.length; index++) {
+    const parentMean = ((column[sireIndexes[index] ?? 0] ?? 0) + (column[damIndexes[index] ?? 0] ?? 0)) / 2;
+    const fraction = geneFractions[index];
+    column[index] = fraction ? parentMean + fraction * getVariance(graph, coefficients, index) : parentMean;
+  }
+  return column;
 }

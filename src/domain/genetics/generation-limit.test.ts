@@ -1,12 +1,13 @@
 import { createKitPedigree } from '../../../test/genetics-builders';
 import { limitGenerations } from './generation-limit';
-import { analyzePairing } from './pairing';
+import { computeOffspringCoefficient, findCommonAncestry } from './pairing';
 
 const FIRST_COUSINS = { sire: ['c'], dam: ['d'], c: ['a', 'b'], d: ['a', 'b'] };
 
 function computeLimitedCoefficient(ancestors, generationCount) {
   const { graph, parents } = createKitPedigree({ kit: ['sire', 'dam'], ...ancestors });
-  return analyzePairing(limitGenerations(graph, parents, generationCount), parents).coefficient;
+  const limitedGraph = limitGenerations(graph, parents, generationCount);
+  return computeOffspringCoefficient(limitedGraph, findCommonAncestry(limitedGraph, parents));
 }
 
 test('counts a common ancestor in the last generation', () => {

@@ -1,76 +1,118 @@
 /**
- * Wright's coefficient of inbreeding (COI) by the indirect method: one relationship column for each sire, restricted
- * to the ancestors of that sire and his mates.
+ * Wright's coefficient of inbreeding (COI) by the indirect method: the relationship column of a sire gives the COI of
+ * all his offspring. The columns are computed in batches, each restricted to the ancestors of its sires and their mates.
  *
  * Sargolzaei, M., Iwaisaki, H. and Colleau, J.-J. (2005). A fast algorithm for computing inbreeding coefficients in
  * large populations. Journal of Animal Breeding and Genetics 122, 325–331.
  */
-import { convertToRelationships, traceAncestry } from './gene-flow';
-import { buildPedigreeGraph, getIndex, type ParentIndexes, type PedigreeRow, UNKNOWN_INDEX } from './pedigree-graph';
+import { type ColumnBatch, createColumnBatch, type RowTable } from './column-batch';
+import { getVariance, UNKNOWN_PARENT_COEFFICIENT } from './gene-flow';
+import { countColumns } from './packed-row';
+import {
+  buildPedigreeGraph,
+  getIndex,
+  groupByDepth,
+  listIndexes,
+  type ParentIndexes,
+  type PedigreeRow,
+  UNKNOWN_INDEX,
+} from './pedigree-graph';
 
-interface AncestryInbreeding {
-  /** The COI of each subject, by index. */
-  readonly coefficients: Float64Array;
-  /** The Mendelian sampling variance of each member of the ancestry, by index. */
-  readonly variances: Float64Array;
+interface SireGroup {
+  readonly sires: Set<number>;
+  /** The greatest depth of a parent in the matings that the group covers. */
+  parentDepth: number;
 }
 
-/** Omits the animals with an unknown parent, whose COI is 0. */
-function groupBySire({ sireIndexes, damIndexes }: ParentIndexes, indexes: readonly number[]): Map<number, number[]> {
-  const offspringBySire = new Map<number, number[]>();
-  for (const index of indexes) {
-    const sireIndex = sireIndexes[index];
-    if (!sireIndex || !damIndexes[index]) continue;
-    const offspring = offspringBySire.get(sireIndex);
-    if (offspring) offspring.push(index);
-    else offspringBySire.set(sireIndex, [index]);
-  }
-  return offspringBySire;
+/** Returns the sires of `indexes`. Omits the matings with an unknown parent, whose COI is 0. */
+function findSires({ sireIndexes, damIndexes }: ParentIndexes, indexes: readonly number[]): Set<number> {
+  const sires = new Set(indexes.map((index) => (damIndexes[index] ? (sireIndexes[index] ?? 0) : UNKNOWN_INDEX)));
+  sires.delete(UNKNOWN_INDEX);
+  return sires;
 }
 
-/**
- * `ancestry` must contain every ancestor of its members, with parents before their offspring. `subjects` are the
- * members whose COI is computed, and must include every parent of a member.
- */
-function computeAncestryInbreeding(
-  graph: ParentIndexes,
-  ancestry: readonly number[],
-  subjects: readonly number[],
-): AncestryInbreeding {
-  const { sireIndexes, damIndexes } = graph;
-  const offspringBySire = groupBySire(graph, subjects);
-  const coefficients = new Float64Array(sireIndexes.length);
-  const variances = new Float64Array(sireIndexes.length);
-  const column = new Float64Array(sireIndexes.length);
-  // With this value, the variance formula also holds for one unknown parent (¾ − F/4) and for two (1).
-  coefficients[UNKNOWN_INDEX] = -1;
-
-  for (const index of ancestry) {
-    const sireCoefficient = coefficients[sireIndexes[index] ?? 0] ?? 0;
-    const damCoefficient = coefficients[damIndexes[index] ?? 0] ?? 0;
-    variances[index] = 0.5 - (sireCoefficient + damCoefficient) / 4;
-
-    const offspring = offspringBySire.get(index);
-    if (!offspring) continue;
-    const mateIndexes = offspring.map((offspringIndex) => damIndexes[offspringIndex] ?? 0);
-    const familyAncestry = traceAncestry(graph, index, mateIndexes, column);
-    convertToRelationships(graph, variances, familyAncestry, column);
-    for (const offspringIndex of offspring) {
-      coefficients[offspringIndex] = (column[damIndexes[offspringIndex] ?? 0] ?? 0) / 2;
+/** Splits the sires into groups that fit one batch, starting with the oldest matings. */
+function groupSires(graph: ParentIndexes, offspringByParentDepth: readonly number[][]): SireGroup[] {
+  const groups: SireGroup[] = [];
+  let group: SireGroup | undefined;
+  for (const [parentDepth, offspring] of offspringByParentDepth.entries()) {
+    const columnCount = countColumns(parentDepth);
+    for (const sireIndex of findSires(graph, offspring)) {
+      if (!group || group.sires.size >= columnCount) {
+        group = { sires: new Set(), parentDepth };
+        groups.push(group);
+      }
+      group.sires.add(sireIndex);
+      group.parentDepth = parentDepth;
     }
   }
-  return { coefficients, variances };
+  return groups;
+}
+
+/** The backward pass. Returns the gene fractions of the batch's sires, with a row for each animal that is needed. */
+function traceGeneFractions(graph: ParentIndexes, batch: ColumnBatch, ancestry: readonly number[]): RowTable {
+  const { sireIndexes, damIndexes } = graph;
+  const { columns, passToParents } = batch;
+  const rows = batch.createUnitTable();
+  for (let position = ancestry.length - 1; position >= 0; position--) {
+    const index = ancestry[position] ?? 0;
+    if (columns[sireIndexes[index] ?? 0] !== undefined) rows[damIndexes[index] ?? 0] ??= 0n;
+    const fractions = rows[index];
+    if (fractions !== undefined) passToParents(rows, index, fractions);
+  }
+  return rows;
 }
 
 /**
- * Returns, by index, the Mendelian sampling variance of each member of `ancestry`. A variance depends only on the COI
- * of the parents, so the youngest members, whose columns would be the longest, need no COI.
+ * The forward pass. Replaces the gene fractions by relationships, and writes the COI of the sires' offspring to
+ * `coefficients`. A variance that it needs belongs to an ancestor of a sire, and is known by then.
  */
-export function computeVariances(graph: ParentIndexes, ancestry: readonly number[]): Float64Array {
+function writeOffspringCoefficients(
+  graph: ParentIndexes,
+  batch: ColumnBatch,
+  ancestry: readonly number[],
+  coefficients: Float64Array,
+): void {
   const { sireIndexes, damIndexes } = graph;
-  const parents = new Set<number>();
-  for (const index of ancestry) parents.add(sireIndexes[index] ?? 0).add(damIndexes[index] ?? 0);
-  return computeAncestryInbreeding(graph, ancestry, [...parents]).variances;
+  const { columns, getParentMean, getValue, scaleRow } = batch;
+  const rows = traceGeneFractions(graph, batch, ancestry);
+  for (let position = 0; position < ancestry.length; position++) {
+    const index = ancestry[position] ?? 0;
+    const sireColumn = columns[sireIndexes[index] ?? 0];
+    if (sireColumn !== undefined) coefficients[index] = getValue(rows[damIndexes[index] ?? 0] ?? 0n, sireColumn) / 2;
+    const fractions = rows[index];
+    if (fractions === undefined) continue;
+    rows[index] = getParentMean(rows, index) + scaleRow(fractions, getVariance(graph, coefficients, index));
+  }
+}
+
+/**
+ * Returns, by index, the COI of each member of `ancestry`, which must contain every ancestor of its members, with
+ * parents before their offspring.
+ */
+export function computeAncestryCoefficients(graph: ParentIndexes, ancestry: readonly number[]): Float64Array {
+  // Founders need no step of a pass: their COI is 0, and their relationships equal their gene fractions.
+  const offspringByParentDepth = groupByDepth(graph, ancestry).slice(1);
+  const coefficients = new Float64Array(graph.sireIndexes.length);
+  coefficients[UNKNOWN_INDEX] = UNKNOWN_PARENT_COEFFICIENT;
+  for (const { sires, parentDepth } of groupSires(graph, offspringByParentDepth)) {
+    // A young animal has gene fractions only for young sires. Their columns come first, which keeps its bigint short.
+    const batch = createColumnBatch(graph, [...sires].reverse(), parentDepth);
+    writeOffspringCoefficients(graph, batch, offspringByParentDepth.slice(0, parentDepth + 1).flat(), coefficients);
+  }
+  return coefficients;
+}
+
+/** Like `computeAncestryCoefficients`, but only for the parents of members, which is all that `getVariance` needs. */
+export function computeParentCoefficients(graph: ParentIndexes, ancestry: readonly number[]): Float64Array {
+  const { sireIndexes, damIndexes } = graph;
+  const isParent = new Uint8Array(sireIndexes.length);
+  ancestry.forEach((index) => {
+    isParent[sireIndexes[index] ?? 0] = 1;
+    isParent[damIndexes[index] ?? 0] = 1;
+  });
+  const parentIndexes = ancestry.filter((index) => isParent[index]);
+  return computeAncestryCoefficients(graph, parentIndexes);
 }
 
 /**
@@ -79,7 +121,6 @@ export function computeVariances(graph: ParentIndexes, ancestry: readonly number
  */
 export function computeInbreedingCoefficients(animals: readonly PedigreeRow<string>[]): Map<string, number> {
   const graph = buildPedigreeGraph(animals);
-  const allIndexes = [...graph.ids.keys()].slice(1);
-  const { coefficients } = computeAncestryInbreeding(graph, allIndexes, allIndexes);
+  const coefficients = computeAncestryCoefficients(graph, listIndexes(graph));
   return new Map(animals.map(({ id }) => [id, coefficients[getIndex(graph, id)] ?? 0]));
 }

@@ -2,10 +2,10 @@ import type { AnimalFields, AnimalSummary, ParentRole } from '../animals/animal'
 import type { AnimalFilter } from '../animals/animal-filter';
 import { findClosestCommonAncestors } from './closest-common-ancestor';
 import { computeEquivalentGenerations } from './completeness';
-import { convertToRelationships, traceAncestry } from './gene-flow';
-import { computeVariances } from './inbreeding';
+import { computeGeneFractions, computeRelationships } from './gene-flow';
+import { computeParentCoefficients } from './inbreeding';
 import { isInformative } from './pairing';
-import { type ParentIndexes, UNKNOWN_INDEX } from './pedigree-graph';
+import { listIndexes, type ParentIndexes, UNKNOWN_INDEX } from './pedigree-graph';
 
 /** The groups in display order. `unknown` holds the candidates for which too little is known to give a COI. */
 export const MATE_GROUPS = ['own', 'external', 'unknown'] as const;
@@ -54,12 +54,9 @@ export function rankCandidates(
   animalIndex: number,
   candidates: readonly Candidate[],
 ): RankedCandidate[] {
-  const mateIndexes = candidates.map(({ index }) => index);
-  const geneFractions = new Float64Array(graph.sireIndexes.length);
-  const ancestry = traceAncestry(graph, animalIndex, mateIndexes, geneFractions);
-  const ownAncestry = ancestry.filter((index) => geneFractions[index] !== 0);
-  const relationships = geneFractions.slice();
-  convertToRelationships(graph, computeVariances(graph, ownAncestry), ancestry, relationships);
+  const geneFractions = computeGeneFractions(graph, animalIndex);
+  const ancestry = listIndexes(graph, (index) => geneFractions[index] !== 0);
+  const relationships = computeRelationships(graph, computeParentCoefficients(graph, ancestry), geneFractions);
   const closestCommonAncestors = findClosestCommonAncestors(graph, geneFractions);
   const equivalentGenerations = computeEquivalentGenerations(graph);
 

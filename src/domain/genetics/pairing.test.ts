@@ -1,21 +1,28 @@
 import fc from 'fast-check';
 
-import { pedigreeArbitrary } from '../../../test/genetics-builders';
+import { generateRows, LARGE_PEDIGREE_SHAPES, pedigreeArbitrary } from '../../../test/genetics-builders';
 import { countPathCoefficient } from '../../../test/path-counting';
-import { analyzePairing } from './pairing';
+import { computeTabularCoefficients } from '../../../test/tabular-method';
+import { computeOffspringCoefficient, findCommonAncestry } from './pairing';
 import { buildPedigreeGraph, getIndex, getParents } from './pedigree-graph';
+
+function computeCoefficient(rows, id) {
+  const graph = buildPedigreeGraph(rows);
+  return computeOffspringCoefficient(graph, findCommonAncestry(graph, getParents(graph, getIndex(graph, id))));
+}
 
 test('the COI of a pairing agrees with path counting', () => {
   fc.assert(
     fc.property(pedigreeArbitrary, (rows) => {
-      const graph = buildPedigreeGraph(rows);
-
-      const coefficients = rows.map(
-        ({ id }) => analyzePairing(graph, getParents(graph, getIndex(graph, id))).coefficient,
-      );
-
-      expect(coefficients).toEqual(rows.map(({ id }) => countPathCoefficient(rows, id)));
+      for (const { id } of rows) expect(computeCoefficient(rows, id)).toBe(countPathCoefficient(rows, id));
     }),
     { seed: 1 },
   );
+});
+
+test.each(LARGE_PEDIGREE_SHAPES)('the COI of a pairing agrees with the tabular method in a pedigree $name', (shape) => {
+  const rows = generateRows(shape);
+  const { id } = rows.at(-1);
+
+  expect(computeCoefficient(rows, id) / computeTabularCoefficients(rows).get(id)).toBeCloseTo(1, 12);
 });

@@ -1,6 +1,6 @@
-import { computeGeneFractions } from './gene-flow';
-import { computeVariances } from './inbreeding';
-import { isFounder, type ParentIndexes, type ParentPair } from './pedigree-graph';
+import { computeGeneFractions, getVariance } from './gene-flow';
+import { computeParentCoefficients } from './inbreeding';
+import { isFounder, listIndexes, type ParentIndexes, type ParentPair } from './pedigree-graph';
 
 /** The parents of an animal, a litter or a planned litter. Null is an unknown parent. */
 export interface Pairing {
@@ -13,31 +13,33 @@ export interface CompletePairing extends Pairing {
   readonly damId: string;
 }
 
-export interface PairingAnalysis {
-  /** The COI of the offspring. */
-  readonly coefficient: number;
+export interface CommonAncestry extends ParentPair {
   /** The animals on both sides of the offspring's pedigree, with parents before their offspring. */
   readonly commonAncestors: readonly number[];
-  /** The Mendelian sampling variance of each common ancestor, by index. */
-  readonly variances: Float64Array;
   readonly sireGeneFractions: Float64Array;
   readonly damGeneFractions: Float64Array;
 }
 
-/** The COI of the offspring is half the relationship of its parents, to which only common ancestors add a term. */
-export function analyzePairing(graph: ParentIndexes, { sireIndex, damIndex }: ParentPair): PairingAnalysis {
-  const sireGeneFractions = computeGeneFractions(graph, sireIndex);
-  const damGeneFractions = computeGeneFractions(graph, damIndex);
-  const commonAncestors = [...sireGeneFractions.keys()].filter(
+export function findCommonAncestry(graph: ParentIndexes, parents: ParentPair): CommonAncestry {
+  const sireGeneFractions = computeGeneFractions(graph, parents.sireIndex);
+  const damGeneFractions = computeGeneFractions(graph, parents.damIndex);
+  const commonAncestors = listIndexes(
+    graph,
     (index) => sireGeneFractions[index] !== 0 && damGeneFractions[index] !== 0,
   );
-  const variances = computeVariances(graph, commonAncestors);
+  return { ...parents, commonAncestors, sireGeneFractions, damGeneFractions };
+}
 
-  let relationship = 0;
-  for (const index of commonAncestors) {
-    relationship += (sireGeneFractions[index] ?? 0) * (damGeneFractions[index] ?? 0) * (variances[index] ?? 0);
-  }
-  return { coefficient: relationship / 2, commonAncestors, variances, sireGeneFractions, damGeneFractions };
+/** The COI of the offspring is half the relationship of its parents, to which only common ancestors add a term. */
+export function computeOffspringCoefficient(graph: ParentIndexes, commonAncestry: CommonAncestry): number {
+  const { commonAncestors, sireGeneFractions, damGeneFractions } = commonAncestry;
+  const coefficients = computeParentCoefficients(graph, commonAncestors);
+  const relationship = commonAncestors.reduce(
+    (sum, index) =>
+      sum + (sireGeneFractions[index] ?? 0) * (damGeneFractions[index] ?? 0) * getVariance(graph, coefficients, index),
+    0,
+  );
+  return relationship / 2;
 }
 
 /**

@@ -25,10 +25,10 @@ export interface ParentPair {
   readonly damIndex: number;
 }
 
-function createCycleError(path: readonly (string | number)[]): Error {
-  const repeatedId = path.at(-1);
-  const cycleStart = path.slice(0, -1).findLastIndex((id) => id === repeatedId);
-  return new Error(`The pedigree has a cycle: ${path.slice(cycleStart).join(' -> ')}.`);
+function createCycleError(path: readonly PedigreeRow<string | number>[]): Error {
+  const ids = path.map(({ id }) => id);
+  const cycleStart = ids.slice(0, -1).findLastIndex((id) => id === ids.at(-1));
+  return new Error(`The pedigree has a cycle: ${ids.slice(cycleStart).join(' -> ')}.`);
 }
 
 /**
@@ -37,32 +37,32 @@ function createCycleError(path: readonly (string | number)[]): Error {
  */
 export function buildPedigreeGraph<Id extends string | number>(rows: readonly PedigreeRow<Id>[]): PedigreeGraph<Id> {
   const rowsById = new Map<Id, PedigreeRow<Id>>();
-  for (const row of rows) rowsById.set(row.id, row);
+  rows.forEach((row) => rowsById.set(row.id, row));
   const indexesById = new Map<Id | null, number>([[null, UNKNOWN_INDEX]]);
   const sireIndexes = [UNKNOWN_INDEX];
   const damIndexes = [UNKNOWN_INDEX];
 
-  // A depth-first search. Each entry of `path` is a parent of the previous entry and has no index yet.
-  const path: Id[] = [];
-  for (const row of rows) {
-    if (!indexesById.has(row.id)) path.push(row.id);
-    for (let id = path.pop(); id !== undefined; id = path.pop()) {
-      const { sireId = null, damId = null } = rowsById.get(id) ?? {};
-      const sireIndex = indexesById.get(sireId);
-      const damIndex = indexesById.get(damId);
-      if (sireId !== null && sireIndex === undefined) {
-        path.push(id, sireId);
-      } else if (damId !== null && damIndex === undefined) {
-        path.push(id, damId);
+  // A depth-first search. Each entry of `path` waits for the index of the next one, which is its parent.
+  const path: PedigreeRow<Id>[] = [];
+  rows.forEach((firstRow) => {
+    let row = indexesById.has(firstRow.id) ? undefined : firstRow;
+    while (row) {
+      const sireIndex = indexesById.get(row.sireId);
+      const damIndex = indexesById.get(row.damId);
+      if (sireIndex === undefined || damIndex === undefined) {
+        // Null always has an index.
+        const parentId = (sireIndex === undefined ? row.sireId : row.damId) as Id;
+        if (path.push(row) > rows.length) throw createCycleError(path);
+        row = rowsById.get(parentId) ?? { id: parentId, sireId: null, damId: null };
       } else {
-        indexesById.set(id, sireIndexes.length);
-        sireIndexes.push(sireIndex ?? UNKNOWN_INDEX);
-        damIndexes.push(damIndex ?? UNKNOWN_INDEX);
+        const index = sireIndexes.length;
+        indexesById.set(row.id, index);
+        sireIndexes[index] = sireIndex;
+        damIndexes[index] = damIndex;
+        row = path.pop();
       }
-      // Without a cycle, a path holds at most every row and one founder that has no row.
-      if (path.length > rows.length + 1) throw createCycleError(path);
     }
-  }
+  });
   return {
     ids: [...indexesById.keys()],
     indexesById,
@@ -81,6 +81,16 @@ export function getId<Id>(graph: PedigreeGraph<Id>, index: number): Id | null {
   return graph.ids[index] ?? null;
 }
 
+/** Returns the index of every animal that `isIncluded` accepts, with parents before their offspring. */
+export function listIndexes(graph: ParentIndexes, isIncluded: (index: number) => boolean = () => true): number[] {
+  const indexes: number[] = [];
+  const indexCount = graph.sireIndexes.length;
+  for (let index = 1; index < indexCount; index++) {
+    if (isIncluded(index)) indexes.push(index);
+  }
+  return indexes;
+}
+
 export function getParents({ sireIndexes, damIndexes }: ParentIndexes, index: number): ParentPair {
   return { sireIndex: sireIndexes[index] ?? UNKNOWN_INDEX, damIndex: damIndexes[index] ?? UNKNOWN_INDEX };
 }
@@ -91,4 +101,20 @@ export function listKnownParents({ sireIndex, damIndex }: ParentPair): number[] 
 
 export function isFounder({ sireIndexes, damIndexes }: ParentIndexes, index: number): boolean {
   return sireIndexes[index] === UNKNOWN_INDEX && damIndexes[index] === UNKNOWN_INDEX;
+}
+
+/**
+ * Groups `ancestry` by depth: the number of parent links in an animal's longest line to a founder. `ancestry` must
+ * contain every ancestor of its members, with parents before their offspring.
+ */
+export function groupByDepth({ sireIndexes, damIndexes }: ParentIndexes, ancestry: readonly number[]): number[][] {
+  const depths = new Int32Array(sireIndexes.length);
+  depths[UNKNOWN_INDEX] = -1;
+  const indexesByDepth: number[][] = [];
+  ancestry.forEach((index) => {
+    const depth = 1 + Math.max(depths[sireIndexes[index] ?? 0] ?? 0, depths[damIndexes[index] ?? 0] ?? 0);
+    depths[index] = depth;
+    (indexesByDepth[depth] ??= []).push(index);
+  });
+  return indexesByDepth;
 }

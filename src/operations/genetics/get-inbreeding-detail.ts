@@ -10,7 +10,12 @@ import {
 } from '../../domain/genetics/completeness';
 import { computeContributions } from '../../domain/genetics/contributions';
 import { limitGenerations } from '../../domain/genetics/generation-limit';
-import { analyzePairing, isInformative, type Pairing } from '../../domain/genetics/pairing';
+import {
+  computeOffspringCoefficient,
+  findCommonAncestry,
+  isInformative,
+  type Pairing,
+} from '../../domain/genetics/pairing';
 import { getSectionLimit, type ListSection, type SectionLimits } from '../../domain/genetics/section-limits';
 import type { Services } from '../../services/services';
 import type { Inbreeding } from './get-inbreeding';
@@ -44,7 +49,8 @@ export interface InbreedingDetail extends Pick<Inbreeding, 'coefficient' | 'comp
 }
 
 function computeLimitedInbreeding({ graph, parents }: PairingGraph, generationCount: number): LimitedInbreeding {
-  const { coefficient } = analyzePairing(limitGenerations(graph, parents, generationCount), parents);
+  const limitedGraph = limitGenerations(graph, parents, generationCount);
+  const coefficient = computeOffspringCoefficient(limitedGraph, findCommonAncestry(limitedGraph, parents));
   return { coefficient, ...measureCompleteness(graph, parents, generationCount) };
 }
 
@@ -56,8 +62,8 @@ export function getInbreedingDetail(
 ): Promise<InbreedingDetail> {
   return services.database.runQuery(async (session) => {
     const { graph, parents } = await loadPairingGraph(session, pairing);
-    const analysis = analyzePairing(graph, parents);
-    const contributions = computeContributions(graph, analysis);
+    const contributions = computeContributions(graph, findCommonAncestry(graph, parents));
+    const totalCoefficient = contributions.reduce((sum, { coefficient }) => sum + coefficient, 0);
     const largestContributions = contributions.slice(0, getSectionLimit(limits, 'contributions'));
     const ancestorIndexes = largestContributions.map(({ ancestorIndex }) => ancestorIndex);
     const summaries = await loadSummaries(session, graph, [parents.sireIndex, parents.damIndex, ...ancestorIndexes]);
@@ -67,7 +73,7 @@ export function getInbreedingDetail(
     }));
 
     return {
-      coefficient: isInformative(graph, parents, analysis.coefficient) ? analysis.coefficient : null,
+      coefficient: isInformative(graph, parents, totalCoefficient) ? totalCoefficient : null,
       completeness: measureCompleteness(graph, parents, SUMMARY_GENERATION_COUNT),
       sire: summaries.get(parents.sireIndex) ?? null,
       dam: summaries.get(parents.damIndex) ?? null,

@@ -1,7 +1,12 @@
 import type { AnimalSummary } from '../../domain/animals/animal';
 import { findClosestCommonAncestors } from '../../domain/genetics/closest-common-ancestor';
 import { type Completeness, measureCompleteness, SUMMARY_GENERATION_COUNT } from '../../domain/genetics/completeness';
-import { analyzePairing, isInformative, type Pairing } from '../../domain/genetics/pairing';
+import {
+  computeOffspringCoefficient,
+  findCommonAncestry,
+  isInformative,
+  type Pairing,
+} from '../../domain/genetics/pairing';
 import type { Services } from '../../services/services';
 import { loadPairingGraph, loadSummaries } from './load-graph';
 
@@ -16,8 +21,9 @@ export interface Inbreeding {
 export function getInbreeding(services: Services, pairing: Pairing): Promise<Inbreeding> {
   return services.database.runQuery(async (session) => {
     const { graph, parents } = await loadPairingGraph(session, pairing);
-    const { coefficient, sireGeneFractions } = analyzePairing(graph, parents);
-    const ancestorIndex = findClosestCommonAncestors(graph, sireGeneFractions)[parents.damIndex] ?? 0;
+    const commonAncestry = findCommonAncestry(graph, parents);
+    const coefficient = computeOffspringCoefficient(graph, commonAncestry);
+    const ancestorIndex = findClosestCommonAncestors(graph, commonAncestry.sireGeneFractions)[parents.damIndex] ?? 0;
     const summaries = await loadSummaries(session, graph, [ancestorIndex]);
     return {
       coefficient: isInformative(graph, parents, coefficient) ? coefficient : null,
