@@ -6,8 +6,8 @@ import { migrateDatabase, type Migration, MIGRATIONS, readSchemaVersion } from '
 /** Holds the numbered data directories. The highest number is active. */
 export const DATA_ROOT: StoragePath = 'documents/data';
 
-/** expo-sqlite's default of 2,000 is smaller than the indexes of a collection of 10,000 animals. */
-const PAGE_CACHE_KIBIBYTES = 16_000;
+/** An upper bound. It holds the pages of one animal's ancestry among 100,000 animals; expo-sqlite's default is 2,000. */
+const PAGE_CACHE_KIBIBYTES = 32_000;
 
 export function getDataDirectoryPath(directoryNumber: number): StoragePath {
   return `${DATA_ROOT}/${directoryNumber}`;

@@ -20,9 +20,9 @@ function toRowidSubquery(rowids: readonly (Rowid | null)[]): SQL {
   return sql`(SELECT value FROM json_each(${JSON.stringify(rowids)}))`;
 }
 
-async function selectJsonArray<Item>(session: DatabaseSession, query: SQL): Promise<Item[]> {
+async function selectJson<Value>(session: DatabaseSession, query: SQL): Promise<Value> {
   const [json] = await session.get<[string]>(query);
-  return JSON.parse(json) as Item[];
+  return JSON.parse(json) as Value;
 }
 
 /** Returns null if `animalId` is null or names no animal. */
@@ -31,34 +31,43 @@ export async function selectRowid(session: DatabaseSession, animalId: string | n
   return row?.[0] ?? null;
 }
 
-/** Returns the parent links of `rowids` and of all their ancestors, in no order. */
-export function selectAncestry(
+/**
+ * Returns the parent links of `rowids` and of all their ancestors, in no guaranteed order. The search visits the
+ * highest rowid first, so that it reads neighbouring pages in succession.
+ */
+export async function selectAncestry(
   session: DatabaseSession,
   rowids: readonly (Rowid | null)[],
 ): Promise<PedigreeRow<Rowid>[]> {
-  return selectJsonArray(
+  const [ids, sireIds, damIds] = await selectJson<[Rowid[], (Rowid | null)[], (Rowid | null)[]]>(
     session,
     sql`
       WITH RECURSIVE ancestry(animal_rowid) AS (
         SELECT value FROM json_each(${JSON.stringify(rowids)})
         UNION
-        SELECT parent.rowid FROM ancestry
+        SELECT sire.rowid FROM ancestry
         CROSS JOIN animals AS child ON child.rowid = animal_rowid
-        CROSS JOIN animals AS parent ON parent.id IN (child.sire_id, child.dam_id)
+        CROSS JOIN animals AS sire ON sire.id = child.sire_id
+        UNION
+        SELECT dam.rowid FROM ancestry
+        CROSS JOIN animals AS child ON child.rowid = animal_rowid
+        CROSS JOIN animals AS dam ON dam.id = child.dam_id
+        ORDER BY 1 DESC
       )
-      SELECT json_group_array(json_object(
-        'id', animal_rowid,
-        'sireId', (SELECT rowid FROM animals WHERE id = child.sire_id),
-        'damId', (SELECT rowid FROM animals WHERE id = child.dam_id)
-      ))
-      FROM ancestry CROSS JOIN animals AS child ON child.rowid = animal_rowid
+      SELECT json_array(json_group_array(animal_rowid), json_group_array(sire.rowid), json_group_array(dam.rowid))
+      FROM ancestry
+      CROSS JOIN animals AS child ON child.rowid = animal_rowid
+      LEFT JOIN animals AS sire ON sire.id = child.sire_id
+      LEFT JOIN animals AS dam ON dam.id = child.dam_id
     `,
   );
+  // Reversed, most parents precede their offspring, which is the quickest order for `buildPedigreeGraph`.
+  return ids.map((id, index) => ({ id, sireId: sireIds[index] ?? null, damId: damIds[index] ?? null })).reverse();
 }
 
 /** Returns the offspring of `parentRowids`. An animal whose parents are both among them appears twice. */
 export function selectOffspringRowids(session: DatabaseSession, parentRowids: readonly Rowid[]): Promise<Rowid[]> {
-  return selectJsonArray(
+  return selectJson(
     session,
     sql`
       WITH parents AS MATERIALIZED (SELECT id FROM animals WHERE rowid IN ${toRowidSubquery(parentRowids)})
@@ -76,7 +85,7 @@ export function selectCandidates(
   session: DatabaseSession,
   filter: AnimalFilter,
 ): Promise<{ rowid: Rowid; isKeptByOthers: 0 | 1 }[]> {
-  return selectJsonArray(
+  return selectJson(
     session,
     sql`
       SELECT json_group_array(json_object(

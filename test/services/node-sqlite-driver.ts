@@ -38,7 +38,8 @@ export class NodeSqliteDriver implements SqliteDriver {
   openConnection = async (path: StoragePath): Promise<SqliteConnection> => {
     const database = await translateErrors(() => new BetterSqlite(this.fileStore.getAbsolutePath(path)));
     this.databases.push(database);
-    database.exec('PRAGMA foreign_keys = OFF');
+    // The defaults of expo-sqlite's build.
+    database.exec('PRAGMA foreign_keys = OFF; PRAGMA temp_store = MEMORY');
     return {
       executeStatement: (sql, parameters) => translateErrors(() => executeStatement(database, sql, parameters)),
       executeScript: async (sql) => {
