@@ -30,7 +30,7 @@ export const pedigreeArbitrary = fc
 
 /** A parent is one of the `parentRange` animals before its offspring, so a small range makes a deep pedigree. */
 export const LARGE_PEDIGREE_SHAPES = [
-  { name: 'with more sires than one batch holds', animalCount: 1800, parentRange: 320 },
+  { name: 'with more sires than one batch holds', animalCount: 1800, parentRange: 300 },
   { name: 'too deep for exact fixed-point values', animalCount: 600, parentRange: 20 },
 ];
 

@@ -29,14 +29,14 @@ function findContributors({ sireIndexes, damIndexes }: ParentIndexes, { sireInde
   if (sireIndex === damIndex) isContributor[sireIndex] = 1;
 
   function visitParent(index: number, dominator: number): void {
-    if (dominators[index] === UNKNOWN_INDEX) dominators[index] = dominator;
+    dominators[index] ||= dominator;
     if (dominators[index] === dominator) return;
     dominators[index] = index;
     isContributor[index] = 1;
   }
 
   const contributors: number[] = [];
-  for (let index = sireIndexes.length - 1; index > UNKNOWN_INDEX; index--) {
+  for (let index = sireIndexes.length - 1; index >= 1; index--) {
     const dominator = dominators[index];
     if (!dominator) continue;
     if (isContributor[index]) contributors.push(index);

@@ -6,7 +6,6 @@
  * large populations. Journal of Animal Breeding and Genetics 122, 325–331.
  */
 import { type ColumnBatch, createColumnBatch, type RowTable } from './column-batch';
-import { getVariance, UNKNOWN_PARENT_COEFFICIENT } from './gene-flow';
 import { countColumns } from './packed-row';
 import {
   buildPedigreeGraph,
@@ -22,6 +21,14 @@ interface SireGroup {
   readonly sires: Set<number>;
   /** The greatest depth of a parent in the matings that the group covers. */
   parentDepth: number;
+}
+
+/** With this COI for an unknown parent, `getVariance` also holds for one unknown parent (¾ − F/4) and for two (1). */
+const UNKNOWN_PARENT_COEFFICIENT = -1;
+
+/** Returns the Mendelian sampling variance of an offspring of two parents, whose COI must be in `coefficients`. */
+function getVariance(coefficients: Float64Array, sireIndex: number, damIndex: number): number {
+  return 0.5 - ((coefficients[sireIndex] ?? 0) + (coefficients[damIndex] ?? 0)) / 4;
 }
 
 /** Returns the sires of `indexes`. Omits the matings with an unknown parent, whose COI is 0. */
@@ -76,14 +83,19 @@ function writeOffspringCoefficients(
   const { sireIndexes, damIndexes } = graph;
   const { columns, getParentMean, getValue, scaleRow } = batch;
   const rows = traceGeneFractions(graph, batch, ancestry);
-  for (let position = 0; position < ancestry.length; position++) {
-    const index = ancestry[position] ?? 0;
-    const sireColumn = columns[sireIndexes[index] ?? 0];
-    if (sireColumn !== undefined) coefficients[index] = getValue(rows[damIndexes[index] ?? 0] ?? 0n, sireColumn) / 2;
+  ancestry.forEach((index) => {
+    const sireIndex = sireIndexes[index] ?? 0;
+    const damIndex = damIndexes[index] ?? 0;
+    const sireColumn = columns[sireIndex];
+    if (sireColumn !== undefined) coefficients[index] = getValue(rows[damIndex] ?? 0n, sireColumn) / 2;
+
     const fractions = rows[index];
-    if (fractions === undefined) continue;
-    rows[index] = getParentMean(rows, index) + scaleRow(fractions, getVariance(graph, coefficients, index));
-  }
+    if (fractions === undefined) return;
+    const parentMean = getParentMean(rows, index);
+    rows[index] = fractions
+      ? parentMean + scaleRow(fractions, getVariance(coefficients, sireIndex, damIndex))
+      : parentMean;
+  });
 }
 
 /**
@@ -103,8 +115,11 @@ export function computeAncestryCoefficients(graph: ParentIndexes, ancestry: read
   return coefficients;
 }
 
-/** Like `computeAncestryCoefficients`, but only for the parents of members, which is all that `getVariance` needs. */
-export function computeParentCoefficients(graph: ParentIndexes, ancestry: readonly number[]): Float64Array {
+/**
+ * Returns, by index, the Mendelian sampling variance of each member of `ancestry`. A variance depends only on the COI
+ * of the parents, so the youngest members, whose columns would cost the most, need no COI.
+ */
+export function computeVariances(graph: ParentIndexes, ancestry: readonly number[]): Float64Array {
   const { sireIndexes, damIndexes } = graph;
   const isParent = new Uint8Array(sireIndexes.length);
   ancestry.forEach((index) => {
@@ -112,7 +127,13 @@ export function computeParentCoefficients(graph: ParentIndexes, ancestry: readon
     isParent[damIndexes[index] ?? 0] = 1;
   });
   const parentIndexes = ancestry.filter((index) => isParent[index]);
-  return computeAncestryCoefficients(graph, parentIndexes);
+  const coefficients = computeAncestryCoefficients(graph, parentIndexes);
+
+  const variances = new Float64Array(sireIndexes.length);
+  ancestry.forEach((index) => {
+    variances[index] = getVariance(coefficients, sireIndexes[index] ?? 0, damIndexes[index] ?? 0);
+  });
+  return variances;
 }
 
 /**

@@ -3,7 +3,7 @@ import type { AnimalFilter } from '../animals/animal-filter';
 import { findClosestCommonAncestors } from './closest-common-ancestor';
 import { computeEquivalentGenerations } from './completeness';
 import { computeGeneFractions, computeRelationships } from './gene-flow';
-import { computeParentCoefficients } from './inbreeding';
+import { computeVariances } from './inbreeding';
 import { isInformative } from './pairing';
 import { listIndexes, type ParentIndexes, UNKNOWN_INDEX } from './pedigree-graph';
 
@@ -56,7 +56,7 @@ export function rankCandidates(
 ): RankedCandidate[] {
   const geneFractions = computeGeneFractions(graph, animalIndex);
   const ancestry = listIndexes(graph, (index) => geneFractions[index] !== 0);
-  const relationships = computeRelationships(graph, computeParentCoefficients(graph, ancestry), geneFractions);
+  const relationships = computeRelationships(graph, computeVariances(graph, ancestry), geneFractions);
   const closestCommonAncestors = findClosestCommonAncestors(graph, geneFractions);
   const equivalentGenerations = computeEquivalentGenerations(graph);
 

@@ -1,5 +1,5 @@
-import { computeGeneFractions, getVariance } from './gene-flow';
-import { computeParentCoefficients } from './inbreeding';
+import { computeGeneFractions } from './gene-flow';
+import { computeVariances } from './inbreeding';
 import { isFounder, listIndexes, type ParentIndexes, type ParentPair } from './pedigree-graph';
 
 /** The parents of an animal, a litter or a planned litter. Null is an unknown parent. */
@@ -33,10 +33,9 @@ export function findCommonAncestry(graph: ParentIndexes, parents: ParentPair): C
 /** The COI of the offspring is half the relationship of its parents, to which only common ancestors add a term. */
 export function computeOffspringCoefficient(graph: ParentIndexes, commonAncestry: CommonAncestry): number {
   const { commonAncestors, sireGeneFractions, damGeneFractions } = commonAncestry;
-  const coefficients = computeParentCoefficients(graph, commonAncestors);
+  const variances = computeVariances(graph, commonAncestors);
   const relationship = commonAncestors.reduce(
-    (sum, index) =>
-      sum + (sireGeneFractions[index] ?? 0) * (damGeneFractions[index] ?? 0) * getVariance(graph, coefficients, index),
+    (sum, index) => sum + (sireGeneFractions[index] ?? 0) * (damGeneFractions[index] ?? 0) * (variances[index] ?? 0),
     0,
   );
   return relationship / 2;
