@@ -2,7 +2,7 @@ import { inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { AnimalSummary } from '../domain/animals/animal';
 import type { DatabaseSession } from '../services/database';
-import { selectAnimalSummaries } from './animal-summary-queries';
+import { countOffspring, selectAnimalSummaries } from './animal-summary-queries';
 import { animals } from './schema';
 
 // The recursive queries use UNION: with UNION ALL, the row count is exponential on line-bred pedigrees.
@@ -26,30 +26,44 @@ export function selectPedigreeAnimals(
   return selectAnimalSummaries(session, { condition: inArray(animals.id, pedigreeIds) });
 }
 
-/** Defines the table `pedigree`: `animalId`, the id of each of its ancestors, and null if a parent is unknown. */
-function toPedigreeTable(animalId: string): SQL {
+/**
+ * Defines the table `ancestry`: the rowids that `rowidQuery` selects, and the rowid of each of their ancestors. The
+ * search visits the highest rowid first, so that it reads neighbouring pages in succession.
+ */
+export function toAncestryTable(rowidQuery: SQL): SQL {
   return sql`
-    WITH RECURSIVE pedigree(id) AS (
-      VALUES (${animalId})
+    WITH RECURSIVE ancestry(animal_rowid) AS (
+      ${rowidQuery}
       UNION
-      SELECT sire_id FROM pedigree JOIN animals USING (id)
+      SELECT sire.rowid FROM ancestry
+      CROSS JOIN animals AS child ON child.rowid = animal_rowid
+      CROSS JOIN animals AS sire ON sire.id = child.sire_id
       UNION
-      SELECT dam_id FROM pedigree JOIN animals USING (id)
+      SELECT dam.rowid FROM ancestry
+      CROSS JOIN animals AS child ON child.rowid = animal_rowid
+      CROSS JOIN animals AS dam ON dam.id = child.dam_id
+      ORDER BY 1 DESC
     )`;
+}
+
+export function toRowidQuery(animalId: string | null): SQL {
+  return sql`SELECT rowid FROM animals WHERE id = ${animalId}`;
 }
 
 /** Returns `animalId`, then the id of each of its ancestors once. */
 export async function selectPedigreeIds(session: DatabaseSession, animalId: string): Promise<string[]> {
-  const rows = await session.values<[string]>(
-    sql`${toPedigreeTable(animalId)} SELECT id FROM pedigree WHERE id IS NOT NULL`,
-  );
+  const rows = await session.values<[string]>(sql`
+    ${toAncestryTable(toRowidQuery(animalId))}
+    SELECT id FROM ancestry CROSS JOIN animals ON animals.rowid = animal_rowid`);
   return rows.flat();
 }
 
 /** Returns whether `candidateId` is `animalId` or one of its ancestors, at any depth. */
 export async function isInPedigree(session: DatabaseSession, candidateId: string, animalId: string): Promise<boolean> {
-  const rows = await session.values(
-    sql`${toPedigreeTable(animalId)} SELECT 1 FROM pedigree WHERE id = ${candidateId} LIMIT 1`,
-  );
+  // Most animals have no offspring, and for them the pedigree need not be searched.
+  if ((await countOffspring(session, candidateId)) === 0) return candidateId === animalId;
+  const rows = await session.values(sql`
+    ${toAncestryTable(toRowidQuery(animalId))}
+    SELECT 1 FROM ancestry WHERE animal_rowid = (${toRowidQuery(candidateId)}) LIMIT 1`);
   return rows.length > 0;
 }

@@ -2,12 +2,13 @@
  * Queries over whole lineages. They identify animals by rowid and return one JSON value, because without a JIT,
  * transferring rows and hashing UUIDs costs more than the genetics. A rowid is valid only in the session that read it.
  */
-import { inArray, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 import type { AnimalSummary } from '../domain/animals/animal';
 import type { AnimalFilter } from '../domain/animals/animal-filter';
 import type { PedigreeRow } from '../domain/genetics/pedigree-graph';
 import type { DatabaseSession } from '../services/database';
+import { toAncestryTable, toRowidQuery } from './ancestor-queries';
 import { toFilterCondition } from './animal-list-queries';
 import { selectAnimalSummaries } from './animal-summary-queries';
 import { animals } from './schema';
@@ -16,8 +17,8 @@ export type Rowid = number;
 
 const animalRowid = sql<Rowid>`${animals}.rowid`;
 
-function toRowidSubquery(rowids: readonly (Rowid | null)[]): SQL {
-  return sql`(SELECT value FROM json_each(${JSON.stringify(rowids)}))`;
+function toRowidListQuery(rowids: readonly (Rowid | null)[]): SQL {
+  return sql`SELECT value FROM json_each(${JSON.stringify(rowids)})`;
 }
 
 async function selectJson<Value>(session: DatabaseSession, query: SQL): Promise<Value> {
@@ -27,14 +28,11 @@ async function selectJson<Value>(session: DatabaseSession, query: SQL): Promise<
 
 /** Returns null if `animalId` is null or names no animal. */
 export async function selectRowid(session: DatabaseSession, animalId: string | null): Promise<Rowid | null> {
-  const [row] = await session.values<[Rowid]>(sql`SELECT rowid FROM animals WHERE id = ${animalId}`);
+  const [row] = await session.values<[Rowid]>(toRowidQuery(animalId));
   return row?.[0] ?? null;
 }
 
-/**
- * Returns the parent links of `rowids` and of all their ancestors, in no guaranteed order. The search visits the
- * highest rowid first, so that it reads neighbouring pages in succession.
- */
+/** Returns the parent links of `rowids` and of all their ancestors, in no guaranteed order. */
 export async function selectAncestry(
   session: DatabaseSession,
   rowids: readonly (Rowid | null)[],
@@ -42,18 +40,7 @@ export async function selectAncestry(
   const [ids, sireIds, damIds] = await selectJson<[Rowid[], (Rowid | null)[], (Rowid | null)[]]>(
     session,
     sql`
-      WITH RECURSIVE ancestry(animal_rowid) AS (
-        SELECT value FROM json_each(${JSON.stringify(rowids)})
-        UNION
-        SELECT sire.rowid FROM ancestry
-        CROSS JOIN animals AS child ON child.rowid = animal_rowid
-        CROSS JOIN animals AS sire ON sire.id = child.sire_id
-        UNION
-        SELECT dam.rowid FROM ancestry
-        CROSS JOIN animals AS child ON child.rowid = animal_rowid
-        CROSS JOIN animals AS dam ON dam.id = child.dam_id
-        ORDER BY 1 DESC
-      )
+      ${toAncestryTable(toRowidListQuery(rowids))}
       SELECT json_array(json_group_array(animal_rowid), json_group_array(sire.rowid), json_group_array(dam.rowid))
       FROM ancestry
       CROSS JOIN animals AS child ON child.rowid = animal_rowid
@@ -70,7 +57,7 @@ export function selectOffspringRowids(session: DatabaseSession, parentRowids: re
   return selectJson(
     session,
     sql`
-      WITH parents AS MATERIALIZED (SELECT id FROM animals WHERE rowid IN ${toRowidSubquery(parentRowids)})
+      WITH parents AS MATERIALIZED (SELECT id FROM animals WHERE rowid IN (${toRowidListQuery(parentRowids)}))
       SELECT json_group_array(animal_rowid) FROM (
         SELECT animals.rowid AS animal_rowid FROM parents CROSS JOIN animals ON sire_id = parents.id
         UNION ALL
@@ -104,7 +91,7 @@ export async function selectYoungestRowids(
   limit: number,
 ): Promise<Rowid[]> {
   const rows = await session.values<[Rowid]>(sql`
-    SELECT rowid FROM animals WHERE rowid IN ${toRowidSubquery(rowids)}
+    SELECT rowid FROM animals WHERE rowid IN (${toRowidListQuery(rowids)})
     ORDER BY birth_date DESC, sort_key, rowid LIMIT ${limit}
   `);
   return rows.flat();
@@ -118,7 +105,7 @@ export async function selectSummariesByRowid(
   const sortedRowids = [...new Set(rowids)].filter((rowid) => rowid !== null).sort((first, second) => first - second);
   if (sortedRowids.length === 0) return new Map();
   const summaries = await selectAnimalSummaries(session, {
-    condition: inArray(animalRowid, toRowidSubquery(sortedRowids)),
+    condition: sql`${animalRowid} IN (${toRowidListQuery(sortedRowids)})`,
     order: [animalRowid],
   });
   return new Map(summaries.map((summary, position) => [sortedRowids[position], summary]));
