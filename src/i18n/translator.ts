@@ -74,9 +74,12 @@ export function createTranslator(language: Language, { formatNumber, formatDate 
   i18n.services.formatter?.add('date', (date: PartialDate) => formatDate(date));
   i18n.services.formatter?.add('withDe', prependDe);
   const selectPluralForm = createPluralSelector(language);
+  // A list repeats its fixed messages in every row, and without a JIT each lookup in i18next is slow.
+  const fixedMessages: Partial<Record<MessageKey, string>> = {};
 
   return (key, parameters) => {
-    const count = parameters?.count;
+    if (!parameters) return (fixedMessages[key] ??= i18n.t(key));
+    const { count } = parameters;
     return i18n.t(key, {
       replace: parameters,
       context: typeof count === 'number' ? selectPluralForm(count) : undefined,
