@@ -15,8 +15,9 @@ export function toAnimalRow(animal: Animal): typeof animals.$inferSelect {
   return { ...animal, searchKey: toSearchKey(searchableText), sortKey: toSortKey(animal.name) };
 }
 
-export function selectAnimal(session: DatabaseSession, animalId: string): Promise<Animal | undefined> {
-  return session.select(animalColumns).from(animals).where(eq(animals.id, animalId)).get();
+export async function selectAnimal(session: DatabaseSession, animalId: string): Promise<Animal | undefined> {
+  const [animal] = await selectRows(session, animals, animalColumns, eq(animals.id, animalId));
+  return animal;
 }
 
 /** Null entries of `animalIds` are ignored, and looking one up in the result gives undefined. */
@@ -25,7 +26,7 @@ export async function selectAnimalsById(
   animalIds: readonly (string | null)[],
 ): Promise<ReadonlyMap<string | null, Animal>> {
   const knownIds = animalIds.filter((id) => id !== null);
-  const rows = await selectRows(session, animals, inArray(animals.id, toIdSubquery(knownIds)));
+  const rows = await selectRows(session, animals, animalColumns, inArray(animals.id, toIdSubquery(knownIds)));
   return new Map(rows.map((animal) => [animal.id, animal]));
 }
 

@@ -1,8 +1,13 @@
 // drizzle builds and maps every value through several layers, which is too slow for thousands of rows without a JIT.
-import { getTableColumns, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableColumns, type InferColumnsDataTypes, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { DatabaseSession } from '../services/database';
+
+function joinColumnNames(columns: Record<string, SQLiteColumn>): SQL {
+  const names = Object.values(columns).map(({ name }) => `"${name}"`);
+  return sql.raw(names.join());
+}
 
 /** Inserts `rows` from one JSON parameter. `onConflict` applies to a row whose primary key exists. */
 export async function insertRows<Table extends SQLiteTable>(
@@ -13,7 +18,7 @@ export async function insertRows<Table extends SQLiteTable>(
 ): Promise<void> {
   if (rows.length === 0) return;
   const columns = Object.entries(getTableColumns<SQLiteTable>(table));
-  const columnNames = sql.raw(columns.map(([, { name }]) => `"${name}"`).join());
+  const columnNames = joinColumnNames(getTableColumns<SQLiteTable>(table));
   const columnValues = sql.raw(columns.map(([key]) => `value ->> '${key}'`).join());
   const assignments = columns.flatMap(([, { name, primary }]) => (primary ? [] : `"${name}" = excluded."${name}"`));
   const conflictClauses = {
@@ -29,18 +34,20 @@ export async function insertRows<Table extends SQLiteTable>(
     WHERE true ${sql.raw(conflictClauses[onConflict])}`);
 }
 
-export async function selectRows<Table extends SQLiteTable>(
+/** Returns `columns` of the rows of `table` that meet `condition`. */
+export async function selectRows<Columns extends Record<string, SQLiteColumn>>(
   session: DatabaseSession,
-  table: Table,
+  table: SQLiteTable,
+  columns: Columns,
   condition: SQL,
-): Promise<Table['$inferSelect'][]> {
-  const columns = Object.entries(getTableColumns<SQLiteTable>(table)).map(([key, column]) => ({ key, column }));
-  const valueRows: unknown[][] = await session.select().from<SQLiteTable>(table).where(condition).values();
+): Promise<InferColumnsDataTypes<Columns>[]> {
+  const entries = Object.entries(columns).map(([key, column]) => ({ key, column }));
+  const valueRows = await session.values(sql`SELECT ${joinColumnNames(columns)} FROM ${table} WHERE ${condition}`);
   return valueRows.map((values) => {
     const row: Record<string, unknown> = {};
-    columns.forEach(({ key, column }, index) => {
+    entries.forEach(({ key, column }, index) => {
       row[key] = values[index] === null ? null : column.mapFromDriverValue(values[index]);
     });
-    return row;
+    return row as InferColumnsDataTypes<Columns>;
   });
 }

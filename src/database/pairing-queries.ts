@@ -1,11 +1,9 @@
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 
 import type { Pairing } from '../domain/animals/parentage';
-import type { ParentPreview } from '../domain/breeding/pair';
 import { ACTIVE_PLAN_STATUSES } from '../domain/breeding/plan-status';
 import type { DatabaseSession } from '../services/database';
-import { animals, breedingPlans, litters, photos, species } from './schema';
-import { toIdSubquery } from './sql-fragments';
+import { breedingPlans, litters } from './schema';
 
 export function hasParent(table: typeof breedingPlans | typeof litters, animalId: string): SQL | undefined {
   return or(eq(table.sireId, animalId), eq(table.damId, animalId));
@@ -33,20 +31,4 @@ export async function cancelActivePlansOfDam(transaction: DatabaseSession, damId
     .update(breedingPlans)
     .set({ status: 'cancelled' })
     .where(and(eq(breedingPlans.damId, damId), inArray(breedingPlans.status, ACTIVE_PLAN_STATUSES)));
-}
-
-export function selectParentPreviews(session: DatabaseSession, animalIds: readonly string[]): Promise<ParentPreview[]> {
-  return session
-    .select({
-      id: animals.id,
-      name: animals.name,
-      sex: animals.sex,
-      speciesKey: species.builtInKey,
-      photoFileName: photos.fileName,
-    })
-    .from(animals)
-    .leftJoin(species, eq(species.id, animals.speciesId))
-    .leftJoin(photos, eq(photos.id, animals.primaryPhotoId))
-    .where(inArray(animals.id, toIdSubquery(animalIds)))
-    .all();
 }

@@ -1,8 +1,7 @@
 import { selectAnimalSummariesById } from '../../database/animal-summary-queries';
 import { selectLitter } from '../../database/litter-queries';
-import { selectParentPreviews } from '../../database/pairing-queries';
 import type { Litter } from '../../domain/breeding/litter';
-import type { Pair, PairIds, PairPreview, ParentPreview } from '../../domain/breeding/pair';
+import type { Pair, PairIds, PairPreview } from '../../domain/breeding/pair';
 import { requireRecord } from '../../domain/failures/failure';
 import type { DatabaseSession } from '../../services/database';
 
@@ -11,11 +10,8 @@ export async function attachPairs<PairedRecord extends PairIds>(
   session: DatabaseSession,
   records: readonly PairedRecord[],
 ): Promise<(PairedRecord & PairPreview)[]> {
-  if (records.length === 0) return [];
-
-  const parentIds = records.flatMap(({ damId, sireId }) => [damId, sireId]).filter((id) => id !== null);
-  const parents = await selectParentPreviews(session, parentIds);
-  const parentsById = new Map<string | null, ParentPreview>(parents.map((parent) => [parent.id, parent]));
+  const parentIds = records.flatMap(({ damId, sireId }) => [damId, sireId]);
+  const parentsById = await selectAnimalSummariesById(session, parentIds);
   return records.map((record) => ({
     ...record,
     dam: parentsById.get(record.damId) ?? null,
