@@ -59,23 +59,21 @@ export function parseAnimalFields(input: AnimalFields, today: IsoDate): AnimalFi
   return { ...fields, isDeceased: fields.isDeceased || fields.deathDate !== null };
 }
 
+/** The values of an animal about which nothing has been entered. */
+export const BLANK_ANIMAL_DETAILS = {
+  name: '',
+  sex: 'unknown',
+  breed: null,
+  color: null,
+  birthDate: null,
+  deathDate: null,
+  isDeceased: false,
+  isExternal: false,
+  registrationNo: null,
+} as const;
+
 export function createBlankAnimalFields(treeId: string, speciesId: string): AnimalFields {
-  return {
-    treeId,
-    speciesId,
-    name: '',
-    sex: 'unknown',
-    breed: null,
-    color: null,
-    birthDate: null,
-    deathDate: null,
-    isDeceased: false,
-    isExternal: false,
-    registrationNo: null,
-    sireId: null,
-    damId: null,
-    notes: null,
-  };
+  return { ...BLANK_ANIMAL_DETAILS, treeId, speciesId, sireId: null, damId: null, notes: null };
 }
 
 /** Returns the defaults of a parent that is created from its offspring's form or pedigree. */

@@ -5,6 +5,7 @@ import {
   PARENT_ROLES,
   type ParentRole,
 } from '../animals/animal';
+import { BLANK_ANIMAL_DETAILS } from '../animals/animal-input';
 import type { CustomValues } from '../custom-fields/custom-field';
 import type { Sale } from '../sales/sale';
 import type { ColumnTarget } from './column-headers';
@@ -51,17 +52,9 @@ const NO_PARENT_REFERENCES = { sire: NO_IDENTIFIERS, dam: NO_IDENTIFIERS };
 
 export function createBlankDraft(treeId: string, speciesId: string): DraftAnimal {
   return {
+    ...BLANK_ANIMAL_DETAILS,
     treeId,
     speciesId,
-    name: '',
-    sex: 'unknown',
-    breed: null,
-    color: null,
-    birthDate: null,
-    deathDate: null,
-    isDeceased: false,
-    isExternal: false,
-    registrationNo: null,
     notes: null,
     rowNumber: null,
     identifiers: NO_IDENTIFIERS,
