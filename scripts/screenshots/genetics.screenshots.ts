@@ -36,7 +36,7 @@ test('inbreeding', async ({ app, page, t, captureScreen }) => {
   await app.pushRoute('/animal/sample-clover');
   const coiRow = getText(page, t('genetics.bothSides', { name: 'GC Fernhill’s Oakley' }));
   await coiRow.waitFor();
-  await scrollDown(page, 280);
+  await coiRow.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen('animal');
 
   await coiRow.click();
@@ -72,6 +72,9 @@ test('mates', async ({ app, page, t, captureScreen }) => {
   await app.pushRoute('/mates/sample-clover');
   await getButton(page, t('genetics.planMating')).waitFor();
   await captureScreen('mates');
+  await scrollDown(page, 5000);
+  // The list knows its full height only after it has rendered its last row.
+  await getButton(page, /^Stonecroft’s Cobweb/).waitFor();
   await scrollDown(page, 5000);
   await captureScreen('mates-end');
 

@@ -27,7 +27,9 @@ interface AnimalRowProps {
   tags?: readonly Tag[];
   hasSaleBadge?: boolean;
   trailing?: ReactNode;
-  /** What a screen reader says for `trailing`. */
+  /** A badge below the text. */
+  footer?: ReactNode;
+  /** What a screen reader says for `trailing` or `footer`. */
   trailingLabel?: string;
   avatarSize?: number;
   /** Makes the row a checkbox. */
@@ -42,6 +44,7 @@ export function AnimalRow({
   tags = [],
   hasSaleBadge = false,
   trailing,
+  footer,
   trailingLabel,
   avatarSize = 52,
   isSelected,
@@ -95,6 +98,7 @@ export function AnimalRow({
             <SaleBadge status={saleStatus} />
           </View>
         ) : null}
+        {footer ? <View style={styles.stackedBadge}>{footer}</View> : null}
       </View>
       {isBadgeTrailing ? <SaleBadge status={saleStatus} /> : null}
       {trailing}

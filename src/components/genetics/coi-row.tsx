@@ -12,6 +12,7 @@ import { rowStyles } from '../../ui/row-styles';
 import { MAX_HEADER_FONT_SCALE, Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { CoiBadge } from './coi-badge';
 
 interface CoiRowProps {
@@ -28,6 +29,7 @@ export function CoiRow({ pairing, subject, isCompact = false, onPress }: CoiRowP
   const { t } = localizer;
   const { data: inbreeding, isError } = useInbreeding(pairing);
   const status = t(isError ? 'common.error.loadTitle' : 'common.loading');
+  const isStacked = useIsLargeText() && !isCompact;
 
   return (
     <Touchable feedback="highlight" onPress={onPress} style={[rowStyles.row, styles.row]}>
@@ -41,9 +43,9 @@ export function CoiRow({ pairing, subject, isCompact = false, onPress }: CoiRowP
           {inbreeding?.closestCommonAncestor ? (
             <Text
               variant="captionMedium"
-              numberOfLines={2}
+              numberOfLines={isStacked ? undefined : 2}
               maxFontSizeMultiplier={isCompact ? MAX_HEADER_FONT_SCALE : undefined}
-              style={styles.cause}
+              style={isStacked ? styles.stackedCause : styles.cause}
             >
               {t('genetics.bothSides', { name: inbreeding.closestCommonAncestor.name })}
             </Text>
@@ -65,4 +67,5 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: spacing.xs },
   result: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
   cause: { flexGrow: 1, flexBasis: 140 },
+  stackedCause: { flexBasis: '100%' },
 });

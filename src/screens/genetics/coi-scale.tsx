@@ -15,6 +15,8 @@ const LABELLED_MATINGS = ['firstCousins', 'halfSiblings', 'fullSiblings'] as con
 const STOP_COEFFICIENTS = [0, ...LABELLED_MATINGS.map((mating) => REFERENCE_COEFFICIENTS[mating]), 0.5];
 const STOP_OFFSETS = [0, 1 / 6, 3 / 6, 5 / 6, 1];
 const TICK_WIDTH = 2;
+/** At a larger scale, the longest label does not fit one third of the width. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 function getOffset(coefficient: number): DimensionValue {
   return `${100 * interpolate(coefficient, STOP_COEFFICIENTS, STOP_OFFSETS, 'clamp')}%`;
@@ -42,10 +44,15 @@ export function CoiScale({ coefficient }: { coefficient: number }): ReactElement
       <View style={styles.labels}>
         {LABELLED_MATINGS.map((mating) => (
           <View key={mating} style={styles.label}>
-            <Text variant="badge" allowFontScaling={false}>
+            <Text variant="badge" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
               {formatPercent(localizer, REFERENCE_COEFFICIENTS[mating])}
             </Text>
-            <Text variant="badge" color="textMuted" allowFontScaling={false} style={styles.matingName}>
+            <Text
+              variant="badge"
+              color="textMuted"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              style={styles.matingName}
+            >
               {localizer.t(`genetics.detail.scale.${mating}`)}
             </Text>
           </View>

@@ -23,15 +23,15 @@ export function MateRow({ animal, mate }: { animal: AnimalSummary; mate: Mate })
   const details = joinDetails([age, describeMate(localizer.t, animal.id, mate)]);
   const coiText = describeCoi(localizer, mate.coefficient, 'litter');
   const badge = mate.coefficient === null ? <Badge label="?" /> : <CoiBadge coefficient={mate.coefficient} />;
-  const detailProps = isLargeText
-    ? { subtitle: `${details}, ${coiText}` }
-    : { subtitle: details, trailing: badge, trailingLabel: coiText };
 
   return (
     <AnimalRow
       animal={mate.animal}
       avatarSize={44}
-      {...detailProps}
+      subtitle={details}
+      trailing={isLargeText ? null : badge}
+      footer={isLargeText && mate.coefficient !== null ? badge : null}
+      trailingLabel={coiText}
       onPress={() => router.navigate({ pathname: '/trial-mating', params: { sireId: sire.id, damId: dam.id } })}
     />
   );
