@@ -27,10 +27,10 @@ export function selectPedigreeAnimals(
 }
 
 /**
- * Defines the table `ancestry`: the rowids that `rowidQuery` selects, and the rowid of each of their ancestors. The
- * search visits the highest rowid first, so that it reads neighbouring pages in succession.
+ * Defines the table `ancestry`: the rowids that `rowidQuery` selects, and the rowid of each of their ancestors.
+ * The `rowid` order is the faster one, because it reads neighbouring pages in succession.
  */
-export function toAncestryTable(rowidQuery: SQL): SQL {
+export function toAncestryTable(rowidQuery: SQL, order: 'rowid' | 'generation' = 'rowid'): SQL {
   return sql`
     WITH RECURSIVE ancestry(animal_rowid) AS (
       ${rowidQuery}
@@ -42,7 +42,7 @@ export function toAncestryTable(rowidQuery: SQL): SQL {
       SELECT dam.rowid FROM ancestry
       CROSS JOIN animals AS child ON child.rowid = animal_rowid
       CROSS JOIN animals AS dam ON dam.id = child.dam_id
-      ORDER BY 1 DESC
+      ${sql`ORDER BY 1 DESC`.if(order === 'rowid')}
     )`;
 }
 
@@ -50,10 +50,10 @@ export function toRowidQuery(animalId: string | null): SQL {
   return sql`SELECT rowid FROM animals WHERE id = ${animalId}`;
 }
 
-/** Returns `animalId`, then the id of each of its ancestors once. */
+/** Returns `animalId`, then the id of each of its ancestors once, nearest generation first. */
 export async function selectPedigreeIds(session: DatabaseSession, animalId: string): Promise<string[]> {
   const rows = await session.values<[string]>(sql`
-    ${toAncestryTable(toRowidQuery(animalId))}
+    ${toAncestryTable(toRowidQuery(animalId), 'generation')}
     SELECT id FROM ancestry CROSS JOIN animals ON animals.rowid = animal_rowid`);
   return rows.flat();
 }

@@ -4,7 +4,7 @@ import { importFile } from '../../../test/import-file';
 import { computeInbreedingCoefficients } from '../../domain/genetics/inbreeding';
 import { UNMONITORED } from '../../domain/progress';
 import { listAnimals } from '../animals/list-animals';
-import { sharePedigreeFile } from './share-pedigree-file';
+import { getPedigreeFileContents, sharePedigreeFile } from './share-pedigree-file';
 
 async function createPedigreeFile(services, animalId) {
   await sharePedigreeFile(services, UNMONITORED, animalId);
@@ -40,6 +40,18 @@ test('keeps the COI of a mating between two bought half siblings', async () => {
   expect(computeInbreedingCoefficients([...animals, { id: 'kit', sireId: sire.id, damId: dam.id }]).get('kit')).toBe(
     0.125,
   );
+});
+
+test('lists the ancestors by generation', async () => {
+  const { services, addAnimal } = await createTestCollection();
+  const sire = await addAnimal('Oakley');
+  const grandsire = await addAnimal('Bracken');
+  const dam = await addAnimal('Hazel', { sireId: grandsire.id });
+  const kit = await addAnimal('Clover', { sireId: sire.id, damId: dam.id });
+
+  const { animalIds } = await getPedigreeFileContents(services, kit.id);
+
+  expect(animalIds).toEqual([kit.id, sire.id, dam.id, grandsire.id]);
 });
 
 test('has only the columns that a certificate prints', async () => {
