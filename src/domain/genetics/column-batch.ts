@@ -2,18 +2,18 @@ import { createRowArithmetic, type PackedRow, type RowArithmetic } from './packe
 import type { ParentIndexes } from './pedigree-graph';
 
 /** A row for each animal, by index. An animal that no pass has reached has none. */
-export type RowTable = (PackedRow | undefined)[];
+export type PackedRows = (PackedRow | undefined)[];
 
 /** Columns that go through a pass together. Each belongs to one animal. */
 export interface ColumnBatch extends RowArithmetic {
   /** The column of each animal of the batch, by index. */
   readonly columns: readonly (number | undefined)[];
-  /** Returns the table from which a pass starts: each animal of the batch has 1 in its own column. */
-  readonly createUnitTable: () => RowTable;
+  /** Returns the rows from which a pass starts: each animal of the batch has 1 in its own column. */
+  readonly createUnitRows: () => PackedRows;
   /** The step of a backward pass: adds half of `row` to the row of each known parent of `index`. */
-  readonly passToParents: (rows: RowTable, index: number, row: PackedRow) => void;
+  readonly addHalfToParents: (rows: PackedRows, index: number, row: PackedRow) => void;
   /** The step of a forward pass: returns the mean of the rows of the parents of `index`. */
-  readonly getParentMean: (rows: RowTable, index: number) => PackedRow;
+  readonly getParentMean: (rows: PackedRows, index: number) => PackedRow;
 }
 
 /** `animalIndexes` get a column each, in their order. There must be at most `countColumns(depth)` of them. */
@@ -33,19 +33,19 @@ export function createColumnBatch(
     return values;
   }
 
-  function passToParents(rows: RowTable, index: number, row: PackedRow): void {
-    const half = halveRow(row);
+  function addHalfToParents(rows: PackedRows, index: number, row: PackedRow): void {
+    const halvedRow = halveRow(row);
     const sireIndex = sireIndexes[index];
     const damIndex = damIndexes[index];
-    if (sireIndex) rows[sireIndex] = (rows[sireIndex] ?? 0n) + half;
-    if (damIndex) rows[damIndex] = (rows[damIndex] ?? 0n) + half;
+    if (sireIndex) rows[sireIndex] = (rows[sireIndex] ?? 0n) + halvedRow;
+    if (damIndex) rows[damIndex] = (rows[damIndex] ?? 0n) + halvedRow;
   }
 
   return {
     ...arithmetic,
     columns: mapColumns((column) => column),
-    createUnitTable: () => mapColumns(createUnitRow),
-    passToParents,
+    createUnitRows: () => mapColumns(createUnitRow),
+    addHalfToParents,
     getParentMean: (rows, index) =>
       halveRow((rows[sireIndexes[index] ?? 0] ?? 0n) + (rows[damIndexes[index] ?? 0] ?? 0n)),
   };

@@ -5,11 +5,21 @@ import { countPathContributions } from '../../../test/path-counting';
 import { computeTabularCoefficients } from '../../../test/tabular-method';
 import { computeContributions } from './contributions';
 import { findCommonAncestry } from './pairing';
-import { buildPedigreeGraph, getId, getIndex, getParents } from './pedigree-graph';
+import { buildPedigreeGraph, getId, getIndex } from './pedigree-graph';
+
+/** Like the app's query, selects only the ancestors of `id`. Their depth determines the precision of the values. */
+function selectAncestorRows(rows, id) {
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  const ids = new Set([id]);
+  for (const memberId of ids) ids.add(rowsById.get(memberId)?.sireId).add(rowsById.get(memberId)?.damId);
+  return rows.filter((row) => row.id !== id && ids.has(row.id));
+}
 
 function listContributions(rows, id) {
-  const graph = buildPedigreeGraph(rows);
-  const contributions = computeContributions(graph, findCommonAncestry(graph, getParents(graph, getIndex(graph, id))));
+  const { sireId, damId } = rows.find((row) => row.id === id);
+  const graph = buildPedigreeGraph(selectAncestorRows(rows, id));
+  const parents = { sireIndex: getIndex(graph, sireId), damIndex: getIndex(graph, damId) };
+  const contributions = computeContributions(graph, findCommonAncestry(graph, parents));
   return contributions.map(({ ancestorIndex, coefficient }) => [getId(graph, ancestorIndex), coefficient]);
 }
 
@@ -36,6 +46,15 @@ test('counts an animal that is both parents', () => {
   expect(listContributions(createRows({ kit: ['snail', 'snail'], snail: ['a', 'b'] }), 'kit')).toEqual([
     ['snail', 0.5],
   ]);
+});
+
+test('omits a contribution that rounds to 0 after 60 generations of full siblings', () => {
+  const rows = Array.from({ length: 120 }, (_, index) => {
+    const sireIndex = index - (index % 2) + 2;
+    return { id: `${index}`, sireId: `${sireIndex}`, damId: `${sireIndex + 1}` };
+  });
+
+  expect(listContributions(rows, '0').filter(([, coefficient]) => coefficient === 0)).toEqual([]);
 });
 
 test('agrees with path counting for each ancestor', () => {

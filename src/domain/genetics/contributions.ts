@@ -4,7 +4,7 @@
  *
  * Wright, S. (1922). Coefficients of inbreeding and relationship. The American Naturalist 56, 330–338.
  */
-import { type ColumnBatch, createColumnBatch, type RowTable } from './column-batch';
+import { type ColumnBatch, createColumnBatch, type PackedRows } from './column-batch';
 import { computeAncestryCoefficients } from './inbreeding';
 import { countColumns, type PackedRow } from './packed-row';
 import type { CommonAncestry } from './pairing';
@@ -46,9 +46,9 @@ function findContributors({ sireIndexes, damIndexes }: ParentIndexes, { sireInde
   return contributors;
 }
 
-/** A forward pass. Returns, for each of `ancestors`, the fraction of its genes that came through each of the batch. */
-function traceInheritedFractions(batch: ColumnBatch, ancestors: readonly number[]): RowTable {
-  const rows = batch.createUnitTable();
+/** A forward pass. Returns, for each of `ancestors`, the gene fraction in it of each animal of `batch`. */
+function traceInheritedFractions(batch: ColumnBatch, ancestors: readonly number[]): PackedRows {
+  const rows = batch.createUnitRows();
   ancestors.forEach((index) => {
     rows[index] = (rows[index] ?? 0n) + batch.getParentMean(rows, index);
   });
@@ -56,8 +56,8 @@ function traceInheritedFractions(batch: ColumnBatch, ancestors: readonly number[
 }
 
 /**
- * A backward pass. Writes the path weight of each of the batch to `pathWeights`, which must hold those of all younger
- * contributors. It is the weight of all pairs of paths to the ancestor, minus the overlap: for each younger
+ * A backward pass. Writes the path weight of each animal of `batch` to `pathWeights`, which must hold those of all
+ * younger contributors. It is the weight of all pairs of paths to the ancestor, minus the overlap: for each younger
  * contributor, that one's path weight times the square of this ancestor's gene fraction in it.
  */
 function writePathWeights(
@@ -66,7 +66,7 @@ function writePathWeights(
   ancestors: readonly number[],
   pathWeights: Float64Array,
 ): void {
-  const { columns, getValue, passToParents, scaleRow } = batch;
+  const { columns, getValue, addHalfToParents, scaleRow } = batch;
   const inheritedFractions = traceInheritedFractions(batch, ancestors);
   const overlaps = new Array<PackedRow>(pathWeights.length).fill(0n);
   [...ancestors].reverse().forEach((index) => {
@@ -76,14 +76,14 @@ function writePathWeights(
       const totalWeight = (sireGeneFractions[index] ?? 0) * (damGeneFractions[index] ?? 0);
       pathWeights[index] = Math.max(totalWeight - getValue(overlap, column), 0);
     }
-    // The way back to an ancestor multiplies by its gene fraction a second time.
-    passToParents(overlaps, index, overlap + scaleRow(inheritedFractions[index] ?? 0n, pathWeights[index] ?? 0));
+    // Halving at each link to an ancestor multiplies by its gene fraction a second time.
+    addHalfToParents(overlaps, index, overlap + scaleRow(inheritedFractions[index] ?? 0n, pathWeights[index] ?? 0));
   });
 }
 
 /**
  * Returns the contributions in descending order. They sum to the COI. An ancestor that is on both sides only through
- * one younger common ancestor contributes nothing and is omitted.
+ * one younger common ancestor contributes nothing and is omitted, as is one whose contribution rounds to 0.
  */
 export function computeContributions(graph: ParentIndexes, commonAncestry: CommonAncestry): Contribution[] {
   const { commonAncestors } = commonAncestry;
@@ -104,5 +104,6 @@ export function computeContributions(graph: ParentIndexes, commonAncestry: Commo
       ancestorIndex,
       coefficient: ((pathWeights[ancestorIndex] ?? 0) * (1 + (coefficients[ancestorIndex] ?? 0))) / 2,
     }))
+    .filter(({ coefficient }) => coefficient > 0)
     .sort((first, second) => second.coefficient - first.coefficient);
 }

@@ -1,6 +1,6 @@
 /**
  * The two passes that give one column of the additive relationship matrix A = T·D·Tᵀ without building the matrix.
- * T holds gene fractions and D holds Mendelian sampling variances.
+ * T holds gene fractions and D holds Mendelian sampling variances. `column-batch.ts` has the steps for many columns.
  *
  * Colleau, J.-J. (2002). An indirect approach to the extensive calculation of relationship coefficients.
  * Genetics Selection Evolution 34, 409–421.

@@ -56,6 +56,12 @@ test('returns no entry for a parent without a row', () => {
   expect(computeInbreedingCoefficients(createRows({ kit: ['sire', 'dam'] }))).toEqual(new Map([['kit', 0]]));
 });
 
+test('uses the later of two rows with one id', () => {
+  const rows = [...createRows({ dam: ['sire'] }), ...createRows({ dam: [], kit: ['sire', 'dam'] })];
+
+  expect(computeInbreedingCoefficients(rows).get('kit')).toBe(0);
+});
+
 test('returns an empty map for no animals', () => {
   expect(computeInbreedingCoefficients([]).size).toBe(0);
 });

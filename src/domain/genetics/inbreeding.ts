@@ -5,7 +5,7 @@
  * Sargolzaei, M., Iwaisaki, H. and Colleau, J.-J. (2005). A fast algorithm for computing inbreeding coefficients in
  * large populations. Journal of Animal Breeding and Genetics 122, 325–331.
  */
-import { type ColumnBatch, createColumnBatch, type RowTable } from './column-batch';
+import { type ColumnBatch, createColumnBatch, type PackedRows } from './column-batch';
 import { countColumns } from './packed-row';
 import {
   buildPedigreeGraph,
@@ -56,17 +56,20 @@ function groupSires(graph: ParentIndexes, offspringByParentDepth: readonly numbe
   return groups;
 }
 
-/** The backward pass. Returns the gene fractions of the batch's sires, with a row for each animal that is needed. */
-function traceGeneFractions(graph: ParentIndexes, batch: ColumnBatch, ancestry: readonly number[]): RowTable {
+/**
+ * The backward pass. Returns the gene fractions of the batch's sires. Their mates and the mates' ancestors get at least
+ * a row of zeros, and the forward pass skips every animal without a row.
+ */
+function traceGeneFractions(graph: ParentIndexes, batch: ColumnBatch, ancestry: readonly number[]): PackedRows {
   const { sireIndexes, damIndexes } = graph;
-  const { columns, passToParents } = batch;
-  const rows = batch.createUnitTable();
-  for (let position = ancestry.length - 1; position >= 0; position--) {
-    const index = ancestry[position] ?? 0;
-    if (columns[sireIndexes[index] ?? 0] !== undefined) rows[damIndexes[index] ?? 0] ??= 0n;
+  const { columns, addHalfToParents } = batch;
+  const rows = batch.createUnitRows();
+  [...ancestry].reverse().forEach((index) => {
+    const hasSireInBatch = columns[sireIndexes[index] ?? 0] !== undefined;
+    if (hasSireInBatch) rows[damIndexes[index] ?? 0] ??= 0n;
     const fractions = rows[index];
-    if (fractions !== undefined) passToParents(rows, index, fractions);
-  }
+    if (fractions !== undefined) addHalfToParents(rows, index, fractions);
+  });
   return rows;
 }
 
@@ -91,10 +94,8 @@ function writeOffspringCoefficients(
 
     const fractions = rows[index];
     if (fractions === undefined) return;
-    const parentMean = getParentMean(rows, index);
-    rows[index] = fractions
-      ? parentMean + scaleRow(fractions, getVariance(coefficients, sireIndex, damIndex))
-      : parentMean;
+    const ownTerm = fractions === 0n ? 0n : scaleRow(fractions, getVariance(coefficients, sireIndex, damIndex));
+    rows[index] = getParentMean(rows, index) + ownTerm;
   });
 }
 

@@ -5,9 +5,11 @@
  * With 4 fraction bits, the row [1, ¼] is 01.0000 00.0100, and shifting it right by one bit gives [½, ⅛].
  *
  * Each value in a pedigree is a sum over pairs of lines, halved at each parent link. If no line has more than `depth`
- * links, 2·depth fraction bits hold every value exactly, so a shift never moves a set bit into the next column. In a
- * deeper pedigree than `MAX_EXACT_DEPTH`, values are rounded down instead: guard bits between the columns receive the
- * excess bits, and a mask clears them.
+ * links, 2·depth fraction bits hold every value exactly, so a shift never moves a set bit into the next column. A sum or
+ * a product may overflow into the next column, because the exact shift that follows it restores the boundary.
+ *
+ * In a deeper pedigree than `MAX_EXACT_DEPTH`, values are rounded down instead: guard bits between the columns receive
+ * the excess bits, and a mask clears them.
  */
 
 /** A row of values in [0, 4). Rows are added with `+`, and `0n` is the row of zeros. */

@@ -4,7 +4,7 @@ export interface PedigreeRow<Id> {
   readonly damId: Id | null;
 }
 
-/** The index of an unknown parent. Animals are numbered from 1, so the loops need no test for a missing parent. */
+/** The index of an unknown parent. Animals are numbered from 1, so an array can hold a neutral value for it. */
 export const UNKNOWN_INDEX = 0;
 
 /** The parents of each animal, by index. Every animal has a higher index than its parents. */
@@ -33,7 +33,7 @@ function createCycleError(path: readonly PedigreeRow<string | number>[]): Error 
 
 /**
  * Numbers the animals so that parents precede their offspring. `rows` can be in any order, and a parent without a row
- * is a founder. Throws if an animal is its own ancestor.
+ * is a founder. Of two rows with one id, the later applies. Throws if an animal is its own ancestor.
  */
 export function buildPedigreeGraph<Id extends string | number>(rows: readonly PedigreeRow<Id>[]): PedigreeGraph<Id> {
   const rowsById = new Map<Id, PedigreeRow<Id>>();
@@ -44,7 +44,7 @@ export function buildPedigreeGraph<Id extends string | number>(rows: readonly Pe
 
   // A depth-first search. Each entry of `path` waits for the index of the next one, which is its parent.
   const path: PedigreeRow<Id>[] = [];
-  rows.forEach((firstRow) => {
+  rowsById.forEach((firstRow) => {
     let row = indexesById.has(firstRow.id) ? undefined : firstRow;
     while (row) {
       const sireIndex = indexesById.get(row.sireId);
@@ -52,7 +52,9 @@ export function buildPedigreeGraph<Id extends string | number>(rows: readonly Pe
       if (sireIndex === undefined || damIndex === undefined) {
         // Null always has an index.
         const parentId = (sireIndex === undefined ? row.sireId : row.damId) as Id;
-        if (path.push(row) > rows.length) throw createCycleError(path);
+        path.push(row);
+        // A path with more entries than there are rows repeats one of them.
+        if (path.length > rows.length) throw createCycleError(path);
         row = rowsById.get(parentId) ?? { id: parentId, sireId: null, damId: null };
       } else {
         const index = sireIndexes.length;
