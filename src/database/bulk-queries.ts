@@ -17,8 +17,9 @@ export async function insertRows<Table extends SQLiteTable>(
   onConflict: 'abort' | 'ignore' | 'update' = 'abort',
 ): Promise<void> {
   if (rows.length === 0) return;
-  const columns = Object.entries(getTableColumns<SQLiteTable>(table));
-  const columnNames = joinColumnNames(getTableColumns<SQLiteTable>(table));
+  const columnsByKey = getTableColumns<SQLiteTable>(table);
+  const columns = Object.entries(columnsByKey);
+  const columnNames = joinColumnNames(columnsByKey);
   const columnValues = sql.raw(columns.map(([key]) => `value ->> '${key}'`).join());
   const assignments = columns.flatMap(([, { name, primary }]) => (primary ? [] : `"${name}" = excluded."${name}"`));
   const conflictClauses = {

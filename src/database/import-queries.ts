@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Animal } from '../domain/animals/animal';
-import type { Pairing } from '../domain/animals/parentage';
+import type { DatedPairing } from '../domain/animals/parentage';
 import type { CustomFieldValue } from '../domain/custom-fields/custom-field';
 import { requireRecord } from '../domain/failures/failure';
 import type { StoredAnimal } from '../domain/import/draft-animal';
@@ -42,7 +42,7 @@ export async function selectStoredAnimals(
 }
 
 /** Returns the plans and litters of a tree. */
-export function selectTreePairings(session: DatabaseSession, treeId: string): Promise<Pairing[]> {
+export function selectTreePairings(session: DatabaseSession, treeId: string): Promise<DatedPairing[]> {
   const litterPairings = session
     .select({ sireId: litters.sireId, damId: litters.damId, date: litters.birthDate })
     .from(litters)

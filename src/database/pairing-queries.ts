@@ -1,6 +1,6 @@
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 
-import type { Pairing } from '../domain/animals/parentage';
+import type { DatedPairing } from '../domain/animals/parentage';
 import { ACTIVE_PLAN_STATUSES } from '../domain/breeding/plan-status';
 import type { DatabaseSession } from '../services/database';
 import { breedingPlans, litters } from './schema';
@@ -13,7 +13,7 @@ export function hasParent(table: typeof breedingPlans | typeof litters, animalId
 export async function selectPairings(
   session: DatabaseSession,
   animalId: string,
-): Promise<{ plans: Pairing[]; litters: Pairing[] }> {
+): Promise<{ plans: DatedPairing[]; litters: DatedPairing[] }> {
   return {
     plans: await session
       .select({ sireId: breedingPlans.sireId, damId: breedingPlans.damId, date: breedingPlans.matingDate })

@@ -7,7 +7,7 @@ import { type Animal, ID_FIELD_BY_PARENT_ROLE, type ParentRole, type Sex, SEX_BY
 export type Relative = Pick<Animal, 'treeId' | 'speciesId' | 'name' | 'sex' | 'birthDate'>;
 
 /** A plan with its mating date, or a litter with its birth date. */
-export interface Pairing {
+export interface DatedPairing {
   readonly sireId: string | null;
   readonly damId: string | null;
   readonly date: IsoDate | null;

@@ -1,4 +1,4 @@
-import type { Pairing } from '../animals/parentage';
+import type { DatedPairing } from '../animals/parentage';
 import type { CustomField } from '../custom-fields/custom-field';
 import type { IsoDate } from '../dates/iso-date';
 import type { BuiltInSpeciesKey, Species } from '../species/species';
@@ -23,7 +23,7 @@ export interface ImportContext extends ImportSource {
   readonly treeId: string;
   /** The animals, plans and litters of the destination tree. */
   readonly storedAnimals: readonly StoredAnimal[];
-  readonly pairings: readonly Pairing[];
+  readonly pairings: readonly DatedPairing[];
   readonly allSpecies: readonly Species[];
   readonly customFields: readonly CustomField[];
   readonly today: IsoDate;

@@ -1,6 +1,6 @@
 import { PARENT_ROLES } from '../animals/animal';
 import { findLifeDateIssues } from '../animals/animal-input';
-import { findLinkIssues, findPairingIssues, type Pairing } from '../animals/parentage';
+import { type DatedPairing, findLinkIssues, findPairingIssues } from '../animals/parentage';
 import type { IsoDate } from '../dates/iso-date';
 import { createStepMonitor, type ProgressMonitor } from '../progress';
 import { breakCycles, type DraftLink, isStoredLink } from './break-cycles';
@@ -33,7 +33,11 @@ function repairSameParents(draft: DraftAnimal, warnings: ImportWarning[]): void 
 }
 
 /** Clears a sex or birth date that the file gives to a stored animal whose plans or litters contradict it. */
-function repairPairings(drafts: readonly DraftAnimal[], pairings: readonly Pairing[], warnings: ImportWarning[]): void {
+function repairPairings(
+  drafts: readonly DraftAnimal[],
+  pairings: readonly DatedPairing[],
+  warnings: ImportWarning[],
+): void {
   const matchesByStoredId = groupByKey(drafts, ({ stored, matchReason }) => (matchReason && stored?.id) ?? null);
   for (const { sireId, damId, date } of pairings) {
     for (const role of PARENT_ROLES) {
