@@ -52,9 +52,10 @@ const NO_PARENT_REFERENCES = { sire: NO_IDENTIFIERS, dam: NO_IDENTIFIERS };
 
 export function createBlankDraft(treeId: string, speciesId: string): DraftAnimal {
   return {
-    ...BLANK_ANIMAL_DETAILS,
     treeId,
     speciesId,
+    // Not first: V8 is many times slower with an object literal that starts with a spread and adds properties.
+    ...BLANK_ANIMAL_DETAILS,
     notes: null,
     rowNumber: null,
     identifiers: NO_IDENTIFIERS,
