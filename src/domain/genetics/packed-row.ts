@@ -2,7 +2,8 @@
  * Arithmetic on rows of fixed-point values, stored side by side in one bigint. The phone runs JavaScript on an
  * interpreter, where one step of a loop costs as much as adding dozens of such values natively.
  *
- * With 4 fraction bits, the row [1, ¼] is 01.0000 00.0100, and shifting it right by one bit gives [½, ⅛].
+ * Column 0 has the lowest bits. With 4 fraction bits, the row [¼, 1] is 01.0000 00.0100, and shifting it right by one
+ * bit gives [⅛, ½].
  *
  * Each value in a pedigree is a sum over pairs of lines, halved at each parent link. If no line has more than `depth`
  * links, 2·depth fraction bits hold every value exactly, so a shift never moves a set bit into the next column. A sum or
